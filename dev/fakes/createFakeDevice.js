@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { createMemoryStorage } from './createMemoryStorage.js';
+
+/** `setPermission(permission, answer)` sets the current state, and the user's answer if that is 'undetermined'. */
+function createFakePermission() {
+  let permission = 'granted';
+  let answer = 'granted';
+  return {
+    getPermission: async () => permission,
+    async requestPermission() {
+      if (permission === 'undetermined') permission = answer;
+      return permission;
+    },
+    setPermission(nextPermission, nextAnswer = 'granted') {
+      permission = nextPermission;
+      answer = nextAnswer;
+    },
+  };
+}
+
+/** Reports no fix until `emitFix({lat, lng, accuracyM?, timestamp?})`. A new watch receives the last fix. */
+function createFakeLocation(clock) {
+  const listeners = new Set();
+  let lastFix = null;
+  return {
+    ...createFakePermission(),
+    async watch(onFix) {
+      listeners.add(onFix);
+      if (lastFix) onFix(lastFix);
+      return () => listeners.delete(onFix);
+    },
+    emitFix(fix) {
+      lastFix = { accuracyM: 5, timestamp: clock.now(), ...fix };
+      listeners.forEach((listener) => listener(lastFix));
+    },
+  };
+}
+
+/** The next pick returns what was pushed to `nextPhotos`; `pendingPhotos` are those that Android kept. */
+function createFakeCamera() {
+  const nextPhotos = [];
+  const pendingPhotos = [];
+  return {
+    ...createFakePermission(),
+    nextPhotos,
+    pendingPhotos,
+    takePhoto: async () => nextPhotos.splice(0, 1),
+    pickPhotos: async () => nextPhotos.splice(0),
+    getPendingPhotos: async () => pendingPhotos.splice(0),
+    compressPhoto: async (uri) => new TextEncoder().encode(uri),
+  };
+}
+
+function createFakeFiles(clock) {
+  const entries = new Map();
+  const listFiles = (directory) => [...entries.values()].filter(({ key }) => key.startsWith(`${directory}/`));
+  return {
+    async save(key, bytes) {
+      entries.set(key, { key, bytes, byteCount: bytes.byteLength, savedAt: clock.now() });
+    },
+    getUri: async (key) => (entries.has(key) ? `file:///${key}` : null),
+    releaseUri() {},
+    getUploadPart: async (key) =>
+      entries.has(key) ? new Blob([entries.get(key).bytes], { type: 'image/jpeg' }) : null,
+    list: async (directory) => listFiles(directory),
+    async remove(key) {
+      entries.delete(key);
+    },
+    removeDirectory: async (directory) => listFiles(directory).forEach(({ key }) => entries.delete(key)),
+  };
+}
+
+function createFakeNetwork() {
+  const listeners = new Set();
+  let isConnected = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => listeners.delete(listener);
+    },
+    setConnected(nextIsConnected) {
+      isConnected = nextIsConnected;
+      listeners.forEach((listener) => listener(isConnected));
+    },
+  };
+}
+
+function createFakeTokenStore() {
+  let token = null;
+  return {
+    get: async () => token,
+    async set(nextToken) {
+      token = nextToken;
+    },
+    async remove() {
+      token = null;
+    },
+  };
+}
+
+/** An in-memory device with the interface of services/device/createDevice.js. `overrides` replace whole services. */
+export function createFakeDevice({ clock = { now: () => Date.now() }, ...overrides } = {}) {
+  return {
+    storage: createMemoryStorage(),
+    generateId: () => randomUUID(),
+    clock,
+    tokenStore: createFakeTokenStore(),
+    network: createFakeNetwork(),
+    haptics: { confirmSave: async () => {} },
+    openSettings: async () => {},
+    location: createFakeLocation(clock),
+    camera: createFakeCamera(),
+    files: createFakeFiles(clock),
+    ...overrides,
+  };
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { createBrowserServices } from './browser/createBrowserServices.js';
+import { createPhoneServices } from './phone/createPhoneServices.js';
+
+/**
+ * Builds the services of the phone or the browser. Methods return promises, except those marked "sync".
+ * A permission is 'granted', 'undetermined' (the system would ask) or 'denied'.
+ *
+ * - `storage`: AsyncStorage. `generateId()` (sync). `clock.now()` (sync). `haptics.confirmSave()`.
+ * - `tokenStore`: `get()`, `set(token)`, `remove()`. `get` rejects on a read error, which is not a sign-out.
+ * - `network.subscribe(listener)` (sync) reports `isConnected` at once and on each change; returns `unsubscribe`.
+ * - `openSettings()` shows the app's system permissions. It is null in the browser.
+ * - `location`: `getPermission()`, `requestPermission()`, and `watch(onFix, onError)`, which resolves to `stop`.
+ *   A fix is `{lat, lng, accuracyM, timestamp}`.
+ * - `camera`: `getPermission()`, `requestPermission()`; `takePhoto()`, `pickPhotos()` and `getPendingPhotos()` resolve
+ *   to `[{uri, exif}]`, empty when cancelled; `compressPhoto(uri)` consumes that temporary `uri` and resolves to JPEG bytes.
+ * - `files` holds JPEG files under relative keys such as `<memberId>/photos/<photoId>.jpg`: `save(key, bytes)`,
+ *   `getUri(key)` (null when absent; pass it to the sync `releaseUri` after use), `getUploadPart(key)` (a FormData
+ *   value, null when absent), `remove(key)`, `list(directory)` (`[{key, byteCount, savedAt}]`), `removeDirectory(directory)`.
+ */
+export function createDevice() {
+  return {
+    storage: createAsyncStorage('zafral'),
+    generateId: () => randomUUID(),
+    clock: { now: () => Date.now() },
+    ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
+  };
+}
