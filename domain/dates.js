@@ -1,0 +1,57 @@
+// A date is a calendar day, 'YYYY-MM-DD'. An instant is epoch milliseconds or an ISO 8601 string.
+// Zone conversion uses Intl.DateTimeFormat directly: Hermes has it built in, while @date-fns/tz needs polyfills there.
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+const formattersByTimeZone = new Map();
+
+function getFormatter(timeZone) {
+  const key = timeZone.toLowerCase();
+  if (!formattersByTimeZone.has(key)) {
+    const digits = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+    formattersByTimeZone.set(key, new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...digits }));
+  }
+  return formattersByTimeZone.get(key);
+}
+
+/** Returns the wall-clock time of `instant` in `timeZone` as 'YYYY-MM-DDTHH:mm'. */
+export function getLocalDateTime(instant, timeZone) {
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
+  return `${year}-${month}-${day}T${hour}:${minute}`;
+}
+
+export const getLocalDate = (instant, timeZone) => getLocalDateTime(instant, timeZone).slice(0, 10);
+
+/** Returns 'HH:mm'. */
+export const getLocalTime = (instant, timeZone) => getLocalDateTime(instant, timeZone).slice(11);
+
+/** Returns the ISO instant at which clocks in `timeZone` read `date` and `time` ('HH:mm' or 'HH:mm:ss'). */
+export function toInstant(date, time, timeZone) {
+  const wallClockMinute = Date.parse(`${date}T${time.slice(0, 5)}:00Z`);
+  const getOffset = (instant) => Date.parse(`${getLocalDateTime(instant, timeZone)}:00Z`) - instant;
+  const firstOffset = getOffset(wallClockMinute - getOffset(wallClockMinute));
+  // The offsets differ only for a time that a daylight-saving change skips; the smaller one moves it forward.
+  const offset = Math.min(firstOffset, getOffset(wallClockMinute - firstOffset));
+  return new Date(Date.parse(`${date}T${time}Z`) - offset).toISOString();
+}
+
+export function isTimeZone(timeZone) {
+  try {
+    return Boolean(getFormatter(timeZone));
+  } catch (error) {
+    if (error instanceof RangeError || error.name === 'RangeError') return false;
+    throw error;
+  }
+}
+
+export const addDaysToDate = (date, dayCount) =>
+  formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+
+/** Negative when `endDate` is before `startDate`. */
+export const countDaysBetween = (startDate, endDate) =>
+  (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+
+/** Returns the later of two dates or two UTC instants; either may be null. */
+export const getLaterDate = (first, second) => (first === null || (second !== null && second > first) ? second : first);

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { parseWithSchema, RuleError } from '../errors.js';
+import { RECORD_TYPES } from '../records/recordTypes.js';
+import { idSchema, instantSchema } from '../records/schemaParts.js';
+
+export const mutationSchema = z.object({
+  mutationId: idSchema,
+  recordType: z.enum(Object.keys(RECORD_TYPES)),
+  operation: z.enum(['create', 'update', 'delete']),
+  recordId: idSchema,
+  record: z.unknown().optional(),
+  editedAt: instantSchema,
+  baseVersion: z.string().toLowerCase().nullish(),
+});
+
+/** Returns the result of `action`, or `{error}` when it throws a RuleError. */
+export function catchRuleError(action) {
+  try {
+    return action();
+  } catch (error) {
+    if (error instanceof RuleError) return { error };
+    throw error;
+  }
+}
+
+// An update by the server keeps the server-only properties that it leaves out, in place of their defaults.
+function parseSystemValues({ systemSchema, writableProperties }, { operation, record }) {
+  if (operation === 'create') return parseWithSchema(systemSchema, record);
+  const values = parseWithSchema(systemSchema.partial(), record);
+  return Object.fromEntries(
+    Object.entries(values).filter(([name]) => name in record || writableProperties.includes(name)),
+  );
+}
+
+function parseValues(type, mutation, source) {
+  if (mutation.operation === 'delete' || source === 'replay') return mutation.record;
+  return source === 'system' ? parseSystemValues(type, mutation) : parseWithSchema(type.schema, mutation.record);
+}
+
+/**
+ * Returns the mutation with its `type` and parsed `values`, or `{error}` when it is malformed. An invalid record
+ * gives `valuesError`, which is reported only once the record is known to exist and the role may write it.
+ */
+export function parseMutation(input, source) {
+  return catchRuleError(() => {
+    const mutation = source === 'replay' ? input : parseWithSchema(mutationSchema, input);
+    const { mutationId, recordType, operation, recordId, editedAt, baseVersion } = mutation;
+    const type = RECORD_TYPES[recordType];
+    const { values, error: valuesError } = catchRuleError(() => ({ values: parseValues(type, mutation, source) }));
+    return { mutationId, type, operation, recordId, editedAt, baseVersion, values, valuesError };
+  });
+}

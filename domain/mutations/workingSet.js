@@ -1,0 +1,127 @@
+import { createRuleError } from '../errors.js';
+import { matchesFilter } from '../records/filters.js';
+
+function getOrCreate(map, key, createValue) {
+  if (!map.has(key)) map.set(key, createValue());
+  return map.get(key);
+}
+
+const createMap = () => new Map();
+const createSet = () => new Set();
+
+const createTable = () => ({
+  stored: new Map(), // By id; undefined for an id that storage does not have.
+  changed: new Map(), // By id; undefined for a deleted record.
+  requestedKeys: new Map(), // By filter signature, the filter values that were loaded or are about to be.
+  missingFilters: new Map(), // By filter signature.
+  indexes: new Map(), // By filter signature. An index may list ids that no longer match.
+});
+
+function addToIndex({ properties, idsByKey }, record) {
+  const values = properties.map((property) => record[property]);
+  for (const key of Array.isArray(values[0]) ? values[0] : [values.join('\n')])
+    getOrCreate(idsByKey, key, createSet).add(record.id);
+}
+
+/**
+ * The records that a batch reads and writes, in memory.
+ *
+ * Reads are synchronous. One that storage has not answered yet returns what is known and is noted; the caller then
+ * calls `loadMissingRecords` and runs again. So rules need not declare what they read, and the number of queries
+ * follows the depth of the references, not the size of the batch.
+ */
+export function createWorkingSet(loadRecords) {
+  const tables = new Map();
+  const getTable = (typeName) => getOrCreate(tables, typeName, createTable);
+  const readRecord = (table, id) => (table.changed.has(id) ? table.changed.get(id) : table.stored.get(id));
+
+  function requestFilter(table, signature, key, where) {
+    const keys = getOrCreate(table.requestedKeys, signature, createSet);
+    if (keys.has(key)) return;
+    keys.add(key);
+    getOrCreate(table.missingFilters, signature, Array).push(where);
+  }
+
+  function getRecord(typeName, id) {
+    const table = getTable(typeName);
+    if (!table.stored.has(id)) {
+      table.stored.set(id, undefined);
+      getOrCreate(table.missingFilters, 'id', Array).push({ id });
+    }
+    return readRecord(table, id);
+  }
+
+  function buildIndex(table, properties) {
+    const index = { properties, idsByKey: createMap() };
+    for (const record of [...table.stored.values(), ...table.changed.values()]) if (record) addToIndex(index, record);
+    return index;
+  }
+
+  /** An array property must be the only property of `where`. */
+  function listRecords(typeName, where) {
+    const table = getTable(typeName);
+    const properties = Object.keys(where);
+    const signature = properties.join();
+    const key = Object.values(where).join('\n');
+    requestFilter(table, signature, key, where);
+    const ids = getOrCreate(table.indexes, signature, () => buildIndex(table, properties)).idsByKey.get(key) ?? [];
+    return Array.from(ids, (id) => readRecord(table, id)).filter((record) => record && matchesFilter(record, where));
+  }
+
+  return {
+    getRecord,
+    listRecords,
+
+    /** Like `getRecord`, but a missing record refuses the mutation at the property `path`. */
+    requireRecord(typeName, id, path) {
+      const record = getRecord(typeName, id);
+      if (record) return record;
+      throw createRuleError('unknown_reference', path, `${path} refers to no ${typeName}`, {
+        recordType: typeName,
+        recordId: id,
+      });
+    },
+
+    isDeleted(typeName, id) {
+      const { changed } = getTable(typeName);
+      return changed.has(id) ? !changed.get(id) : listRecords('tombstone', { recordType: typeName, id }).length > 0;
+    },
+
+    putRecord(typeName, record) {
+      const table = getTable(typeName);
+      table.changed.set(record.id, record);
+      for (const index of table.indexes.values()) addToIndex(index, record);
+    },
+
+    removeRecord(typeName, id) {
+      getTable(typeName).changed.set(id, undefined);
+    },
+
+    /** Lists `{id, record, previous}`; `record` is undefined after a deletion and `previous` before a creation. */
+    listChanges(typeName) {
+      const { changed, stored } = getTable(typeName);
+      return Array.from(changed, ([id, record]) => ({ id, record, previous: stored.get(id) }));
+    },
+
+    discardChanges() {
+      for (const table of tables.values()) table.changed.clear();
+    },
+
+    /** Loads what was read and not yet known, one query per type and filter signature. Returns whether any was found. */
+    async loadMissingRecords() {
+      let hasNewRecords = false;
+      for (const [typeName, table] of tables) {
+        for (const filters of table.missingFilters.values()) {
+          for (const record of await loadRecords(typeName, filters)) {
+            if (table.stored.get(record.id)) continue;
+            table.stored.set(record.id, record);
+            table.indexes.clear();
+            hasNewRecords = true;
+          }
+        }
+        table.missingFilters.clear();
+      }
+      return hasNewRecords;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { roundTo } from '../numbers.js';
+
+export const QUANTITY_DECIMAL_COUNT = 3;
+
+export const computeTotalQuantity = (ratePerHa, areaHa) => roundTo(ratePerHa * areaHa, QUANTITY_DECIMAL_COUNT);
