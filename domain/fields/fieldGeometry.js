@@ -2,13 +2,12 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { createRuleError } from '../errors.js';
 import { computeAreaHa } from '../geometry/area.js';
-import { findGeometryDefect, normalizeRing } from '../geometry/boundary.js';
-import { sumBy } from '../numbers.js';
-import { createListSchema, latitudeSchema, longitudeSchema, MAX_FIELD_VERTEX_COUNT } from '../records/schemaParts.js';
+import { findGeometryDefect, MAX_VERTEX_COUNT, normalizeRing } from '../geometry/boundary.js';
+import { createListSchema, latitudeSchema, longitudeSchema } from '../records/schemaParts.js';
 
 // One more than the limit, since a closing vertex does not count.
-const ringSchema = createListSchema(z.tuple([longitudeSchema, latitudeSchema]), MAX_FIELD_VERTEX_COUNT + 1);
-const ringListSchema = createListSchema(ringSchema, Math.floor(MAX_FIELD_VERTEX_COUNT / 3));
+const ringSchema = createListSchema(z.tuple([longitudeSchema, latitudeSchema]), MAX_VERTEX_COUNT + 1);
+const ringListSchema = createListSchema(ringSchema, Math.floor(MAX_VERTEX_COUNT / 3));
 
 export const geometryShape = { boundary: ringSchema, additionalOuterRings: ringListSchema, innerRings: ringListSchema };
 
@@ -21,19 +20,14 @@ export function prepareGeometry(field, previous) {
     additionalOuterRings: field.additionalOuterRings.map((ring) => normalizeRing(ring)),
     innerRings: field.innerRings.map((ring) => normalizeRing(ring)),
   };
-  const vertexCount = sumBy(
-    [geometry.boundary, ...geometry.additionalOuterRings, ...geometry.innerRings],
-    (ring) => ring.length,
-  );
-  if (vertexCount > MAX_FIELD_VERTEX_COUNT) {
-    const message = `The field has ${vertexCount} vertices; the limit is ${MAX_FIELD_VERTEX_COUNT}`;
-    throw createRuleError('too_many_vertices', 'boundary', message, { maximum: MAX_FIELD_VERTEX_COUNT });
-  }
   const defect = findGeometryDefect(geometry);
   if (defect) {
     const { code, path, position } = defect;
-    throw createRuleError(code, path, `${path} is not a valid ring: ${code}${position ? ` at [${position}]` : ''}`, {
+    const detail =
+      code === 'too_many_vertices' ? `the limit is ${MAX_VERTEX_COUNT} vertices` : `at [${position ?? ''}]`;
+    throw createRuleError(code, path, `${path} is invalid: ${code}, ${detail}`, {
       position,
+      maximum: MAX_VERTEX_COUNT,
     });
   }
   return { ...geometry, areaHa: computeAreaHa(geometry) };

@@ -40,14 +40,11 @@ function updateSummaries(records, type, record, previous) {
   for (const summary of type.summaries) {
     const removedEntry = previous ? summary.getEntry(previous) : null;
     const addedEntry = record ? summary.getEntry(record) : null;
-    const previousIds = listReferencedIds(previous?.[summary.property]);
-    const currentIds = listReferencedIds(record?.[summary.property]);
-    for (const id of previousIds) {
-      if (!currentIds.includes(id)) updateSummary(records, type, summary, id, removedEntry, null);
+    const previousIds = new Set(listReferencedIds(previous?.[summary.property]));
+    for (const id of listReferencedIds(record?.[summary.property])) {
+      updateSummary(records, type, summary, id, previousIds.delete(id) ? removedEntry : null, addedEntry);
     }
-    for (const id of currentIds) {
-      updateSummary(records, type, summary, id, previousIds.includes(id) ? removedEntry : null, addedEntry);
-    }
+    for (const id of previousIds) updateSummary(records, type, summary, id, removedEntry, null);
   }
 }
 

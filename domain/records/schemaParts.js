@@ -4,7 +4,6 @@ import { isTimeZone } from '../dates.js';
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_ARRAY_LENGTH = 200;
-export const MAX_FIELD_VERTEX_COUNT = 20_000;
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate; with the `u` flag the range matches only unpaired ones.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
