@@ -1,0 +1,97 @@
+import { isResident } from '@zafral/domain/records/partitions.js';
+import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
+import { splitIntoBatches } from '../collections.js';
+import { createRecordTable } from '../view/createRecordTable.js';
+import { createHistoryTable } from './createHistoryTable.js';
+import { createPartitionCache } from './createPartitionCache.js';
+import { openChunkedCollection } from './openChunkedCollection.js';
+import { findPartitionKeys } from './partitionKeys.js';
+
+const RESIDENT_CHUNK_SIZE = 32_000;
+const SCAN_PARTITION_COUNT = 100;
+
+export const getGenerationNamespace = (generation) => `records/${generation}/`;
+
+/** Opens the records that the server has confirmed: resident ones are read now, history on demand. */
+export async function openConfirmedRecords(documents, { generation, chunkCounts }) {
+  const namespace = getGenerationNamespace(generation);
+  const cache = createPartitionCache();
+
+  async function openType({ name: typeName, partition }) {
+    const name = `${namespace}resident/${typeName}`;
+    const chunkCount = chunkCounts[name] ?? 0;
+    const collection = await openChunkedCollection({ documents, name, chunkCount, chunkSize: RESIDENT_CHUNK_SIZE });
+    const history = partition && createHistoryTable({ documents, namespace, typeName, cache });
+    return [typeName, { collection, history, table: createRecordTable(collection.getItems()) }];
+  }
+  const types = new Map(await Promise.all(Object.values(RECORD_TYPES).map(openType)));
+
+  async function findHistoryById(typeName, ids) {
+    const { table, history } = types.get(typeName);
+    return history ? history.findRecordsById(ids.filter((id) => id && !table.getRecord(id))) : [];
+  }
+
+  const findRecord = async (typeName, id) =>
+    types.get(typeName).table.getRecord(id) ?? (await findHistoryById(typeName, [id]))[0];
+
+  /** Resolves to a superset of the history records that match any of `wheres` within `dates`. */
+  async function readHistory(typeName, wheres, dates) {
+    const { history } = types.get(typeName);
+    if (!history) return [];
+    const { listKeys } = history;
+    return history.readRecords(await findPartitionKeys({ typeName, listKeys, findRecord }, wheres, dates));
+  }
+
+  /** Resolves to every record that `predicate` accepts, reading history in bounded steps. */
+  async function scanRecords(typeName, predicate) {
+    const { table, history } = types.get(typeName);
+    const batches = [table.findRecords().filter(predicate)];
+    for (const keys of splitIntoBatches((await history?.listKeys(null)) ?? [], SCAN_PARTITION_COUNT)) {
+      batches.push((await history.readRecords(keys, { fillsCache: false })).filter(predicate));
+    }
+    return batches.flat();
+  }
+
+  async function planTypeWrite(typeName, changes) {
+    const { collection, table, history } = types.get(typeName);
+    const residentChanges = new Map();
+    const historyChanges = new Map();
+    for (const [id, record] of changes) {
+      const wasResident = Boolean(table.getRecord(id));
+      const residentRecord = record && isResident(typeName, record) ? record : null;
+      const historyRecord = residentRecord ? null : record;
+      if (wasResident || residentRecord) residentChanges.set(id, residentRecord);
+      // Also for a resident record: an interrupted write can have left a copy of it in history.
+      if (history) historyChanges.set(id, historyRecord);
+    }
+    const commitTable = () => residentChanges.forEach((record, id) => table.setRecord(id, record));
+    return {
+      historyPlans: history ? [await history.planWrite(historyChanges)] : [],
+      residentPlans: [collection.planWrite(residentChanges), { documents: [], commit: commitTable }],
+    };
+  }
+
+  /**
+   * Writes `changesByType` (type name to id to record or null) through `writePlans(plans)`. History comes first, so
+   * the resident records, whose summaries count it, commit in the same batch as the queue and the cursor.
+   */
+  async function writeChanges(changesByType, writePlans) {
+    try {
+      const plans = [];
+      for (const [typeName, changes] of changesByType) plans.push(await planTypeWrite(typeName, changes));
+      await writePlans([...plans.flatMap((plan) => plan.historyPlans), ...plans.flatMap((plan) => plan.residentPlans)]);
+    } catch (error) {
+      for (const typeName of changesByType.keys()) types.get(typeName).history?.unloadIndexes();
+      throw error;
+    }
+  }
+
+  return {
+    getTable: (typeName) => types.get(typeName).table,
+    findRecord,
+    findHistoryById,
+    readHistory,
+    scanRecords,
+    writeChanges,
+  };
+}

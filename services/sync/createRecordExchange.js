@@ -1,0 +1,34 @@
+import { MAX_BATCH_MUTATION_COUNT, postSync, serializeBatch } from './syncRequest.js';
+
+/** Returns `exchangeRecords(signal)`, which sends the queue and applies replies until neither side has more. */
+export function createRecordExchange({ store, httpClient, compress, clock, onReply }) {
+  return async function exchangeRecords(signal) {
+    let maxCount = MAX_BATCH_MUTATION_COUNT;
+
+    while (!signal.aborted) {
+      const { deviceId, cursor, mutations } = await store.sync.readOutbox();
+      const mutationTexts = serializeBatch(mutations, maxCount);
+      let reply;
+      try {
+        reply = await postSync({ httpClient, compress, clock }, { deviceId, cursor, mutationTexts, signal });
+      } catch (error) {
+        // A proxy can have a lower body limit than the server.
+        if (error.status !== 413 || mutationTexts.length === 0) throw error;
+        if (mutationTexts.length === 1) await store.sync.rejectEntry(mutations[0].mutationId, error);
+        maxCount = mutationTexts.length === 1 ? MAX_BATCH_MUTATION_COUNT : Math.ceil(mutationTexts.length / 2);
+        continue;
+      }
+      if (signal.aborted) return;
+      onReply();
+
+      if (reply.resetRequired) {
+        await store.sync.beginReset();
+        continue;
+      }
+      await store.sync.applyReply(reply);
+      if (reply.hasMore) continue;
+      await store.sync.finishReset();
+      if (!store.sync.hasSendableMutations()) return;
+    }
+  };
+}

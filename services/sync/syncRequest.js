@@ -1,0 +1,46 @@
+import { gzipSync, strToU8 } from 'fflate';
+import { ApiError } from '../api/ApiError.js';
+
+export const MAX_BATCH_MUTATION_COUNT = 1000;
+// At 3 bytes a character, a full batch stays under the server's 10 MB limit.
+const MAX_BATCH_LENGTH = 2_000_000;
+const MIN_COMPRESSED_LENGTH = 1400;
+const BASE_TIMEOUT_MS = 60_000;
+const SLOWEST_UPLOAD_BYTES_PER_MS = 8;
+
+export const gzipText = (text) => gzipSync(strToU8(text), { level: 3 });
+
+/** Serialises the leading mutations that fit in one request: at least one, and at most `maxCount`. */
+export function serializeBatch(mutations, maxCount) {
+  const texts = [];
+  let length = 0;
+  for (const mutation of mutations.slice(0, maxCount)) {
+    const text = JSON.stringify(mutation);
+    length += text.length;
+    if (length > MAX_BATCH_LENGTH && texts.length > 0) break;
+    texts.push(text);
+  }
+  return texts;
+}
+
+function isSyncReply(reply, { cursor, mutationTexts }) {
+  if (reply?.resetRequired) return cursor !== null;
+  return typeof reply?.cursor === 'string' && reply.results?.length === mutationTexts.length;
+}
+
+/** Posts one batch to `/sync`. A 200 that is not a sync reply, such as a captive portal's page, is an error. */
+export async function postSync({ httpClient, compress, clock }, { deviceId, cursor, mutationTexts, signal }) {
+  const envelope = JSON.stringify({ deviceId, sentAt: new Date(clock.now()).toISOString(), cursor });
+  const text = `${envelope.slice(0, -1)},"mutations":[${mutationTexts.join(',')}]}`;
+  const isCompressed = text.length >= MIN_COMPRESSED_LENGTH;
+  const body = isCompressed ? await compress(text) : text;
+  const { data: reply, status } = await httpClient.post('/sync', body, {
+    headers: { 'Content-Type': 'application/json', ...(isCompressed && { 'Content-Encoding': 'gzip' }) },
+    timeout: BASE_TIMEOUT_MS + Math.round(body.length / SLOWEST_UPLOAD_BYTES_PER_MS),
+    signal,
+  });
+  if (!isSyncReply(reply, { cursor, mutationTexts })) {
+    throw new ApiError({ status, code: 'unexpected_response', message: 'The response body is not a sync reply' });
+  }
+  return reply;
+}
