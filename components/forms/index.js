@@ -1,0 +1,4 @@
+export * from './boundInputs.js';
+export { DraftNotice, Form, FormScreen, SubmitButton } from './Form.js';
+export { useDeleteRecord } from './useDeleteRecord.js';
+export { SUBMIT_CANCELLED, useDraftForm } from './useDraftForm.js';

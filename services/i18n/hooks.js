@@ -1,0 +1,26 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createFormat } from './createFormat.js';
+
+const STORAGE_FULL_PATTERN = /QuotaExceeded|SQLITE_FULL|disk is full|ENOSPC|No space left/i;
+
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => createFormat(i18n.resolvedLanguage, t), [i18n.resolvedLanguage, t]);
+}
+
+/** Returns `getErrorMessage(error)`, which translates a RuleError, an ApiError or one of their details by its code. */
+export function useErrorMessage() {
+  const { t, i18n } = useTranslation();
+  return useCallback(
+    (error) => {
+      const knownError = [...(error?.details ?? []), error].find(
+        (candidate) => candidate?.code && i18n.exists(`errors:${candidate.code}`, { ...candidate.params }),
+      );
+      if (knownError) return t(`errors:${knownError.code}`, { ...knownError.params });
+      if (STORAGE_FULL_PATTERN.test(`${error?.name} ${error?.message}`)) return t('common:failure.storageFull');
+      return t('common:failure.unexpected');
+    },
+    [i18n, t],
+  );
+}

@@ -1,0 +1,2 @@
+export { useIsDesktop, useStyles, useTheme } from './hooks.js';
+export { ThemeProvider } from './ThemeProvider.js';
