@@ -1,1 +1,85 @@
-export default {};
+export default {
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  passwordHint: 'Al menos 8 caracteres.',
+  name: 'Tu nombre',
+  organizationName: 'Nombre de la organización',
+  organizationNameHint: 'Tu finca, empresa o cooperativa.',
+  brand: {
+    headline: 'Cada tablón, de la siembra al ingenio.',
+    message: 'Dibuja tu caña en el mapa, monitoréala sin señal y comparte los mismos registros con todo el equipo.',
+  },
+  signIn: {
+    title: 'Iniciar sesión',
+    subtitle: 'Tus tablones de caña, con o sin señal.',
+    submit: 'Iniciar sesión',
+    useCode: 'Recibir un código por correo',
+    resetPassword: '¿Olvidaste tu contraseña?',
+    signUpPrompt: '¿Primera vez?',
+    signUp: 'Crear una cuenta',
+    expiredTitle: 'Tu sesión terminó',
+    expiredMessage:
+      'Inicia sesión de nuevo. Tu trabajo sin enviar sigue en este dispositivo y se sincronizará después.',
+  },
+  signUp: {
+    title: 'Crea tu cuenta',
+    subtitle: 'Registra tu organización y luego invita a tu equipo.',
+    submit: 'Crear cuenta',
+    join: '¿Te invitaron? Entra con un código',
+  },
+  codeRequest: {
+    submit: 'Enviar código',
+    signIn: {
+      title: 'Entra con un código',
+      subtitle: 'No necesitas contraseña. Si te invitaron, usa el correo que recibió la invitación.',
+    },
+    reset: { title: 'Restablece tu contraseña', subtitle: 'Te enviaremos un código para que elijas una nueva.' },
+  },
+  code: {
+    label: 'Código de 6 dígitos',
+    sentTo: 'Enviamos un código a {{email}}.',
+    hint: 'Sirve por 10 minutos. Si no llega, revisa el correo no deseado.',
+    resend: 'Enviar un código nuevo',
+    resent: 'Enviamos un código nuevo. Usa el más reciente.',
+    newPassword: 'Contraseña nueva',
+    declineInvite: 'Prefiero crear la mía',
+    acceptInvite: 'Prefiero aceptar la invitación',
+    declineNote: 'Tendrás una organización nueva y vacía. Si ya tienes una cuenta, entrarás en ella.',
+    createOrganization: 'Crear mi organización',
+    signIn: {
+      title: 'Revisa tu correo',
+      submit: 'Iniciar sesión',
+      inviteNote: 'Si el correo nombra una organización que te invitó, el código te une a ella.',
+    },
+    invite: {
+      title: 'Tienes una invitación',
+      submit: 'Unirme a la organización',
+      inviteNote: 'El correo nombra la organización que te invitó.',
+    },
+    confirm: { title: 'Confirma que eres tú', submit: 'Iniciar sesión' },
+    reset: { title: 'Elige una contraseña nueva', submit: 'Guardar e iniciar sesión' },
+  },
+  verification: {
+    title: 'Verifica tu correo',
+    reason: 'Con un correo verificado puedes invitar a otras personas y recuperar tu contraseña. Solo se hace una vez.',
+    address: 'Tu correo electrónico',
+    addressHint: 'Corrígelo aquí si está mal escrito.',
+    editAddress: '¿Correo equivocado? Corrígelo',
+    submit: 'Verificar',
+  },
+  otherTab: {
+    title: 'Zafral está abierto en otra pestaña',
+    message: 'Funciona en una pestaña a la vez, para que no se pierda nada de tu trabajo.',
+    action: 'Usar aquí',
+  },
+  insecurePage: {
+    title: 'Esta dirección no es segura',
+    message: 'Abre Zafral en una dirección que empiece por https://. Pídela a quien administra tu servidor.',
+  },
+  storageFailure: 'Zafral no pudo usar el almacenamiento de este dispositivo',
+  unknownRoute: {
+    title: 'No hay ninguna página en esta dirección',
+    message: 'Revisa el enlace o vuelve a empezar desde Inicio.',
+  },
+  crash: { title: 'Esta pantalla dejó de funcionar', message: 'Todo lo que guardaste sigue en este dispositivo.' },
+};

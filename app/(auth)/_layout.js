@@ -1,0 +1,1 @@
+export { AuthNavigator as default } from '../../components/auth/ui/AuthNavigator.js';

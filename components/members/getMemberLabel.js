@@ -1,0 +1,1 @@
+export const getMemberLabel = ({ name, email }) => name || email;

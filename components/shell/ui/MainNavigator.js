@@ -1,0 +1,32 @@
+import { Redirect, Stack } from 'expo-router';
+import { useState } from 'react';
+import { useSessionState } from '../../../services/auth/hooks.js';
+import { SignedInProvider } from '../../../services/auth/SignedInProvider.js';
+import { useAccountLanguageSync } from '../hooks/useAccountLanguageSync.js';
+import { useCurrentHref } from '../hooks/useCurrentHref.js';
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function SignInRedirect({ shouldReturn }) {
+  const [returnHref] = useState(useCurrentHref());
+  const params = shouldReturn && returnHref !== '/' ? { next: returnHref } : {};
+  return <Redirect href={{ pathname: '/sign-in', params }} />;
+}
+
+/** Hosts the hooks that run for as long as a member is signed in, without rendering the navigator again. */
+function SessionEffects() {
+  useAccountLanguageSync();
+  return null;
+}
+
+/** The signed-in routes. A signed-out visitor comes back to the requested address after signing in. */
+export function MainNavigator() {
+  const { status, account, services, endedSession } = useSessionState();
+  if (status !== 'signedIn') return <SignInRedirect shouldReturn={endedSession?.reason !== 'signOut'} />;
+  return (
+    <SignedInProvider account={account} services={services}>
+      <SessionEffects />
+      <Stack screenOptions={SCREEN_OPTIONS} />
+    </SignedInProvider>
+  );
+}

@@ -1,0 +1,116 @@
+import { createStore } from 'zustand/vanilla';
+import { createMutex } from '../../db/mutex.js';
+import { postLogout } from '../api/accountApi.js';
+import { createSessionStorage } from './createSessionStorage.js';
+import { openMemberServices } from './openMemberServices.js';
+
+const INITIAL_STATE = { status: 'loading', account: null, services: null, endedSession: null, error: null };
+
+/**
+ * Owns the session's life cycle. `createClient({getToken, onUnauthorized})` returns an HTTP client.
+ *
+ * `state.status` is 'loading', 'signedOut', 'signedIn', 'suspended' or 'failed' (with `error`). While signed in,
+ * `account` is `{member, organization}` and `services` holds the store, the sync engine and the HTTP client. Afterwards,
+ * `endedSession` is `{reason: 'signOut' | 'unauthorized', email}`. Transitions run one at a time.
+ */
+export function createSessionManager({ device, createClient }) {
+  const sessionStorage = createSessionStorage(device);
+  const state = createStore(() => INITIAL_STATE);
+  const runExclusively = createMutex();
+  let activeClient = null;
+
+  const replaceState = (values) => state.setState({ ...INITIAL_STATE, ...values });
+
+  const runTransition = (transition) =>
+    runExclusively(transition).catch((error) => state.setState({ status: 'failed', error }));
+
+  async function openSession({ member, organization }) {
+    const httpClient = createClient({
+      // A request that outlives its session must not carry the next member's token.
+      getToken: () => (activeClient === httpClient ? sessionStorage.getToken() : null),
+      onUnauthorized: (token) => activeClient === httpClient && expireSession(token),
+    });
+    activeClient = httpClient;
+    const services = await openMemberServices({ device, member, httpClient });
+    replaceState({ status: 'signedIn', account: { member, organization }, services });
+  }
+
+  /** Unmounts the signed-in screens, which saves their drafts, and then closes the store. */
+  async function closeSession({ nextState, shouldErase = false }) {
+    const { services } = state.getState();
+    activeClient = null;
+    replaceState(nextState);
+    await (shouldErase ? services?.destroy() : services?.close());
+  }
+
+  async function endSession({ reason, shouldErase }) {
+    const endedSession = { reason, email: state.getState().account.member.email };
+    await sessionStorage.clear();
+    await closeSession({ nextState: { status: 'signedOut', endedSession }, shouldErase });
+  }
+
+  function expireSession(refusedToken) {
+    return runTransition(async () => {
+      if (state.getState().status !== 'signedIn' || !sessionStorage.isCurrentToken(refusedToken)) return;
+      await endSession({ reason: 'unauthorized' });
+    });
+  }
+
+  async function revokeToken(tokenPromise) {
+    try {
+      const token = await tokenPromise;
+      await postLogout(createClient({ getToken: () => token }));
+    } catch (error) {
+      // Signing out works offline: the device forgets the token, which then expires on the server.
+      console.info(`The token was not revoked: ${error.message}`);
+    }
+  }
+
+  return {
+    state,
+    anonymousClient: createClient({}),
+    getToken: sessionStorage.getToken,
+
+    /** Opens the stored session, without the network. */
+    restore: () =>
+      runTransition(async () => {
+        await closeSession({ nextState: INITIAL_STATE });
+        const account = await sessionStorage.loadAccount();
+        if (account) await openSession(account);
+        else replaceState({ status: 'signedOut' });
+      }),
+
+    /** Closes the store and keeps the stored session, for another browser tab to open. */
+    suspend: () => runTransition(() => closeSession({ nextState: { status: 'suspended' } })),
+
+    /** Takes a `{token, member, organization}` from the server. For the signed-in member it only replaces the token. */
+    startSession: ({ token, member, organization }) =>
+      runTransition(async () => {
+        if (state.getState().status === 'suspended') return;
+        const isSameMember = state.getState().account?.member.id === member.id;
+        if (!isSameMember && state.getState().services) await closeSession({ nextState: INITIAL_STATE });
+        await sessionStorage.save({ token, member, organization });
+        if (isSameMember) state.setState({ account: { member, organization } });
+        else await openSession({ member, organization });
+      }),
+
+    /** Stores a newer `{member, organization}` of the signed-in member. */
+    saveAccount: (account) =>
+      runExclusively(async () => {
+        if (state.getState().account?.member.id !== account.member.id) return;
+        await sessionStorage.saveAccount(account);
+        state.setState({ account });
+      }),
+
+    /** Erases the member's data from the device, unless it holds unsynced work and `discardUnsyncedWork` is false. */
+    signOut: ({ discardUnsyncedWork = false } = {}) =>
+      runTransition(async () => {
+        const { services } = state.getState();
+        if (!services) return;
+        const tokenPromise = sessionStorage.getToken();
+        revokeToken(tokenPromise);
+        await Promise.allSettled([tokenPromise]);
+        await endSession({ reason: 'signOut', shouldErase: discardUnsyncedWork || !services.hasUnsyncedWork() });
+      }),
+  };
+}

@@ -1,0 +1,46 @@
+import { AppState } from 'react-native';
+import { createRecordStore } from '../../db/createRecordStore.js';
+import { createSyncEngine } from '../sync/createSyncEngine.js';
+
+/** Opens the member's record store and starts its sync engine, which also runs on reconnect and on foreground. */
+export async function openMemberServices({ device, member, httpClient }) {
+  const { storage, clock, generateId, files, network } = device;
+  const store = createRecordStore({ storage, member, clock, generateId });
+  await store.open();
+
+  const syncEngine = createSyncEngine({ store, httpClient, clock, files });
+  const unsubscribeFromNetwork = network.subscribe((isConnected) => syncEngine.setConnected(isConnected));
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') syncEngine.syncNow();
+  });
+  syncEngine.start();
+
+  async function stopSync() {
+    unsubscribeFromNetwork();
+    appStateSubscription.remove();
+    await syncEngine.stop();
+  }
+
+  return {
+    store,
+    syncEngine,
+    httpClient,
+
+    hasUnsyncedWork() {
+      const { pendingCount, rejectedCount } = store.state.getState();
+      return pendingCount + rejectedCount > 0;
+    },
+
+    async close() {
+      await stopSync();
+      await store.close();
+    },
+
+    /** Closes the services and erases the member's records, queue, drafts and photo files from the device. */
+    async destroy() {
+      await stopSync();
+      await store.destroy();
+      await files.removeDirectory(member.id);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { Platform } from 'react-native';
+import { createHttpClient } from '../api/createHttpClient.js';
+import { createSessionManager } from '../auth/createSessionManager.js';
+import { getApiBaseUrl } from '../config/getApiBaseUrl.js';
+import { createDevice } from '../device/createDevice.js';
+import { createPreferencesStore } from '../preferences/createPreferencesStore.js';
+import { createTabLock } from './createTabLock.js';
+
+let runningServices = null;
+
+function startAppServices() {
+  const device = createDevice();
+  const baseUrl = getApiBaseUrl();
+  const preferencesStore = createPreferencesStore(device);
+  const sessionManager = createSessionManager({
+    device,
+    createClient: (options) => createHttpClient({ baseUrl, ...options }),
+  });
+
+  async function restoreState() {
+    await preferencesStore.persist.rehydrate();
+    await sessionManager.restore();
+  }
+
+  const appServices = { device, preferencesStore, sessionManager };
+  if (Platform.OS !== 'web') {
+    restoreState();
+    return appServices;
+  }
+
+  const tabLock = createTabLock({
+    locks: navigator.locks,
+    channel: new BroadcastChannel('zafral-tabs'),
+    onAcquire: restoreState,
+    onBlock: sessionManager.suspend,
+  });
+  // Browsers offer locks, like GPS and offline loading, only to HTTPS pages and to localhost.
+  if (window.isSecureContext) tabLock.start();
+  return { ...appServices, tabLock, isInsecurePage: !window.isSecureContext };
+}
+
+/**
+ * Returns the services that live as long as the process, which may open a member's store only once. The first call
+ * builds them and begins to restore the preferences and the session.
+ */
+export function getAppServices() {
+  runningServices ??= startAppServices();
+  return runningServices;
+}
