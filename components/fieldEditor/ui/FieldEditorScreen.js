@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { useCanWrite } from '../../../services/auth/hooks.js';
+import { useRecord, useSyncStatus } from '../../../services/records/hooks.js';
+import { OwnerOnlyScreen } from '../../farmEditor/ui/OwnerOnlyScreen.js';
+import { LoadingScreen, NotFoundScreen } from '../../ui/index.js';
+import { FieldForm } from './FieldForm.js';
+
+/** Edits the field `fieldId`, or without it creates one in the plot `plotId`. */
+export function FieldEditorScreen({ fieldId, plotId }) {
+  const { t } = useTranslation('map');
+  const field = useRecord('field', fieldId);
+  const plot = useRecord('plot', fieldId ? field?.plotId : plotId);
+  const farm = useRecord('farm', plot?.farmId);
+  const canWrite = useCanWrite('field', fieldId ? 'update' : 'create');
+  const { isDownloading } = useSyncStatus();
+  const title = t(fieldId ? 'field.editTitle' : 'field.newTitle');
+
+  if (!canWrite) return <OwnerOnlyScreen title={title} />;
+  if (!farm) return isDownloading ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
+  return <FieldForm key={fieldId ?? plotId} title={title} field={field} plot={plot} farm={farm} />;
+}

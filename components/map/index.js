@@ -1,0 +1,3 @@
+export { BoundarySketch } from './ui/BoundarySketch.js';
+export { FarmMap } from './ui/FarmMap.js';
+export { FieldMiniMap } from './ui/FieldMiniMap.js';

@@ -1,0 +1,111 @@
+import { findLabelPosition } from '@zafral/domain/geometry/center.js';
+import { findNearestField } from '@zafral/domain/geometry/distance.js';
+import { computeOrientation, computePlanarDistance } from '@zafral/domain/geometry/planar.js';
+import { getInnerRings, getOuterRings, unwrapRing } from '@zafral/domain/geometry/rings.js';
+import { mergeWorldBoxes, toWorldPoint } from './mercator.js';
+import { createPixelBox, doBoxesOverlap, formatPixel } from './pixels.js';
+
+const SIMPLIFY_TOLERANCE_PX = 1;
+const TAP_TOLERANCE_PX = 16;
+const ROW_ANGLE_STEP_DEGREES = 6;
+
+/** Memoises `compute(field)`. Records are immutable, so an edited field is a new key. */
+function memoizeByField(compute) {
+  const cache = new WeakMap();
+  return (field) => {
+    if (!cache.has(field)) cache.set(field, compute(field));
+    return cache.get(field);
+  };
+}
+
+/** Winds parts one way and holes the other: under the nonzero rule, overlapping fields in one path do not cancel. */
+function windRing(points, isHole) {
+  let doubleArea = 0;
+  for (let index = 2; index < points.length; index += 1) {
+    doubleArea += computeOrientation(points[0], points[index - 1], points[index]);
+  }
+  return doubleArea < 0 === isHole ? points : points.reverse();
+}
+
+/** Returns `{rings, box}` in world coordinates; each ring is a flat array x0, y0, x1, y1... */
+export const getFieldShape = memoizeByField((field) => {
+  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  const projectRing = (ring, isHole) => {
+    const coordinates = new Float64Array(ring.length * 2);
+    windRing(unwrapRing(ring, field.boundary[0][0]).map(toWorldPoint), isHole).forEach(([x, y], index) => {
+      coordinates[index * 2] = x;
+      coordinates[index * 2 + 1] = y;
+      box.left = Math.min(box.left, x);
+      box.right = Math.max(box.right, x);
+      box.top = Math.min(box.top, y);
+      box.bottom = Math.max(box.bottom, y);
+    });
+    return coordinates;
+  };
+  const parts = getOuterRings(field).map((ring) => projectRing(ring, false));
+  return { rings: [...parts, ...getInnerRings(field).map((ring) => projectRing(ring, true))], box };
+});
+
+export const getLabelPosition = memoizeByField(findLabelPosition);
+
+/** Returns the direction in degrees of the longest edge, along which the texture of cane rows is drawn. */
+export const getRowAngle = memoizeByField((field) => {
+  const points = unwrapRing(field.boundary).map(toWorldPoint);
+  let longest = { length: 0, radians: 0 };
+  points.forEach((end, index) => {
+    const start = points.at(index - 1);
+    const length = computePlanarDistance(start, end);
+    if (length > longest.length) longest = { length, radians: Math.atan2(end[1] - start[1], end[0] - start[0]) };
+  });
+  const degrees = (longest.radians * 180) / Math.PI + 180;
+  return (Math.round(degrees / ROW_ANGLE_STEP_DEGREES) * ROW_ANGLE_STEP_DEGREES) % 180;
+});
+
+export function computeFieldsBox(fields) {
+  return mergeWorldBoxes(fields.map((field) => getFieldShape(field).box));
+}
+
+export function selectDrawnFields(fields, viewport) {
+  return fields.filter((field) => viewport.isBoxDrawn(getFieldShape(field).box));
+}
+
+/** Returns the fields whose bounding box is within `radiusPx` of the view point `pixel`. */
+export function selectFieldsNearPixel(fields, viewport, pixel, radiusPx) {
+  const searchBox = createPixelBox(pixel, 2 * radiusPx, 2 * radiusPx);
+  return fields.filter((field) => doBoxesOverlap(viewport.projectBox(getFieldShape(field).box), searchBox));
+}
+
+/** Returns the field under `pixel`, else the nearest one within the tap tolerance, else null. */
+export function findFieldAtPixel(fields, viewport, pixel) {
+  const candidates = selectFieldsNearPixel(fields, viewport, pixel, TAP_TOLERANCE_PX);
+  const nearest = findNearestField(viewport.toPosition(pixel), candidates);
+  return nearest && nearest.distanceM <= TAP_TOLERANCE_PX * viewport.metersPerPixel ? nearest.field : null;
+}
+
+/** Omits each vertex that is within `tolerancePx` of the last one kept. */
+function buildRingPath(coordinates, viewport, tolerancePx) {
+  let path = '';
+  let lastX = Infinity;
+  let lastY = Infinity;
+  for (let index = 0; index < coordinates.length; index += 2) {
+    const x = viewport.projectX(coordinates[index]);
+    const y = viewport.projectY(coordinates[index + 1]);
+    if (Math.abs(x - lastX) < tolerancePx && Math.abs(y - lastY) < tolerancePx) continue;
+    path += (index === 0 ? 'M' : 'L') + formatPixel(x, y);
+    lastX = x;
+    lastY = y;
+  }
+  return `${path}Z`;
+}
+
+/** Returns `[key, path]` pairs: one SVG path for all the fields with the same `getKey(field)`. */
+export function buildFieldPaths(fields, viewport, getKey, tolerancePx = SIMPLIFY_TOLERANCE_PX) {
+  const pathsByKey = new Map();
+  for (const field of fields) {
+    const key = getKey(field);
+    let path = pathsByKey.get(key) ?? '';
+    for (const ring of getFieldShape(field).rings) path += buildRingPath(ring, viewport, tolerancePx);
+    pathsByKey.set(key, path);
+  }
+  return [...pathsByKey];
+}

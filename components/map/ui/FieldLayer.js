@@ -1,0 +1,71 @@
+import { Fragment, memo, useId } from 'react';
+import { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { pickLabelColor } from '../../../styles/mapColors.js';
+import { useMapColors } from '../hooks/useMapColors.js';
+import { buildFieldPaths, getRowAngle, selectDrawnFields } from '../rendering/fieldShapes.js';
+import { layOutFieldLabels } from '../rendering/labels.js';
+import { useDrawnViewport } from './MapDrawing.js';
+import { MapLabel } from './MapLabel.js';
+
+const ROW_PITCH_PX = 6;
+const MAX_DETAIL_METERS_PER_PIXEL = 12;
+const MAX_TEXTURED_FIELD_COUNT = 150;
+
+function CaneRows({ fields }) {
+  const viewport = useDrawnViewport();
+  const colors = useMapColors();
+  const idPrefix = useId();
+  return buildFieldPaths(fields, viewport, getRowAngle).map(([angle, path]) => (
+    <Fragment key={angle}>
+      <Defs>
+        <Pattern
+          id={`${idPrefix}${angle}`}
+          width={ROW_PITCH_PX}
+          height={ROW_PITCH_PX}
+          patternUnits="userSpaceOnUse"
+          patternTransform={`rotate(${angle})`}
+        >
+          <Rect y={2} width={ROW_PITCH_PX} height={1.5} fill={colors.caneRow} />
+        </Pattern>
+      </Defs>
+      <Path d={path} fill={`url(#${idPrefix}${angle})`} />
+    </Fragment>
+  ));
+}
+
+/** Draws `fields` as one path per colour. Without `getFillColor` they are muted, as the context of another field. */
+export const FieldLayer = memo(function FieldLayer({ fields, getFillColor, hasLabels = true }) {
+  const viewport = useDrawnViewport();
+  const colors = useMapColors();
+  const drawnFields = selectDrawnFields(fields, viewport);
+  const getColor = getFillColor ?? (() => colors.neighborFill);
+  const isDetailed = viewport.metersPerPixel <= MAX_DETAIL_METERS_PER_PIXEL;
+  const outline = {
+    stroke: getFillColor ? colors.fieldOutline : colors.neighborOutline,
+    strokeWidth: isDetailed ? 1 : 0.4,
+    strokeLinejoin: 'round',
+  };
+
+  return (
+    <>
+      {buildFieldPaths(drawnFields, viewport, getColor).map(([color, path]) => (
+        <Path key={color} d={path} fill={color} {...outline} />
+      ))}
+      {getFillColor && isDetailed && drawnFields.length <= MAX_TEXTURED_FIELD_COUNT && (
+        <CaneRows fields={drawnFields} />
+      )}
+      {hasLabels &&
+        layOutFieldLabels(drawnFields, viewport).map((label) => {
+          const fillColor = getColor(label.field);
+          return (
+            <MapLabel
+              key={label.field.id}
+              label={label}
+              color={pickLabelColor(fillColor)}
+              backgroundColor={fillColor}
+            />
+          );
+        })}
+    </>
+  );
+});
