@@ -8,7 +8,7 @@ const REMOVED_VALUE = '';
 
 export class StorageError extends Error {
   constructor(cause) {
-    super(`Device storage failed: ${cause.message}`, { cause });
+    super(`Device storage failed: ${cause.name}: ${cause.message}`, { cause });
     this.name = 'StorageError';
     this.code = 'storage_failed';
   }

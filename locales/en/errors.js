@@ -47,4 +47,5 @@ export default {
   net_not_positive: 'The tare must be less than the gross weight.',
   date_in_future: 'The date cannot be after tomorrow.',
   duplicate_ticket: 'Ticket {{ticket}} is already recorded on this front.',
+  photo_file_missing: 'Its file is no longer on this device.',
 };

@@ -47,4 +47,5 @@ export default {
   net_not_positive: 'La tara debe ser menor que el peso bruto.',
   date_in_future: 'La fecha no puede ser posterior a mañana.',
   duplicate_ticket: 'El boleto {{ticket}} ya está registrado en este frente.',
+  photo_file_missing: 'Su archivo ya no está en este dispositivo.',
 };

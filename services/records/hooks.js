@@ -1,6 +1,7 @@
 import { useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { serializeQuery } from '../../db/createRecordStore.js';
 import { RecordsContext } from './RecordsProvider.js';
 
 const NO_RECORDS = Object.freeze([]);
@@ -36,7 +37,7 @@ export function useRecords(typeName, where) {
  */
 export function useRecordQuery(typeName, query) {
   const store = useRecordStore();
-  const queryKey = query ? JSON.stringify([typeName, query], (_key, value) => value ?? null) : null;
+  const queryKey = query ? serializeQuery([typeName, query]) : null;
   const [result, setResult] = useState(null);
 
   useEffect(() => {

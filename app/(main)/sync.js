@@ -1,0 +1,5 @@
+import { SyncScreen } from '../../components/sync/ui/SyncScreen.js';
+
+export default function SyncRoute() {
+  return <SyncScreen />;
+}

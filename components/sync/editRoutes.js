@@ -1,0 +1,27 @@
+const createEditRoute = (segment) => (record) => `/${segment}/${record.id}/edit`;
+const getCalendarRoute = ({ fieldId }) => `/fields/${fieldId}/calendar`;
+
+const EDIT_ROUTES = {
+  farm: createEditRoute('farms'),
+  plot: createEditRoute('plots'),
+  field: createEditRoute('fields'),
+  crew: createEditRoute('crews'),
+  machine: createEditRoute('machines'),
+  implement: createEditRoute('implements'),
+  product: createEditRoute('products'),
+  planTemplate: createEditRoute('templates'),
+  harvestFront: createEditRoute('fronts'),
+  task: createEditRoute('tasks'),
+  inspection: createEditRoute('inspections'),
+  delivery: createEditRoute('deliveries'),
+  worker: ({ crewId }) => `/crews/${crewId}`,
+  fieldPlan: getCalendarRoute,
+  calendarItem: getCalendarRoute,
+  yieldEstimate: ({ fieldId }) => `/fields/${fieldId}/estimate`,
+  progressEntry: ({ taskId }) => `/tasks/${taskId}`,
+  inputApplication: ({ taskId }) => `/tasks/${taskId}/edit`,
+  machineLog: ({ machineId }) => `/machines/${machineId}`,
+};
+
+/** Returns the route of the screen that edits `record`, or null when its type has none. */
+export const getEditRoute = (typeName, record) => EDIT_ROUTES[typeName]?.(record) ?? null;
