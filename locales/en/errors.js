@@ -33,6 +33,8 @@ export default {
   immutable_property: 'This cannot be moved there.',
   record_in_use: 'This has history, so it cannot be deleted. Archive, cancel or close it instead.',
   last_owner: 'The organisation needs an owner. Make someone else an owner first.',
+  time_in_future: 'This date and time have not come yet.',
+  photo_undecodable: 'That file could not be read as a photo. Choose a JPEG, PNG or WebP image.',
   spittle_exceeds_sample: 'Stems with spittle cannot be more than stems sampled.',
   invalid_transition: 'This change of status is not possible. Reopen it first.',
   area_incomplete:

@@ -33,6 +33,8 @@ export default {
   immutable_property: 'Esto no se puede mover allí.',
   record_in_use: 'Tiene historial y no se puede eliminar. Puedes archivarlo, cancelarlo o cerrarlo.',
   last_owner: 'La organización necesita un propietario. Nombra a otro primero.',
+  time_in_future: 'Esa fecha y hora aún no han llegado.',
+  photo_undecodable: 'Ese archivo no se pudo leer como foto. Elige una imagen JPEG, PNG o WebP.',
   spittle_exceeds_sample: 'Los tallos con salivazo no pueden ser más que los muestreados.',
   invalid_transition: 'Este cambio de estado no es posible. Reábrela primero.',
   area_incomplete:

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { InspectionScreen } from '../../../../components/inspections/ui/InspectionScreen.js';
+
+export default function InspectionRoute() {
+  const { inspectionId } = useLocalSearchParams();
+  return <InspectionScreen inspectionId={inspectionId} />;
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useErrorMessage } from '../../../services/i18n/index.js';
+import { useRecordStore } from '../../../services/records/hooks.js';
+import { Badge, Button, Column, Row, Text, useToast } from '../../ui/index.js';
+import { PhotoThumbnail } from './PhotoThumbnail.js';
+import { PhotoViewer } from './PhotoViewer.js';
+
+const UPLOAD_BADGES = {
+  pending: { tone: 'warning', icon: 'cloud-upload-outline' },
+  uploaded: { tone: 'success', icon: 'cloud-check-outline' },
+  failed: { tone: 'danger', icon: 'cloud-alert' },
+};
+
+function RetryButton({ photoId }) {
+  const { t } = useTranslation('inspections');
+  const store = useRecordStore();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const retryUpload = () =>
+    store.retryRecord('photo', photoId).catch((error) => showToast(getErrorMessage(error), { tone: 'danger' }));
+  return <Button compact variant="secondary" icon="refresh" label={t('photos.retry')} onPress={retryUpload} />;
+}
+
+/** Saved photos with their captions and upload states. */
+export function PhotoGrid({ photos, timeZone }) {
+  const { t } = useTranslation('inspections');
+  const [openIndex, setOpenIndex] = useState(null);
+  return (
+    <Row wrap gap="md" align="flex-start" justify="space-between">
+      {photos.map((photo, index) => {
+        const { uploadState = 'uploaded' } = photo;
+        return (
+          <Column key={photo.id} gap="sm" style={styles.tile}>
+            <PhotoThumbnail
+              photo={photo}
+              number={index + 1}
+              onPress={() => setOpenIndex(index)}
+              style={styles.thumbnail}
+            />
+            <Badge label={t(`photos.uploadState.${uploadState}`)} {...UPLOAD_BADGES[uploadState]} />
+            {photo.caption ? (
+              <Text variant="caption" numberOfLines={3}>
+                {photo.caption}
+              </Text>
+            ) : null}
+            {uploadState === 'failed' && <RetryButton photoId={photo.id} />}
+          </Column>
+        );
+      })}
+      <PhotoViewer photos={photos} index={openIndex} timeZone={timeZone} onIndexChange={setOpenIndex} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { width: '47.5%' }, thumbnail: { aspectRatio: 4 / 3 } });
