@@ -1,6 +1,7 @@
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { markRejected } from './queue/entries.js';
 import { settleArrivals, settleResults } from './queue/settleEntries.js';
+import { getGenerationNamespace } from './storage/openConfirmedRecords.js';
 import { setChange } from './view/createLayer.js';
 
 /** Drops the properties that depend on the date, which would be stale on the device. */
@@ -34,8 +35,15 @@ function collectChanges(entries, { results = [], changes = {}, deletions = [] })
   return changesByType;
 }
 
+/** A download that starts again lists no earlier deletions, so what an interrupted first page left must go. */
+async function removeUncommittedRecords(replica) {
+  const removedCount = await replica.documents.removeByPrefix(getGenerationNamespace(replica.manifest.generation));
+  if (removedCount > 0) await replica.reopenConfirmed();
+}
+
 /** Stores a `/sync` reply: its records, the settled queue and the cursor. */
 export async function applyReply(replica, reply) {
+  if (replica.manifest.cursor === null) await removeUncommittedRecords(replica);
   const { queue, manifest, clock, generateId } = replica;
   const changesByType = collectChanges(queue.entries, reply);
   const { cursor, hasMore } = reply;

@@ -131,8 +131,8 @@ export async function openReplica({ documents, member, clock, generateId, onChan
 
   const writeManifest = (manifestChanges) => writePlans([], replica.queue, manifestChanges);
 
-  /** Switches to the confirmed records of the generation in `manifestChanges`. */
-  async function switchGeneration(manifestChanges) {
+  /** Reads the confirmed records again, from another generation when `manifestChanges` names one. */
+  async function reopenConfirmed(manifestChanges) {
     const nextConfirmed = await openConfirmedRecords(documents, { ...replica.manifest, ...manifestChanges });
     await writeManifest(manifestChanges);
     replica.confirmed = nextConfirmed;
@@ -148,6 +148,6 @@ export async function openReplica({ documents, member, clock, generateId, onChan
     appendToQueue,
     writeConfirmed,
     writeManifest,
-    switchGeneration,
+    reopenConfirmed,
   });
 }

@@ -9,7 +9,7 @@ export const isResetting = ({ manifest }) => manifest.staleGenerations.length > 
 
 export function beginReset(replica) {
   const { generation, staleGenerations } = replica.manifest;
-  return replica.switchGeneration({
+  return replica.reopenConfirmed({
     generation: generation + 1,
     staleGenerations: [generation, ...staleGenerations],
     cursor: null,

@@ -33,7 +33,7 @@ export function settleResults(entries, results, generateId) {
     const earlierRejection = result && rejectedByKey.get(key);
     let settledEntry = result ? settleEntry(entry, result) : entry;
 
-    if (earlierRejection && result.status === 'applied') {
+    if (earlierRejection && (result.status === 'applied' || result.hasConflict)) {
       // A mutation carries the whole record, so this one replaces the rejected ones before it.
       for (const { id } of findRecordEntries(settledEntries, earlierRejection.id)) obsoleteIds.add(id);
       rejectedByKey.delete(key);

@@ -107,9 +107,11 @@ export function createDocumentStore(storage, prefix) {
     await Promise.allSettled([removeKeys(documents.flatMap(({ obsoleteKeys }) => obsoleteKeys))]);
   }
 
+  /** Resolves to the number of keys removed. */
   async function removeByPrefix(namePrefix) {
-    const keys = await callStorage('getAllKeys');
-    await removeKeys(keys.filter((key) => key.startsWith(prefix + namePrefix)));
+    const keys = (await callStorage('getAllKeys')).filter((key) => key.startsWith(prefix + namePrefix));
+    await removeKeys(keys);
+    return keys.length;
   }
 
   return {

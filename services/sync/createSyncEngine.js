@@ -123,9 +123,9 @@ export function createSyncEngine({ store, httpClient, clock, files, compress = g
       if (isNowConnected === isConnected) return;
       isConnected = isNowConnected;
       state.setState({ isOnline: isConnected });
-      if (!isConnected || !unsubscribeFromStore) return;
       // A request sent on the previous network would wait for its timeout.
       abortController?.abort();
+      if (!isConnected || !unsubscribeFromStore) return;
       failureCount = 0;
       syncNow();
     },
