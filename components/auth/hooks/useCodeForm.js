@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { z } from 'zod';
 import { verifyCode } from '../../../services/api/accountApi.js';
 import { useDraftForm } from '../../forms/index.js';
-import { assignErrorPath } from '../assignErrorPath.js';
 import { useAuthFlow } from './useAuthFlow.js';
 
 export function useCodeForm({ email, purpose }) {
@@ -28,7 +27,7 @@ export function useCodeForm({ email, purpose }) {
     defaultValues: { code: '', password: '', organizationName },
     async onSubmit(values) {
       const body = { email, name, password, declineInvite: isDecliningInvite, ...values };
-      await flow.startSession(await verifyCode(flow.httpClient, body).catch(assignErrorPath));
+      await flow.startSession(await verifyCode(flow.httpClient, body));
     },
   });
 

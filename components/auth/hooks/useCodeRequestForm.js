@@ -1,6 +1,5 @@
 import { codeRequestSchema } from '@zafral/domain/accounts/schemas.js';
 import { useDraftForm } from '../../forms/index.js';
-import { assignErrorPath } from '../assignErrorPath.js';
 import { useAuthFlow } from './useAuthFlow.js';
 import { useCodeSender } from './useCodeSender.js';
 
@@ -11,7 +10,7 @@ export function useCodeRequestForm(purpose) {
     schema: codeRequestSchema,
     defaultValues: { email: flow.typedValues.email ?? '' },
     async onSubmit({ email }) {
-      await sendCode(email).catch(assignErrorPath);
+      await sendCode(email);
       flow.openCodeScreen(purpose, { email });
     },
   });

@@ -5,7 +5,6 @@ import { updateAccount, verifyCode } from '../../../services/api/accountApi.js';
 import { useSession, useSessionManager } from '../../../services/auth/hooks.js';
 import { useSyncEngine } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { assignErrorPath } from '../assignErrorPath.js';
 import { useCodeSender } from './useCodeSender.js';
 
 const codeFormSchema = z.object({ code: codeSchema });
@@ -24,10 +23,10 @@ export function useEmailVerification({ onVerified }) {
     async onSubmit({ email }) {
       // The synced member record lags behind a correction; the stored account does not.
       if (email !== sessionManager.state.getState().account.member.email) {
-        await sessionManager.saveAccount(await updateAccount(httpClient, { email }).catch(assignErrorPath));
+        await sessionManager.saveAccount(await updateAccount(httpClient, { email }));
         syncEngine.syncNow();
       }
-      await sendCode(email).catch(assignErrorPath);
+      await sendCode(email);
       setCodeRecipient(email);
     },
   });
@@ -37,7 +36,7 @@ export function useEmailVerification({ onVerified }) {
     defaultValues: { code: '' },
     async onSubmit({ code }) {
       // The request carries the member's token, so the server keeps their other sessions.
-      const session = await verifyCode(httpClient, { email: codeRecipient, code }).catch(assignErrorPath);
+      const session = await verifyCode(httpClient, { email: codeRecipient, code });
       await sessionManager.startSession(session);
     },
     onSaved: onVerified,

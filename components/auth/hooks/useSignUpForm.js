@@ -2,7 +2,6 @@ import { signupSchema } from '@zafral/domain/accounts/schemas.js';
 import { postSignUp } from '../../../services/api/accountApi.js';
 import { usePreferences } from '../../../services/preferences/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { assignErrorPath } from '../assignErrorPath.js';
 import { useAuthFlow } from './useAuthFlow.js';
 
 export function useSignUpForm() {
@@ -12,7 +11,7 @@ export function useSignUpForm() {
     schema: signupSchema,
     defaultValues: { name: '', organizationName: '', email: flow.typedValues.email ?? '', password: '' },
     async onSubmit(values) {
-      const response = await postSignUp(flow.httpClient, { ...values, language }).catch(assignErrorPath);
+      const response = await postSignUp(flow.httpClient, { ...values, language });
       await flow.continueFlow(response, 'invite', values);
     },
   });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { inviteMember } from '../../../services/api/memberApi.js';
 import { useHttpClient } from '../../../services/auth/hooks.js';
 import { useSyncEngine } from '../../../services/records/hooks.js';
-import { assignErrorPath } from '../../auth/assignErrorPath.js';
 import { SUBMIT_CANCELLED, useDraftForm } from '../../forms/index.js';
 import { useToast } from '../../ui/index.js';
 
@@ -17,7 +16,7 @@ export function useInviteForm({ onInvited }) {
   const [isVerifying, setIsVerifying] = useState(false);
 
   function handleRefusal(error) {
-    if (error.code !== 'email_not_verified') return assignErrorPath(error);
+    if (error.code !== 'email_not_verified') throw error;
     setIsVerifying(true);
     return SUBMIT_CANCELLED;
   }

@@ -2,6 +2,8 @@ import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
 import { useSessionState } from '../../../services/auth/hooks.js';
 import { SignedInProvider } from '../../../services/auth/SignedInProvider.js';
+import { useInspectionRecovery } from '../../inspections/hooks/useInspectionRecovery.js';
+import { SyncNotices } from '../../sync/ui/SyncNotices.js';
 import { useAccountLanguageSync } from '../hooks/useAccountLanguageSync.js';
 import { useCurrentHref } from '../hooks/useCurrentHref.js';
 
@@ -16,6 +18,7 @@ function SignInRedirect({ shouldReturn }) {
 /** Hosts the hooks that run for as long as a member is signed in, without rendering the navigator again. */
 function SessionEffects() {
   useAccountLanguageSync();
+  useInspectionRecovery();
   return null;
 }
 
@@ -26,6 +29,7 @@ export function MainNavigator() {
   return (
     <SignedInProvider account={account} services={services}>
       <SessionEffects />
+      <SyncNotices />
       <Stack screenOptions={SCREEN_OPTIONS} />
     </SignedInProvider>
   );

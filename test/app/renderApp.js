@@ -1,0 +1,47 @@
+import { act, cleanup, render } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { AppProviders } from '../../components/shell/ui/AppProviders.js';
+import { RootNavigator } from '../../components/shell/ui/RootNavigator.js';
+import { useCurrentHref } from '../../components/shell/hooks/useCurrentHref.js';
+import { useEffect } from 'react';
+import { addCleanup } from './cleanups.js';
+import { createSignedInServices, createTestServices } from './createTestServices.js';
+
+const routeModules = getMockContext('app');
+
+/** The path of each file under app/, such as './(main)/members.js'. */
+export const ROUTE_FILES = routeModules.keys();
+
+function HrefReporter({ onChange }) {
+  const href = useCurrentHref();
+  useEffect(() => {
+    onChange(href);
+  }, [href, onChange]);
+  return null;
+}
+
+/**
+ * Renders the whole app at `href`, a path or a function of the services. Only the root layout is replaced, to hand in
+ * the services of `createSignedInServices`; `role: null` starts signed out. Resolves to them, with `getHref()`.
+ */
+export async function renderApp(href, options = {}) {
+  const services = await (options.role === null ? createTestServices(options) : createSignedInServices(options));
+  const reportHref = jest.fn();
+
+  function RootLayout() {
+    return (
+      <AppProviders appServices={services}>
+        <HrefReporter onChange={reportHref} />
+        <RootNavigator />
+      </AppProviders>
+    );
+  }
+  const loadRoute = (file) => (file === './_layout.js' ? { default: RootLayout } : routeModules(file));
+  loadRoute.keys = () => ROUTE_FILES;
+
+  render(<ExpoRoot context={loadRoute} location={typeof href === 'function' ? href(services) : href} />);
+  addCleanup(cleanup);
+  await act(async () => {});
+  return { ...services, getHref: () => reportHref.mock.lastCall[0] };
+}

@@ -1,0 +1,18 @@
+import { format } from 'node:util';
+import { runCleanups } from './cleanups.js';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// A console error fails the test. A test that expects one calls `console.error.mockClear()` after asserting on it.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+afterEach(async () => {
+  await runCleanups();
+  const messages = console.error.mock.calls.map((parameters) => format(...parameters));
+  console.error.mockRestore();
+  expect(messages).toEqual([]);
+});
