@@ -1,8 +1,14 @@
+import { createAccountRepository } from '../accounts/createAccountRepository.js';
+import { createRecordRepository } from '../records/createRecordRepository.js';
+
 const HEALTH_TIMEOUT_MS = 3000;
 
 /** Binds every repository to `queryable`: the pool, or the client of one transaction. */
-function bindRepositories(_queryable) {
-  return {};
+function bindRepositories(queryable) {
+  return {
+    records: createRecordRepository(queryable),
+    accounts: createAccountRepository(queryable),
+  };
 }
 
 /** Creates the PostgreSQL repositories. A call outside `runTransaction` commits on its own. */

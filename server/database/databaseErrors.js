@@ -25,7 +25,3 @@ export function isDatabaseUnavailable(error) {
 
 /** Whether PostgreSQL refused a value itself (SQLSTATE class 22), as it does a NUL character or a numeric overflow. */
 export const isDataException = (error) => error instanceof pg.DatabaseError && error.code.startsWith('22');
-
-/** Whether PostgreSQL refused the login (SQLSTATE class 28), or asked for a password that the URL lacks. */
-export const isLoginRefused = (error) =>
-  error instanceof pg.DatabaseError ? error.code.startsWith('28') : error.message.startsWith('SASL');

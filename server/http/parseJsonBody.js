@@ -10,6 +10,9 @@ const parseJson = express.json({ limit: MAX_JSON_BYTES });
 
 const hasBody = ({ headers }) => headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
 
+const createMalformedBodyError = () =>
+  new HttpError('malformed_request', [], { message: 'The body is not a well-formed JSON object.' });
+
 // The parser's own errors quote the body, so they are neither returned nor logged.
 function translateParserError({ status }) {
   if (status === 413) {
@@ -17,7 +20,7 @@ function translateParserError({ status }) {
     return new HttpError('payload_too_large', [], { message });
   }
   if (status === 415) return new HttpError('unsupported_media_type');
-  return new HttpError('malformed_request', [], { message: 'The body is not a well-formed JSON object.' });
+  return createMalformedBodyError();
 }
 
 /** Sets `request.body` to the parsed JSON body, or to `{}` when there is none. Any other content type gets 415. */
@@ -27,6 +30,7 @@ export function parseJsonBody(request, response, next) {
   }
   parseJson(request, response, (error) => {
     request.body ??= {};
-    next(error && translateParserError(error));
+    if (error) return next(translateParserError(error));
+    return Array.isArray(request.body) ? next(createMalformedBodyError()) : next();
   });
 }

@@ -15,11 +15,15 @@ function setCacheHeaders(response, filePath) {
 export function createWebAppRouter(webDirectory) {
   const router = Router();
 
-  router.get('/{*route}', (request, response, next) => {
-    // The service worker's scope ends in a slash, so the address without it would not load offline.
-    if (request.originalUrl === request.baseUrl) return response.redirect(`${request.baseUrl}/`);
+  // A path with no file extension is one of the app's own routes.
+  router.get('/{*route}', (request, _response, next) => {
     if (!FILE_EXTENSION_PATTERN.test(request.path)) request.url = '/index.html';
-    return next();
+    next();
+  });
+  // The default scope of a service worker ends in a slash, which would leave out /app itself.
+  router.get('/sw.js', (request, response, next) => {
+    response.set('Service-Worker-Allowed', request.baseUrl);
+    next();
   });
   router.use(
     serveCompressedFiles(webDirectory, {

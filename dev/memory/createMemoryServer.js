@@ -1,0 +1,23 @@
+import { startTemporaryServer } from '../startTemporaryServer.js';
+import { createMemoryAccountRepository } from './accountRepository.js';
+import { createMemoryRecordRepository } from './recordRepository.js';
+
+/** The in-memory counterpart of `createRepositories`. Transactions run one at a time, and are not rolled back. */
+export function createMemoryRepositories() {
+  const records = createMemoryRecordRepository();
+  const repositories = { records, accounts: createMemoryAccountRepository(records) };
+  let lastTransaction = Promise.resolve();
+
+  return {
+    ...repositories,
+    runTransaction(operation) {
+      const runOperation = () => operation(repositories);
+      lastTransaction = lastTransaction.then(runOperation, runOperation);
+      return lastTransaction;
+    },
+    checkHealth: async () => undefined,
+  };
+}
+
+/** Serves the real routes with no database. Takes and returns what `startTemporaryServer` does. */
+export const createMemoryServer = (overrides) => startTemporaryServer(createMemoryRepositories(), overrides);

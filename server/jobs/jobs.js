@@ -1,0 +1,4 @@
+import { pruneExpiredRows } from '../accounts/pruneExpiredRows.js';
+
+/** The jobs of a running server. See `scheduleJobs`. */
+export const JOBS = [{ name: 'pruneExpiredRows', pattern: '17 * * * *', run: pruneExpiredRows }];
