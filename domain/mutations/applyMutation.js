@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { ERASED_POSITIONS } from '../accounts/erasure.js';
 import { createRuleError } from '../errors.js';
 import { deriveId } from '../ids.js';
 import { canWrite } from '../records/permissions.js';
@@ -61,6 +62,12 @@ function applyUpdate(mutation, current, batch) {
   return { status: 'applied', hasConflict, appliedRecord };
 }
 
+/** An edit that was queued before the author deleted their account must not bring their position back. */
+function omitErasedPosition(mutation, current) {
+  if (current.authorId !== null) return mutation;
+  return { ...mutation, values: { ...mutation.values, ...ERASED_POSITIONS[mutation.type.name] } };
+}
+
 function checkDeletion(type, record, batch) {
   type.checkDeletion?.(record, batch);
   for (const { referrerType, property, onDelete, blocksDeletion } of INCOMING_REFERENCES[type.name]) {
@@ -86,7 +93,7 @@ export function applyMutation(mutation, batch) {
   }
   checkPermission(mutation, current, batch);
   if (mutation.valuesError) throw mutation.valuesError;
-  if (operation === 'update') return applyUpdate(mutation, current, batch);
+  if (operation === 'update') return applyUpdate(omitErasedPosition(mutation, current), current, batch);
 
   if (source !== 'replay') checkDeletion(type, current, batch);
   eraseRecord(records, type, current, isOnDevice);

@@ -179,3 +179,14 @@ test('text that PostgreSQL cannot store and oversized arrays are refused by name
     ['invalid_text', 'invalid_text', undefined, 'too_many'],
   );
 });
+
+test('an edit does not restore the position of a record with no author', async () => {
+  const { owner, fieldId, addRecord, editRecord } = await createTestFarm();
+  const { id } = await addRecord(
+    'inspection',
+    { fieldId, at: AT },
+    { source: 'system', actor: { orgId: owner.orgId } },
+  );
+  const { lat, lng, notes } = await editRecord('inspection', id, { lat: 3.5, lng: -76.3, notes: 'Edited' }, SYNC);
+  assert.deepEqual([lat, lng, notes], [null, null, 'Edited']);
+});
