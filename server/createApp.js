@@ -10,6 +10,10 @@ import { parseJsonBody } from './http/parseJsonBody.js';
 import { createRequestLog } from './http/requestLog.js';
 import { setSecurityHeaders } from './http/securityHeaders.js';
 import { createWebAppRouter } from './http/webApp.js';
+import { createOpenApiRouter } from './openapi/routes.js';
+import { createPhotoRouter } from './photos/routes.js';
+import { createRecordRouter } from './records/routes.js';
+import { createSyncRouter } from './sync/routes.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
@@ -40,14 +44,18 @@ export function createApp(dependencies) {
     });
     response.json({ status: 'ok' });
   });
+  app.use(createOpenApiRouter());
   app.use('/auth', createAuthRouter(dependencies));
 
   // Every route below needs a token, which is checked before any body is read.
   app.use(createAuthenticator(dependencies));
 
+  app.use(createPhotoRouter(dependencies));
   // Routers that read multipart bodies go above this line.
   app.use(parseJsonBody);
+  app.use(createSyncRouter(dependencies));
   app.use(createAccountRouter(dependencies));
+  app.use(createRecordRouter(dependencies));
 
   app.use(() => {
     throw new HttpError('not_found');

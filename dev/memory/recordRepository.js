@@ -29,10 +29,7 @@ function createMediaQueue() {
   const dueTimes = new Map();
   return {
     async queueMediaDeletions(storageKeys, dueAt) {
-      for (const storageKey of storageKeys) if (!dueTimes.has(storageKey)) dueTimes.set(storageKey, dueAt);
-    },
-    async rescheduleMediaDeletion(storageKey, dueAt) {
-      if (dueTimes.has(storageKey)) dueTimes.set(storageKey, dueAt);
+      for (const storageKey of storageKeys) dueTimes.set(storageKey, dueAt);
     },
     cancelMediaDeletion: async (storageKey) => dueTimes.delete(storageKey),
     async claimMediaDeletions(now, maxCount) {

@@ -10,6 +10,7 @@ export default {
   email_undeliverable: 'Mail cannot be delivered to this address. Check its spelling.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
   mail_unavailable: 'The email could not be sent. Try again in a few minutes.',
+  media_unavailable: 'The server could not store the photo. Try again in a few minutes.',
   service_unavailable: 'The server is not available. Try again in a few minutes.',
   internal_error: 'The server had a problem. Try again in a few minutes.',
   payload_too_large: 'This is too large to send.',

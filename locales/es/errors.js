@@ -10,6 +10,7 @@ export default {
   email_undeliverable: 'No se puede enviar correo a esta dirección. Revisa que esté bien escrita.',
   rate_limited: 'Demasiados intentos. Espera un rato e inténtalo de nuevo.',
   mail_unavailable: 'No se pudo enviar el correo. Inténtalo en unos minutos.',
+  media_unavailable: 'El servidor no pudo guardar la foto. Inténtalo en unos minutos.',
   service_unavailable: 'El servidor no está disponible. Inténtalo en unos minutos.',
   internal_error: 'El servidor tuvo un problema. Inténtalo en unos minutos.',
   payload_too_large: 'Esto es demasiado grande para enviarlo.',

@@ -27,6 +27,7 @@ export const ERROR_CATALOGUE = {
   internal_error: { status: 500, message: 'The server failed to handle the request.' },
 
   service_unavailable: { status: 503, message: 'The database is unavailable.', retryAfterSeconds: 5 },
+  media_unavailable: { status: 503, message: 'The media directory cannot be written.', retryAfterSeconds: 60 },
   mail_unavailable: { status: 503, message: 'The mail server is unavailable.', retryAfterSeconds: 60 },
 };
 

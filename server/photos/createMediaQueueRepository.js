@@ -1,19 +1,13 @@
 /** The queue of storage keys whose files must be removed. Times are epoch milliseconds. */
 export function createMediaQueueRepository(queryable) {
   return {
+    /** A key that is already queued takes the new `dueAt`. */
     async queueMediaDeletions(storageKeys, dueAt) {
       await queryable.query(
-        'INSERT INTO media_deletions (storage_key, due_at) SELECT unnest($1::text[]), $2 ON CONFLICT DO NOTHING',
+        `INSERT INTO media_deletions (storage_key, due_at) SELECT unnest($1::text[]), $2
+         ON CONFLICT (storage_key) DO UPDATE SET due_at = excluded.due_at`,
         [storageKeys, new Date(dueAt)],
       );
-    },
-
-    /** Does nothing when `storageKey` is not queued. */
-    async rescheduleMediaDeletion(storageKey, dueAt) {
-      await queryable.query('UPDATE media_deletions SET due_at = $2 WHERE storage_key = $1', [
-        storageKey,
-        new Date(dueAt),
-      ]);
     },
 
     /** Returns whether `storageKey` was still queued. */

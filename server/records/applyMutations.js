@@ -6,13 +6,14 @@ import { separateRepeatedMutations } from './repeatedMutations.js';
 
 const NEW_ORGANIZATION_STATE = { changeNumber: 0 };
 
-/** Locks the organisation until the transaction ends, and returns its `{syncEpoch, changeNumber}`. */
-export async function lockSyncState(repositories, orgId) {
-  const syncState = await repositories.records.lockOrganization(orgId);
-  // The organisation was deleted after the request's token was checked.
+/** An organisation has no `syncState` when it was deleted after the request's token was checked. */
+export function requireSyncState(syncState) {
   if (!syncState) throw new HttpError('unauthorized');
   return syncState;
 }
+
+/** Locks the organisation until the transaction ends, and returns its `{syncEpoch, changeNumber}`. */
+export const lockSyncState = async ({ records }, orgId) => requireSyncState(await records.lockOrganization(orgId));
 
 const isOrganizationCreation = ({ source, mutations: [first] }) =>
   source === 'system' && first?.recordType === 'organization' && first.operation === 'create';

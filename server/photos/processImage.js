@@ -1,0 +1,37 @@
+import { createRuleError } from '@zafral/domain/errors.js';
+import sharp from 'sharp';
+
+import { HttpError } from '../http/HttpError.js';
+
+const MAX_MEGAPIXELS = 110;
+const THUMBNAIL_SIZE_PX = 480;
+const EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp' };
+
+// No upload is decoded twice, so the operation cache would only hold memory.
+sharp.cache(false);
+
+function throwUnsupportedImage(cause) {
+  const message = 'The file is not a complete JPEG, PNG or WebP image.';
+  throw new HttpError('unsupported_media_type', [], { message, cause });
+}
+
+/** Judges `bytes` by their content, and returns `{extension, thumbnail}`. The size is checked before any decoding. */
+export async function processImage(bytes) {
+  if (bytes.length === 0) throwUnsupportedImage();
+  // Some phone cameras write JPEG files that decode correctly, but with a warning.
+  const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false, autoOrient: true });
+  const { format, width, height } = await image.metadata().catch(throwUnsupportedImage);
+  if (!EXTENSIONS[format]) throwUnsupportedImage();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    const message = `The image is ${width} x ${height} pixels; the limit is ${MAX_MEGAPIXELS} megapixels`;
+    throw createRuleError('too_big', 'file', message, { maximum: MAX_MEGAPIXELS });
+  }
+
+  const thumbnail = await image
+    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 70 })
+    .toBuffer()
+    .catch(throwUnsupportedImage);
+  return { extension: EXTENSIONS[format], thumbnail };
+}

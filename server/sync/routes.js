@@ -1,0 +1,14 @@
+import { parseWithSchema } from '@zafral/domain/errors.js';
+import { Router } from 'express';
+
+import { syncRequestSchema } from './schemas.js';
+import { serializeReply } from './serializeReply.js';
+import { synchronize } from './synchronize.js';
+
+export function createSyncRouter(dependencies) {
+  return Router().post('/sync', async ({ actor, body }, response) => {
+    const syncRequest = parseWithSchema(syncRequestSchema, body);
+    const reply = await synchronize(dependencies, actor, syncRequest);
+    response.type('json').send(serializeReply(reply, syncRequest.mutations, dependencies.clock.now()));
+  });
+}

@@ -1,0 +1,66 @@
+import { instantSchema } from '@zafral/domain/records/schemaParts.js';
+
+import { decodeCursor, encodeCursor } from '../http/cursor.js';
+import { sweepDeletedMedia } from '../photos/sweepMedia.js';
+import { applyMutations, lockSyncState, requireSyncState } from '../records/applyMutations.js';
+import { MAX_PAGE_BYTES } from '../records/listRecords.js';
+import { readPage } from './readPage.js';
+import { DOWNLOAD_STEPS, positionSchema } from './schemas.js';
+
+const PAGE_LIMITS = { maxRows: 3000, maxBytes: MAX_PAGE_BYTES };
+const NO_OUTCOME = { results: [], writes: [], deletions: [] };
+const RESET_REPLY = { ...NO_OUTCOME, rows: [], cursor: null, hasMore: false, resetRequired: true };
+
+/** Moves each `editedAt` from the device's clock to the server's. An invalid one stays, and is rejected later. */
+function correctEditTimes(mutations, sentAt, now) {
+  const clockOffset = now - Date.parse(sentAt);
+  return mutations.map((mutation) => {
+    const editedAt = instantSchema.safeParse(mutation?.editedAt).data;
+    if (!editedAt) return mutation;
+    const correctedTime = Math.max(0, Math.min(Date.parse(editedAt) + clockOffset, now));
+    return { ...mutation, editedAt: new Date(correctedTime).toISOString() };
+  });
+}
+
+/** Returns where the device stands, or null when its cursor belongs to another history of the database. */
+function resolvePosition(position, orgId, { syncEpoch, changeNumber }) {
+  if (!position) return { syncEpoch, orgId, changeNumber, download: DOWNLOAD_STEPS[0] };
+  // A cursor ahead of the counter reveals a restore whose epoch was not replaced.
+  const isKnown = position.syncEpoch === syncEpoch && position.orgId === orgId && position.changeNumber <= changeNumber;
+  return isKnown ? position : null;
+}
+
+async function exchangeChanges(repositories, { actor, mutations, now, requestedPosition, pageLimits }) {
+  const { records } = repositories;
+  const isLocked = mutations.length > 0;
+  const syncState = isLocked
+    ? await lockSyncState(repositories, actor.orgId)
+    : requireSyncState(await records.getSyncState(actor.orgId));
+  const startPosition = resolvePosition(requestedPosition, actor.orgId, syncState);
+  if (!startPosition) return RESET_REPLY;
+
+  const outcome = isLocked
+    ? await applyMutations(repositories, { actor, mutations, source: 'sync', now, syncState })
+    : NO_OUTCOME;
+  const { rows, position, hasMore } = await readPage(records, startPosition, { ...syncState, isLocked }, pageLimits);
+  // The reply holds all of its own changes, so a device that has caught up continues after them.
+  const cursor = encodeCursor(isLocked && !hasMore ? { ...position, changeNumber: outcome.changeNumber } : position);
+  return { ...outcome, rows, cursor, hasMore, resetRequired: false };
+}
+
+/**
+ * Applies the mutations of a parsed sync `request` and reads the next page, for `serializeReply`. With mutations, both
+ * happen in one transaction, so the reply describes one state. Without, there is no transaction and no lock.
+ */
+export async function synchronize(dependencies, actor, request, pageLimits = PAGE_LIMITS) {
+  const { repositories, clock } = dependencies;
+  const now = clock.now();
+  const requestedPosition = request.cursor === null ? null : decodeCursor(positionSchema, request.cursor);
+  const mutations = correctEditTimes(request.mutations, request.sentAt, now);
+  const exchange = { actor, mutations, now, requestedPosition, pageLimits };
+  if (mutations.length === 0) return exchangeChanges(repositories, exchange);
+
+  const reply = await repositories.runTransaction((transaction) => exchangeChanges(transaction, exchange));
+  await sweepDeletedMedia(dependencies, reply.deletions);
+  return reply;
+}
