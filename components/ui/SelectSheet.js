@@ -18,7 +18,8 @@ const MIN_SEARCHABLE_OPTION_COUNT = 8;
 function useMatchingOptions(options, query, allowFreeText) {
   const { t } = useTranslation();
   const searchTexts = useMemo(
-    () => options.map((option) => normalizeSearchText(`${option.label} ${option.description ?? ''}`)),
+    () =>
+      options.map((option) => normalizeSearchText(option.searchText ?? `${option.label} ${option.description ?? ''}`)),
     [options],
   );
   return useMemo(() => {
@@ -127,7 +128,7 @@ function OpenSelectSheet({
   );
 }
 
-/** A searchable, virtualised list of `options` (`{value, label, description, icon}`). It indexes them only while open. */
+/** A searchable, virtualised list of `options` (`{value, label, description, icon, searchText}`), indexed while open. */
 export function SelectSheet({ visible, ...sheetProps }) {
   return visible ? <OpenSelectSheet {...sheetProps} /> : null;
 }
