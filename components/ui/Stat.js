@@ -39,6 +39,18 @@ export function StatTiles({ stats }) {
   );
 }
 
+/** A row of `stats` for the content of a Hero. */
+export function HeroStats({ stats }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Row wrap align="flex-start" style={styles.heroStats}>
+      {stats.map((stat) => (
+        <Stat key={stat.label} color="onHero" {...stat} />
+      ))}
+    </Row>
+  );
+}
+
 /** The live result of a form: large `stats` on a tinted card. */
 export function ResultCard({ title, stats, tone = 'success', children }) {
   const styles = useStyles(createStyles);
@@ -69,6 +81,7 @@ const createStyles = ({ colors, radius, shadows, spacing }) => ({
     backgroundColor: colors.card,
     ...shadows.card,
   },
+  heroStats: { columnGap: spacing.xl },
   result: { padding: spacing.lg, borderRadius: radius.card },
   resultStat: { flexGrow: 1, flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ export { SelectSheet } from './SelectSheet.js';
 export { Sheet } from './Sheet.js';
 export { Skeleton, SkeletonBlock } from './Skeleton.js';
 export { Column, Row } from './Stack.js';
-export { ResultCard, Stat, StatTiles } from './Stat.js';
+export { HeroStats, ResultCard, Stat, StatTiles } from './Stat.js';
 export { LoadingScreen, NotFoundScreen } from './StateScreens.js';
 export { Stepper } from './Stepper.js';
 export { TabBar, useBottomClearance, useTabNavigatorProps } from './TabBar.js';

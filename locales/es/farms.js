@@ -1,1 +1,52 @@
-export default {};
+export default {
+  tabs: {
+    plots: 'Lotes',
+  },
+  map: 'Mapa',
+  editFarm: 'Editar finca',
+  addPlot: 'Agregar lote',
+  editPlot: 'Editar lote',
+  addField: 'Agregar tablón',
+  fieldCount_one: '{{count}} tablón',
+  fieldCount_other: '{{count, number}} tablones',
+  pestHighCount: '{{total, number}} con plaga alta',
+  irrigationCount: '{{total, number}} por regar',
+  irrigationList: 'Regar primero',
+  stats: {
+    area: 'Superficie',
+    fields: 'Tablones',
+  },
+  empty: {
+    title: 'Aún no hay lotes',
+    ownerMessage: 'Un lote agrupa tablones vecinos. Agrega uno y luego dibuja sus tablones.',
+    memberMessage: 'Aparecerán aquí cuando un propietario los agregue.',
+  },
+  plot: {
+    search: 'Buscar por nombre o variedad',
+    empty: {
+      title: 'Aún no hay tablones',
+      ownerMessage: 'Dibuja un tablón en el mapa o recorre su borde con el GPS.',
+    },
+  },
+  plotForm: {
+    newTitle: 'Nuevo lote',
+    name: 'Nombre',
+    code: 'Código',
+    codeHint: 'El código corto con que tú o el ingenio identifican este lote.',
+    saved: 'Lote guardado',
+  },
+  deletion: {
+    title: '¿Eliminar {{name}}?',
+    plot: {
+      action: 'Eliminar lote',
+      message:
+        'También se eliminan sus tablones, con todos sus monitoreos, fotos, labores, estimados y entregas. No se puede deshacer.',
+      done: 'Lote eliminado',
+    },
+    field: {
+      action: 'Eliminar tablón',
+      message: 'También se eliminan todos sus monitoreos, fotos, labores, estimados y entregas. No se puede deshacer.',
+      done: 'Tablón eliminado',
+    },
+  },
+};

@@ -1,0 +1,5 @@
+import { PlotsTab } from '../../../../../components/farms/ui/PlotsTab.js';
+
+export default function PlotsRoute() {
+  return <PlotsTab />;
+}

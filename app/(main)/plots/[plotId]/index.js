@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { PlotScreen } from '../../../../components/plots/ui/PlotScreen.js';
+
+export default function PlotRoute() {
+  const { plotId } = useLocalSearchParams();
+  return <PlotScreen key={plotId} plotId={plotId} />;
+}

@@ -1,0 +1,31 @@
+import { Tabs } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../../services/records/hooks.js';
+import { useTabNavigatorProps } from '../../ui/index.js';
+import { FarmContext } from '../hooks/useFarm.js';
+import { MissingRecordScreen } from './MissingRecordScreen.js';
+
+// Each entry has a route file of its name, and a title under `tabs` in the farms locale.
+const FARM_TABS = [{ name: 'plots', icon: 'map' }];
+
+export function FarmTabs({ farmId }) {
+  const { t } = useTranslation('farms');
+  const farm = useRecord('farm', farmId);
+  const navigatorProps = useTabNavigatorProps();
+  if (!farm) return <MissingRecordScreen typeName="farm" />;
+
+  return (
+    <FarmContext value={farm}>
+      <Tabs {...navigatorProps}>
+        {FARM_TABS.map(({ name, icon }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            initialParams={{ farmId }}
+            options={{ title: t(`tabs.${name}`), tabBarIconName: icon }}
+          />
+        ))}
+      </Tabs>
+    </FarmContext>
+  );
+}

@@ -1,0 +1,73 @@
+import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCanWrite } from '../../../services/auth/hooks.js';
+import { useRecords } from '../../../services/records/hooks.js';
+import { useToday } from '../../../services/time/hooks.js';
+import { FarmMap } from '../../map/index.js';
+import { EmptyState, Section, TwoPane, useIsDesktop } from '../../ui/index.js';
+import { useFarm } from '../hooks/useFarm.js';
+import { useLandSummary } from '../hooks/useLandSummary.js';
+import { useStatusLayer } from '../hooks/useStatusLayer.js';
+import { FarmTabScreen } from './FarmTabScreen.js';
+import { IrrigationList } from './IrrigationList.js';
+import { PlotCard } from './PlotCard.js';
+
+const openField = (field) => router.push(`/fields/${field.id}`);
+
+function StatusMap({ farm, fields, style }) {
+  const layer = useStatusLayer(fields, useToday(farm.timeZone));
+  const center = useMemo(() => [farm.centerLng, farm.centerLat], [farm.centerLat, farm.centerLng]);
+  return <FarmMap {...layer} fields={fields} center={center} onFieldPress={openField} style={style} />;
+}
+
+export function PlotsTab() {
+  const { t } = useTranslation('farms');
+  const isDesktop = useIsDesktop();
+  const farm = useFarm();
+  const fields = useRecords('field', { farmId: farm.id });
+  const plots = useRecords('plot', { farmId: farm.id });
+  const sortedPlots = useMemo(() => sortByName(plots), [plots]);
+  const summary = useLandSummary(fields);
+  const canCreate = useCanWrite('plot', 'create');
+  const hasPlots = plots.length > 0;
+  const addAction = canCreate && {
+    label: t('addPlot'),
+    icon: 'plus',
+    onPress: () => router.push(`/plots/new?farmId=${farm.id}`),
+  };
+
+  return (
+    <TwoPane asideLabel={t('map')} aside={<StatusMap farm={farm} fields={fields} style={styles.desktopMap} />}>
+      <FarmTabScreen
+        tab="plots"
+        subtitle={summary}
+        floatingAction={hasPlots && addAction}
+        list={{
+          data: sortedPlots,
+          initialNumToRender: 5,
+          renderItem: ({ item }) => <PlotCard plot={item} timeZone={farm.timeZone} />,
+          empty: (
+            <EmptyState
+              icon="view-grid-plus-outline"
+              title={t('empty.title')}
+              message={t(canCreate ? 'empty.ownerMessage' : 'empty.memberMessage')}
+              action={addAction}
+            />
+          ),
+        }}
+      >
+        {!isDesktop && <StatusMap farm={farm} fields={fields} style={fields.length > 0 && styles.phoneMap} />}
+        <IrrigationList fields={fields} />
+        {hasPlots && <Section title={t('tabs.plots')} />}
+      </FarmTabScreen>
+    </TwoPane>
+  );
+}
+
+const styles = StyleSheet.create({
+  phoneMap: { height: 360 },
+  desktopMap: { flex: 1, borderWidth: 0, borderRadius: 0 },
+});

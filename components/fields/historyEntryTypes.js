@@ -1,0 +1,93 @@
+import { getLocalDate } from '@zafral/domain/dates.js';
+import { FINDING_LISTS } from '@zafral/domain/inspections/findingLists.js';
+import { getIncidencePct, isPestHigh } from '@zafral/domain/inspections/findings.js';
+import { isTaskOverdue } from '@zafral/domain/tasks/taskStatus.js';
+import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
+
+const TASK_STATUS_TONES = { planned: 'neutral', in_progress: 'info', done: 'success', cancelled: 'neutral' };
+
+function getTaskBadge(task, { t, today }) {
+  if (isTaskOverdue(task, today)) return { tone: 'danger', label: t('history.overdue') };
+  return { tone: TASK_STATUS_TONES[task.status], label: t(`vocabulary:taskStatus.${task.status}`) };
+}
+
+function describeInspection(inspection, { t, format }) {
+  const { candelilla, waterStress, notes } = inspection;
+  const findings = [
+    candelilla && t('history.candelilla', { incidence: format.formatPercent(getIncidencePct(candelilla)) }),
+    waterStress && t(`waterPriority.${waterStress.priority}`),
+    ...Object.entries(FINDING_LISTS).flatMap(([property, { pickList, nameProperty }]) =>
+      inspection[property].map((finding) => getPickListLabel(pickList, finding[nameProperty], format.language)),
+    ),
+    notes,
+  ];
+  return {
+    title: t('vocabulary:recordType.inspection'),
+    details: findings.some(Boolean) ? findings : [t('history.nothingFound')],
+    badge: candelilla && isPestHigh(candelilla) && { tone: 'danger', icon: 'bug', label: t('history.aboveThreshold') },
+  };
+}
+
+function describeInput({ productId, taskId, totalQty, ratePerHa }, context) {
+  const { t, format, findRecord } = context;
+  const { name = t('vocabulary:recordType.inputApplication'), unit = '' } = findRecord('product', productId) ?? {};
+  const task = findRecord('task', taskId);
+  return {
+    title: name,
+    details: [
+      format.formatQuantity(totalQty, unit, { maxDecimals: 3 }),
+      format.formatQuantity(ratePerHa, `${unit}/ha`, { maxDecimals: 3 }),
+    ],
+    badge: task && task.status !== 'done' && getTaskBadge(task, context),
+  };
+}
+
+/**
+ * How each record type appears in a field's history. `getDate(record, timeZone)` is its farm day and `getInstant` orders
+ * it within that day. `describe(record, {t, format, today, findRecord})` returns `{title, details, badge}`. An entry with
+ * `getHref` opens that screen.
+ */
+export const HISTORY_ENTRY_TYPES = {
+  inspection: {
+    icon: 'clipboard-search-outline',
+    tone: 'success',
+    getDate: ({ at }, timeZone) => getLocalDate(at, timeZone),
+    getInstant: ({ at }) => at,
+    getHref: ({ id }) => `/inspections/${id}`,
+    describe: describeInspection,
+  },
+  task: {
+    icon: 'tractor-variant',
+    tone: 'info',
+    getDate: ({ completedAt, dueDate }, timeZone) => (completedAt ? getLocalDate(completedAt, timeZone) : dueDate),
+    getInstant: ({ completedAt }) => completedAt,
+    describe: (task, { t, today }) => ({
+      title: task.title || t(`vocabulary:taskType.${task.type}`),
+      details: [
+        task.title && t(`vocabulary:taskType.${task.type}`),
+        t('history.taskArea', { doneHa: task.doneHa, plannedHa: task.plannedHa }),
+      ],
+      badge: getTaskBadge(task, { t, today }),
+    }),
+  },
+  inputApplication: { icon: 'flask-outline', tone: 'neutral', getDate: ({ date }) => date, describe: describeInput },
+  yieldEstimate: {
+    icon: 'scale',
+    tone: 'warning',
+    getDate: ({ date }) => date,
+    describe: ({ tonnes, tPerHa }, { t, format }) => ({
+      title: t('vocabulary:recordType.yieldEstimate'),
+      details: [format.formatTonnes(tonnes), format.formatQuantity(tPerHa, 't/ha')],
+    }),
+  },
+  delivery: {
+    icon: 'truck-outline',
+    tone: 'warning',
+    getDate: ({ day }) => day,
+    getInstant: ({ date }) => date,
+    describe: ({ netKg, ticket, truck }, { t, format }) => ({
+      title: t('vocabulary:recordType.delivery'),
+      details: [format.formatTonnes(netKg / 1000), t('history.ticket', { ticket }), truck],
+    }),
+  },
+};

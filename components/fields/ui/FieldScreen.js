@@ -1,0 +1,93 @@
+import { getFieldAgeDays, isFieldFallow } from '@zafral/domain/fields/cropCycle.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../services/i18n/index.js';
+import { useRecord } from '../../../services/records/hooks.js';
+import { useToday } from '../../../services/time/hooks.js';
+import { useStatusColor } from '../../farms/hooks/useStatusLayer.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { FieldMiniMap } from '../../map/index.js';
+import { SyncBar } from '../../sync/ui/SyncBar.js';
+import { ActionMenu, ChipGroup, goBack, HeroStats, Screen, Section } from '../../ui/index.js';
+import { HISTORY_ENTRY_TYPES } from '../historyEntryTypes.js';
+import { useFieldHistory } from '../hooks/useFieldHistory.js';
+import { useFieldMenu } from '../hooks/useFieldMenu.js';
+import { FieldBadges } from './FieldBadges.js';
+import { FieldFacts } from './FieldFacts.js';
+import { HistoryEntry } from './HistoryEntry.js';
+import { HistoryFooter } from './HistoryFooter.js';
+import { StageTimeline } from './StageTimeline.js';
+
+function FieldSummary({ field, today }) {
+  const { t } = useTranslation('fields');
+  const { formatNumber } = useFormat();
+  const ageDays = isFieldFallow(field, today) ? null : getFieldAgeDays(field, today);
+  return (
+    <>
+      <FieldBadges field={field} today={today} isCompact={false} />
+      <HeroStats
+        stats={[
+          { label: t('farms:stats.area'), value: formatNumber(field.areaHa, { decimals: 2 }), unit: 'ha' },
+          { label: t('age'), value: formatNumber(ageDays), unit: ageDays !== null && t('dayUnit', { count: ageDays }) },
+        ]}
+      />
+    </>
+  );
+}
+
+function FieldDetail({ field }) {
+  const { t } = useTranslation('fields');
+  const today = useToday(field.timeZone);
+  const farm = useRecord('farm', field.farmId);
+  const plot = useRecord('plot', field.plotId);
+  const getStatusColor = useStatusColor(today);
+  const [historyTypeName, setHistoryTypeName] = useState(null);
+  const history = useFieldHistory(field, today, historyTypeName);
+  const backHref = `/plots/${field.plotId}`;
+  const menuActions = useFieldMenu(field, () => goBack(backHref));
+  const filterOptions = [
+    { value: null, label: t('history.filters.all') },
+    ...Object.keys(HISTORY_ENTRY_TYPES).map((value) => ({ value, label: t(`history.filters.${value}`) })),
+  ];
+
+  return (
+    <Screen
+      title={field.name}
+      subtitle={[farm?.name, plot?.name].filter(Boolean).join(' · ')}
+      backHref={backHref}
+      hero={<FieldSummary field={field} today={today} />}
+      actions={<ActionMenu title={field.name} actions={menuActions} />}
+      floatingAction={{
+        label: t('inspect'),
+        icon: HISTORY_ENTRY_TYPES.inspection.icon,
+        onPress: () => router.push(`/inspections/new?fieldId=${field.id}`),
+      }}
+      list={{
+        data: history.entries,
+        gap: 0,
+        renderItem: ({ item }) => <HistoryEntry entry={item} today={today} findRecord={history.findRecord} />,
+        footer: <HistoryFooter history={history} />,
+      }}
+    >
+      <SyncBar />
+      <FieldMiniMap field={field} color={getStatusColor(field)} />
+      <StageTimeline field={field} today={today} />
+      <FieldFacts field={field} today={today} />
+      <Section title={t('history.title')}>
+        <ChipGroup
+          scroll
+          aria-label={t('history.filter')}
+          options={filterOptions}
+          value={historyTypeName}
+          onChange={setHistoryTypeName}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+export function FieldScreen({ fieldId }) {
+  const field = useRecord('field', fieldId);
+  return field ? <FieldDetail field={field} /> : <MissingRecordScreen typeName="field" />;
+}
