@@ -4,6 +4,7 @@ import { createRecord } from '@zafral/domain/mutations/changes.js';
 
 import { createPropertyError, HttpError } from '../http/HttpError.js';
 import { applyChanges } from '../records/applyChanges.js';
+import { lockAsMember } from '../records/applyMutations.js';
 import { processImage } from './processImage.js';
 import { sweepMedia } from './sweepMedia.js';
 
@@ -11,8 +12,9 @@ import { sweepMedia } from './sweepMedia.js';
 export const UPLOAD_LEASE_MS = 2 * 60_000;
 
 async function insertPhoto(transaction, { actor, values, now }) {
+  const syncState = await lockAsMember(transaction, actor);
   const changes = [createRecord('photo', values)];
-  const { results } = await applyChanges(transaction, { actor, changes, source: 'system', now });
+  const { results } = await applyChanges(transaction, { actor, changes, source: 'system', now, syncState });
   const [{ record, status }] = results;
   if (!record) throw createPropertyError('id_in_use', 'id', { message: 'The photo with this id was deleted.' });
   const isCreated = status === 'applied';

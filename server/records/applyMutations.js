@@ -15,6 +15,16 @@ export function requireSyncState(syncState) {
 /** Locks the organisation until the transaction ends, and returns its `{syncEpoch, changeNumber}`. */
 export const lockSyncState = async ({ records }, orgId) => requireSyncState(await records.lockOrganization(orgId));
 
+/**
+ * `lockSyncState` for a member's request. It checks that the member still exists: a write that waited behind the
+ * deletion of its author's account would leave personal data behind.
+ */
+export async function lockAsMember(repositories, { orgId, memberId }) {
+  const syncState = await lockSyncState(repositories, orgId);
+  if (!(await repositories.records.getRecord(orgId, 'member', memberId))) throw new HttpError('unauthorized');
+  return syncState;
+}
+
 const isOrganizationCreation = ({ source, mutations: [first] }) =>
   source === 'system' && first?.recordType === 'organization' && first.operation === 'create';
 
@@ -41,7 +51,7 @@ async function applyNewMutations({ records }, { actor, mutations, source, now },
  * The one write path. Call it inside `runTransaction`, and `sweepDeletedMedia` after the commit.
  *
  * `batch` is `{actor, mutations, source, now}` as for `evaluateMutations`, plus `syncState` when the caller has already
- * called `lockSyncState`. Returns `{results, writes, deletions, changeNumber}`.
+ * taken the lock. Returns `{results, writes, deletions, changeNumber}`.
  */
 export async function applyMutations(repositories, batch) {
   const { actor, mutations, source } = batch;

@@ -2,7 +2,7 @@ import { presentRecord } from '@zafral/domain/records/recordTypes.js';
 
 import { sweepDeletedMedia } from '../photos/sweepMedia.js';
 import { applyChanges } from './applyChanges.js';
-import { lockSyncState } from './applyMutations.js';
+import { lockAsMember } from './applyMutations.js';
 
 /**
  * Commits a REST write. `buildChanges(transaction, now)` resolves to its changes, and runs under the organisation's
@@ -11,7 +11,7 @@ import { lockSyncState } from './applyMutations.js';
 export async function commitChanges(dependencies, actor, buildChanges) {
   const { repositories, clock } = dependencies;
   const { records, deletions } = await repositories.runTransaction(async (transaction) => {
-    const syncState = await lockSyncState(transaction, actor.orgId);
+    const syncState = await lockAsMember(transaction, actor);
     const now = clock.now();
     const changes = await buildChanges(transaction, now);
     const outcome = await applyChanges(transaction, { actor, changes, source: 'rest', now, syncState });

@@ -2,7 +2,7 @@ import { instantSchema } from '@zafral/domain/records/schemaParts.js';
 
 import { decodeCursor, encodeCursor } from '../http/cursor.js';
 import { sweepDeletedMedia } from '../photos/sweepMedia.js';
-import { applyMutations, lockSyncState, requireSyncState } from '../records/applyMutations.js';
+import { applyMutations, lockAsMember, requireSyncState } from '../records/applyMutations.js';
 import { MAX_PAGE_BYTES } from '../records/listRecords.js';
 import { readPage } from './readPage.js';
 import { DOWNLOAD_STEPS, positionSchema } from './schemas.js';
@@ -34,7 +34,7 @@ async function exchangeChanges(repositories, { actor, mutations, now, requestedP
   const { records } = repositories;
   const isLocked = mutations.length > 0;
   const syncState = isLocked
-    ? await lockSyncState(repositories, actor.orgId)
+    ? await lockAsMember(repositories, actor)
     : requireSyncState(await records.getSyncState(actor.orgId));
   const startPosition = resolvePosition(requestedPosition, actor.orgId, syncState);
   if (!startPosition) return RESET_REPLY;

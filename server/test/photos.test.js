@@ -207,3 +207,14 @@ test('a commit whose acknowledgement is lost keeps its files', async (context) =
   await sweepMedia(server.dependencies);
   assert.deepEqual((await client.get(`/photos/${id}/file`)).body, jpegBytes);
 });
+
+test('an upload in flight when its account is deleted leaves no record and no file', async (context) => {
+  const technicianClient = server.createClient(await server.addMember(owner, 'technician'));
+  const { savePhoto } = server.mediaStore;
+  context.mock.method(server.mediaStore, 'savePhoto', async (...saveArguments) => {
+    await technicianClient.delete('/account').expect(204);
+    await savePhoto(...saveArguments);
+  });
+  await uploadPhoto(technicianClient, { inspectionId: ids.inspection }, jpegBytes).expect(401);
+  assert.deepEqual([countFiles(), (await client.get('/photos')).body.items], [0, []]);
+});
