@@ -6,7 +6,7 @@ import { openConfirmedRecords } from './storage/openConfirmedRecords.js';
 import { buildView } from './view/buildView.js';
 import { listChangedTypes } from './view/createLayer.js';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const QUEUE_CHUNK_SIZE = 8000;
 
 async function readManifest(documents, generateId) {

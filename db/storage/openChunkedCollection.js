@@ -2,7 +2,7 @@ import { getOrCreate } from '../collections.js';
 
 const MAX_FILLED_CHUNK_COUNT = 100;
 
-const measureItem = (item) => (item ? JSON.stringify(item).length : 0);
+const measureSize = (value) => JSON.stringify(value).length;
 
 /**
  * Reads a collection of items (objects with an `id`) that is stored in chunks, so that a write replaces only the chunks
@@ -18,21 +18,20 @@ export async function openChunkedCollection({ documents, name, chunkCount, chunk
   function planWrite(changes) {
     const drafts = new Map();
 
-    function setItem(index, id, item, itemSize) {
-      const draft = getOrCreate(drafts, index, () => ({
+    const getDraft = (index) =>
+      getOrCreate(drafts, index, () => ({
         size: chunks[index]?.size ?? 0,
-        items: new Map(chunks[index]?.items.map((storedItem) => [storedItem.id, storedItem])),
+        items: new Map(chunks[index]?.items.map((item) => [item.id, item])),
       }));
-      draft.size += itemSize - measureItem(draft.items.get(id));
-      if (item) draft.items.set(id, item);
-      else draft.items.delete(id);
-    }
 
     const additions = [];
     for (const [id, item] of changes) {
-      if (chunkIndexesById.has(id)) setItem(chunkIndexesById.get(id), id, item, measureItem(item));
-      else if (item) additions.push({ item, size: measureItem(item) });
+      const index = chunkIndexesById.get(id);
+      if (index !== undefined && item) getDraft(index).items.set(id, item);
+      else if (index !== undefined) getDraft(index).items.delete(id);
+      else if (item) additions.push({ item, size: measureSize(item) });
     }
+    for (const draft of drafts.values()) draft.size = measureSize([...draft.items.values()]);
 
     // A large write makes larger chunks, so that it still fits in one atomic batch.
     const capacity = 2 * chunkSize + additions.reduce((sum, { size }) => sum + size, 0) / MAX_FILLED_CHUNK_COUNT;
@@ -45,7 +44,9 @@ export async function openChunkedCollection({ documents, name, chunkCount, chunk
     let openIndex = findOpenChunk(0);
     for (const { item, size } of additions) {
       if (getSize(openIndex) >= capacity) openIndex = findOpenChunk(openIndex);
-      setItem(openIndex, item.id, item, size);
+      const draft = getDraft(openIndex);
+      draft.items.set(item.id, item);
+      draft.size += size;
     }
 
     const nextChunks = [...chunks];

@@ -67,4 +67,5 @@ export default {
   date_in_future: 'The date cannot be after tomorrow.',
   duplicate_ticket: 'Ticket {{ticket}} is already recorded on this front.',
   photo_file_missing: 'Its file is no longer on this device.',
+  unsupported_store_format: 'A newer version of Zafral saved the records on this device. Update the app.',
 };

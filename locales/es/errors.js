@@ -67,4 +67,6 @@ export default {
   date_in_future: 'La fecha no puede ser posterior a mañana.',
   duplicate_ticket: 'El boleto {{ticket}} ya está registrado en este frente.',
   photo_file_missing: 'Su archivo ya no está en este dispositivo.',
+  unsupported_store_format:
+    'Una versión más nueva de Zafral guardó los registros de este dispositivo. Actualiza la app.',
 };
