@@ -1,0 +1,78 @@
+/* eslint-disable no-empty-pattern -- Playwright requires every fixture to destructure its first parameter. */
+import { test as baseTest, expect } from '@playwright/test';
+import { createDemoAccounts, generateLogins, seedRecords } from '../../dev/demo/seedDemo.js';
+import { createRateLimiter } from '../../server/accounts/rateLimits.js';
+import { loadPath, signIn } from './app.js';
+import { watchBrowserErrors } from './browserErrors.js';
+import { createRestClient } from './restClient.js';
+import { startWebServer } from './server.js';
+
+export const test = baseTest.extend({
+  /** The worker's server: see `startTestServer`. */
+  server: [
+    async ({}, use) => {
+      const server = await startWebServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Undoes what one test can leave on the shared server: a fixed clock, and sign-ins counted against its address. */
+  serverReset: [
+    async ({ server }, use) => {
+      await use();
+      server.clock.setTime(null);
+      await createRateLimiter(server.dependencies, 'authRequests', '127.0.0.1').resetCounter();
+    },
+    { auto: true },
+  ],
+
+  /** Console errors, uncaught exceptions and requests to other origins. A test fails unless this ends empty. */
+  browserErrors: async ({}, use) => {
+    const browserErrors = [];
+    await use(browserErrors);
+    expect(browserErrors).toEqual([]);
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+  inbox: ({ server }, use) => use(server.inbox),
+
+  context: async ({ context, baseURL, browserErrors }, use) => {
+    watchBrowserErrors(context, baseURL, (description) => browserErrors.push(description));
+    await use(context);
+  },
+
+  /** A new organisation with no farm: `{owner, technician, supervisor}`, each a session with `email` and `password`. */
+  accounts: async ({ server }, use) => {
+    await use(await createDemoAccounts(server.dependencies, { logins: generateLogins() }));
+  },
+
+  demoSize: ['small', { option: true }],
+
+  /** Fills the organisation of `accounts` with demo data of `demoSize`. Holds the id of one record by record type. */
+  demo: async ({ server, accounts, demoSize }, use) => {
+    await use(await seedRecords(server.dependencies, accounts, { size: demoSize }));
+  },
+
+  /** The owner's REST client. */
+  api: ({ server, accounts }, use) => use(createRestClient(server.url, accounts.owner)),
+
+  /**
+   * `openApp({role, account, path, ...contextOptions})` signs in on a new device, waits for the first download, and
+   * resolves to the page at `path`. `account` defaults to the member of `accounts` with `role`.
+   */
+  openApp: async ({ browser, baseURL, accounts, browserErrors }, use) => {
+    const contexts = [];
+    await use(async ({ role = 'owner', account = accounts[role], path = '/', ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      watchBrowserErrors(context, baseURL, (description) => browserErrors.push(description));
+      const page = await context.newPage();
+      await signIn(page, account);
+      await loadPath(page, path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { getScreen, goOffline, goOnline, loadPath, signIn, submitSignIn, syncNow, waitForScreen } from './app.js';
+export { DEVICES, LOCALES } from './chromium.js';
+export { test } from './fixtures.js';
+export { createRestClient } from './restClient.js';
+export { fillRoute, listRoutes } from './routes.js';
