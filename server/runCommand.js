@@ -17,6 +17,6 @@ export async function runCommand(main) {
 /** Resolves to the name of the first stop signal. Later ones are ignored: npm forwards the terminal's a second time. */
 export function waitForStopSignal() {
   return new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
   });
 }
