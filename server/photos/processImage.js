@@ -5,7 +5,9 @@ import { HttpError } from '../http/HttpError.js';
 
 const MAX_MEGAPIXELS = 110;
 const THUMBNAIL_SIZE_PX = 480;
-const EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp' };
+// By extension, the first bytes of a file. Checking them keeps uploads away from sharp's other decoders, such as SVG.
+const SIGNATURES = { jpg: /^\xff\xd8\xff/, png: /^\x89PNG\r\n\x1a\n/, webp: /^RIFF.{4}WEBP/s };
+const SIGNATURE_LENGTH = 12;
 
 // No upload is decoded twice, so the operation cache would only hold memory.
 sharp.cache(false);
@@ -17,11 +19,12 @@ function throwUnsupportedImage(cause) {
 
 /** Judges `bytes` by their content, and returns `{extension, thumbnail}`. The size is checked before any decoding. */
 export async function processImage(bytes) {
-  if (bytes.length === 0) throwUnsupportedImage();
+  const header = bytes.toString('latin1', 0, SIGNATURE_LENGTH);
+  const extension = Object.keys(SIGNATURES).find((name) => SIGNATURES[name].test(header));
+  if (!extension) throwUnsupportedImage();
   // Some phone cameras write JPEG files that decode correctly, but with a warning.
   const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false, autoOrient: true });
-  const { format, width, height } = await image.metadata().catch(throwUnsupportedImage);
-  if (!EXTENSIONS[format]) throwUnsupportedImage();
+  const { width, height } = await image.metadata().catch(throwUnsupportedImage);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     const message = `The image is ${width} x ${height} pixels; the limit is ${MAX_MEGAPIXELS} megapixels`;
     throw createRuleError('too_big', 'file', message, { maximum: MAX_MEGAPIXELS });
@@ -33,5 +36,5 @@ export async function processImage(bytes) {
     .jpeg({ quality: 70 })
     .toBuffer()
     .catch(throwUnsupportedImage);
-  return { extension: EXTENSIONS[format], thumbnail };
+  return { extension, thumbnail };
 }
