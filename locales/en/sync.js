@@ -35,6 +35,7 @@ export default {
     delete: 'Deletion',
   },
   rejected: {
+    missingReference: 'Its {{type}} no longer exists. Move it to keep your work.',
     upload: 'The photo did not upload. {{reason}}',
     deletion: 'It was not deleted. {{reason}}',
     dependants_one: '{{count, number}} more record is waiting for this one.',
@@ -47,6 +48,7 @@ export default {
     deleted: 'Someone deleted this before your edit arrived.',
   },
   version: {
+    show: 'Show what you recorded',
     mine: 'Yours',
     current: 'Current',
     recorded: 'Already recorded',

@@ -35,6 +35,7 @@ export default {
     delete: 'Eliminación',
   },
   rejected: {
+    missingReference: 'Su {{type}} ya no existe. Mueve el registro para conservar tu trabajo.',
     upload: 'La foto no se subió. {{reason}}',
     deletion: 'No se eliminó. {{reason}}',
     dependants_one: '{{count, number}} registro más depende de este.',
@@ -47,6 +48,7 @@ export default {
     deleted: 'Alguien lo eliminó antes de que llegara tu edición.',
   },
   version: {
+    show: 'Ver lo que registraste',
     mine: 'Tu versión',
     current: 'Versión actual',
     recorded: 'Ya registrado',

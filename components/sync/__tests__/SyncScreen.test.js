@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createRecord } from '@zafral/domain/mutations/changes.js';
+import { createRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
 import { createSampleChanges, createSampleValues } from '../../../server/test/support/sampleRecords.js';
 import { renderApp } from '../../../test/app/renderApp.js';
 import { renderWithProviders } from '../../../test/app/renderWithProviders.js';
@@ -44,6 +44,7 @@ test('an inspection whose field was deleted moves to another field', async () =>
     code: 'parent_deleted',
     path: 'fieldId',
   });
+  expect(screen.getByText(/Its field no longer exists/)).toBeOnTheScreen();
   await pressControl('Move');
   await pressControl(/Field 1/, 'radio');
   expect((await store.queryRecords('inspection')).map(({ fieldId }) => fieldId)).toEqual([otherField.ids.field]);
@@ -58,4 +59,17 @@ test('the losing version of a conflict can be restored', async () => {
   await pressControl('Restore mine');
   expect(store.getRecord('farm', ids.farm).name).toBe('Earlier name');
   expect(screen.queryByText('Conflicts')).toBeNull();
+});
+
+test('an edit of a deleted record shows its values and is saved as a new record', async () => {
+  const { store } = await renderApp('/sync', { changes: createSampleChanges(['crew']).changes });
+  await act(async () => {
+    const [crew] = await store.save([updateRecord('crew', store.getRecords('crew')[0], { leaderName: 'Leader 2' })]);
+    const results = [{ mutationId: crew.version, status: 'superseded', record: null }];
+    await store.sync.applyReply({ results, changes: {}, deletions: [], cursor: 'next', hasMore: false });
+  });
+  await pressControl('Show what you recorded');
+  expect(screen.getByText('Leader 2')).toBeOnTheScreen();
+  await pressControl('Save as new');
+  expect(store.getRecords('crew').map(({ leaderName }) => leaderName)).toEqual(['Leader 2']);
 });

@@ -17,6 +17,12 @@ function useRejectionReason(entry) {
   const reason = useErrorMessage()(entry.error);
   if (entry.fileKey) return t('rejected.upload', { reason });
   if (isDelete(entry)) return t('rejected.deletion', { reason });
+  const missingReference = findMissingReference(entry);
+  if (missingReference) {
+    return t('rejected.missingReference', {
+      type: t(`vocabulary:recordType.${missingReference.recordType}`).toLowerCase(),
+    });
+  }
   const labelKey = `sync:property.${entry.error.details[0]?.path?.split('.')[0]}`;
   return entry.error.code === 'validation_failed' && i18n.exists(labelKey) ? `${t(labelKey)}: ${reason}` : reason;
 }

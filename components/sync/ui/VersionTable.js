@@ -1,11 +1,12 @@
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import { listReferencedIds } from '@zafral/domain/records/references.js';
 import { compareNames } from '@zafral/domain/text.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecordQuery } from '../../../services/records/hooks.js';
 import { useStyles } from '../../../services/theme/index.js';
-import { Column, Row, Text } from '../../ui/index.js';
+import { Button, Column, Row, Text } from '../../ui/index.js';
 import { formatValue, getRecordName, listShownProperties } from '../formatValues.js';
 
 function ReferenceNames({ typeName, ids }) {
@@ -25,6 +26,21 @@ export function VersionTable({ typeName, versions, timeZone }) {
   const { t } = useTranslation('sync');
   const styles = useStyles(createStyles);
   const format = useFormat();
+  // A whole record is long, and would push the card's actions off the screen.
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (versions.length === 1 && !isExpanded) {
+    return (
+      <Button
+        compact
+        variant="ghost"
+        icon="chevron-down"
+        label={t('version.show')}
+        onPress={() => setIsExpanded(true)}
+        style={styles.expandButton}
+      />
+    );
+  }
+
   const { references } = getRecordType(typeName);
   const properties = listShownProperties(
     typeName,
@@ -73,5 +89,6 @@ export function VersionTable({ typeName, versions, timeZone }) {
 const createStyles = ({ colors, radius, spacing }) => ({
   table: { padding: spacing.md, borderRadius: radius.input, backgroundColor: colors.inset },
   row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.separator },
+  expandButton: { backgroundColor: colors.inset },
   cell: { flex: 1, minWidth: 0 },
 });
