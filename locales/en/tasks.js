@@ -1,1 +1,5 @@
-export default {};
+export default {
+  overdue: 'Overdue',
+  areaProgress: '{{doneHa, number}} of {{plannedHa, number}} ha',
+  progress: { title: 'Progress' },
+};

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  overdue: 'Atrasada',
+  areaProgress: '{{doneHa, number}} de {{plannedHa, number}} ha',
+  progress: { title: 'Avance' },
+};

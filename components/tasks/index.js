@@ -1,0 +1,2 @@
+export { getTaskBadge, getTaskTitle, TASK_TYPE_APPEARANCE } from './appearance.js';
+export { TaskRow } from './ui/TaskRow.js';
