@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';
 import { useCandidateFields } from './useCandidateFields.js';
-import { useFormatDistance } from './useFormatDistance.js';
 
 /** Returns `[{id, label, fields}]` in name order. A label names the farm only when the fields span several. */
 function groupByPlot(fields, plots, farms) {
@@ -23,8 +22,7 @@ function groupByPlot(fields, plots, farms) {
 /** Returns SelectSheet `options`, nearest to `position` first or else by plot and name, and their `plotGroups`. */
 export function useFieldOptions({ farmId, fieldIds, position }) {
   const { t } = useTranslation('inspections');
-  const { formatHectares } = useFormat();
-  const formatDistance = useFormatDistance();
+  const { formatDistance, formatHectares } = useFormat();
   const fields = useCandidateFields({ farmId, fieldIds });
   const plots = useRecords('plot');
   const farms = useRecords('farm');

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../services/records/hooks.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { InspectionForm } from './InspectionForm.js';
-import { UnavailableScreen } from './UnavailableScreen.js';
 
 export function NewInspectionScreen({ fieldId }) {
-  const { t } = useTranslation('inspections');
   const field = useRecord('field', fieldId);
-  if (fieldId && !field) return <UnavailableScreen title={t('form.newTitle')} />;
+  if (fieldId && !field) return <MissingRecordScreen typeName="field" />;
   return <InspectionForm key={field?.id} fieldId={field?.id} backHref={field ? `/fields/${field.id}` : '/'} />;
 }

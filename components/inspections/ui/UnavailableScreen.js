@@ -1,14 +1,13 @@
-import { useSyncStatus } from '../../../services/records/hooks.js';
-import { ErrorState, LoadingScreen, NotFoundScreen, Screen } from '../../ui/index.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { ErrorState, LoadingScreen, Screen } from '../../ui/index.js';
 
-/** Stands for a screen whose record failed to load, is loading or downloading, or does not exist. */
-export function UnavailableScreen({ title, isLoading = false, error }) {
-  const { isDownloading, isOnline } = useSyncStatus();
+/** Stands for a screen whose inspection failed to load, is loading, or is not in the store. */
+export function UnavailableScreen({ title, isLoading, error }) {
   if (error)
     return (
       <Screen title={title} backHref="/">
         <ErrorState error={error} />
       </Screen>
     );
-  return isLoading || (isDownloading && isOnline) ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
+  return isLoading ? <LoadingScreen title={title} /> : <MissingRecordScreen typeName="inspection" />;
 }
