@@ -19,7 +19,7 @@ export function ErrorBoundary({ retry }) {
 export default function RootLayout() {
   return (
     <AppProviders appServices={appServices}>
-      <RootNavigator tabLock={appServices.tabLock} isInsecurePage={appServices.isInsecurePage} />
+      <RootNavigator onTakeOver={appServices.takeOverTab} isInsecurePage={appServices.isInsecurePage} />
     </AppProviders>
   );
 }

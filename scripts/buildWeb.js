@@ -10,7 +10,7 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const ICON_SIZES = [192, 512];
 const MAX_PRECACHED_FILE_BYTES = 20 * 1024 * 1024;
 const COMPRESSIBLE_FILE_PATTERN = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;
-// Quality 11 is about 8% smaller and takes 15 times as long.
+// The default quality, 11, is many times slower.
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const compressBrotli = promisify(zlib.brotliCompress);
@@ -82,6 +82,9 @@ async function writeCompressedSiblings(filePath) {
   ]);
   await Promise.all([writeFile(`${filePath}.br`, brotliContent), writeFile(`${filePath}.gz`, gzipContent)]);
 }
+
+// The server that serves the web build is its API, whatever address is set for phone builds.
+process.env.EXPO_PUBLIC_API_URL = '';
 
 const sourceMapPaths = await exportApp({ platforms: ['web'], outputDirectory: OUTPUT_DIRECTORY });
 await Promise.all(sourceMapPaths.map((sourceMapPath) => rm(sourceMapPath)));

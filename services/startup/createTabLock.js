@@ -12,6 +12,7 @@ const HANDOVER_TIMEOUT_MS = 3000;
 export function createTabLock({ locks, channel, onAcquire, onBlock }) {
   let activeRequest = null;
   let handoverTimer = null;
+  let acquisition = null;
 
   async function requestLock(options = {}) {
     activeRequest?.abort();
@@ -23,7 +24,7 @@ export function createTabLock({ locks, channel, onAcquire, onBlock }) {
       if (signal.aborted) return;
       if (!lock) return waitForLock();
       clearTimeout(handoverTimer);
-      onAcquire();
+      acquisition = onAcquire();
       await released;
     }
 
@@ -39,6 +40,7 @@ export function createTabLock({ locks, channel, onAcquire, onBlock }) {
 
   async function waitForLock() {
     clearTimeout(handoverTimer);
+    await acquisition;
     await onBlock();
     requestLock();
   }

@@ -36,7 +36,7 @@ function startAppServices() {
   });
   // Browsers offer locks, like GPS and offline loading, only to HTTPS pages and to localhost.
   if (window.isSecureContext) tabLock.start();
-  return { ...appServices, tabLock, isInsecurePage: !window.isSecureContext };
+  return { ...appServices, takeOverTab: tabLock.takeOver, isInsecurePage: !window.isSecureContext };
 }
 
 /**

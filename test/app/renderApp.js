@@ -10,9 +10,6 @@ import { createSignedInServices, createTestServices } from './createTestServices
 
 const routeModules = getMockContext('app');
 
-/** The path of each file under app/, such as './(main)/members.js'. */
-export const ROUTE_FILES = routeModules.keys();
-
 function HrefReporter({ onChange }) {
   const href = useCurrentHref();
   useEffect(() => {
@@ -38,7 +35,7 @@ export async function renderApp(href, options = {}) {
     );
   }
   const loadRoute = (file) => (file === './_layout.js' ? { default: RootLayout } : routeModules(file));
-  loadRoute.keys = () => ROUTE_FILES;
+  loadRoute.keys = routeModules.keys;
 
   render(<ExpoRoot context={loadRoute} location={typeof href === 'function' ? href(services) : href} />);
   addCleanup(cleanup);

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createSignedInServices } from '../../../test/app/createTestServices.js';
 import { renderApp } from '../../../test/app/renderApp.js';
 import { parseReturnHref } from '../../auth/parseReturnHref.js';
@@ -10,6 +11,34 @@ test('a deep link leads through sign-in and back', async () => {
   const { member, organization } = await createSignedInServices();
   await act(() => sessionManager.startSession({ token: 'token', member, organization }));
   expect(getHref()).toBe('/members?source=mail');
+});
+
+test('the address survives a handover to another tab and back', async () => {
+  const { sessionManager, getHref } = await renderApp('/settings');
+  await act(async () => router.push('/members?source=mail'));
+  await act(sessionManager.suspend);
+  expect(screen.getByText('Zafral is open in another tab')).toBeOnTheScreen();
+
+  await act(sessionManager.restore);
+  expect(getHref()).toBe('/members?source=mail');
+  expect(screen.getByText('Test supervisor')).toBeOnTheScreen();
+});
+
+test('a screen that throws offers a retry and the way home', async () => {
+  const { store, getHref } = await renderApp('/settings');
+  const { getRecords } = store;
+  store.getRecords = (typeName, where) => {
+    if (typeName === 'member') throw new Error('Render failure');
+    return getRecords(typeName, where);
+  };
+  await act(async () => router.push('/members'));
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(console.error).toHaveBeenCalled();
+  console.error.mockClear();
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Go to Home' })));
+  expect(getHref()).toBe('/');
+  expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 
 test('an unknown address offers the way home', async () => {
