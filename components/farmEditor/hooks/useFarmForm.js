@@ -64,7 +64,7 @@ export function useFarmForm(farm) {
     });
     if (!isDeleted) return;
     router.dismissTo('/');
-    await form.removeDraft();
+    await form.discardDraft();
   }
 
   return { form, deleteFarm };

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
-import { useRecord, useRecords, useSyncStatus } from '../../../services/records/hooks.js';
+import { useRecord, useRecords } from '../../../services/records/hooks.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { bindInput, FormScreen, FormSelect, FormTextField } from '../../forms/index.js';
-import { Button, Card, LoadingScreen, NotFoundScreen, Section } from '../../ui/index.js';
+import { Button, Card, Section } from '../../ui/index.js';
 import { useFarmForm } from '../hooks/useFarmForm.js';
 import { useTimeZoneOptions } from '../hooks/useTimeZoneOptions.js';
 import { CenterPicker } from './CenterPicker.js';
@@ -45,10 +46,9 @@ export function FarmEditorScreen({ farmId }) {
   const { t } = useTranslation('map');
   const farm = useRecord('farm', farmId);
   const canWrite = useCanWrite('farm', farmId ? 'update' : 'create');
-  const { isDownloading } = useSyncStatus();
   const title = t(farmId ? 'farm.editTitle' : 'farm.newTitle');
 
   if (!canWrite) return <OwnerOnlyScreen title={title} />;
-  if (farmId && !farm) return isDownloading ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
+  if (farmId && !farm) return <MissingRecordScreen typeName="farm" />;
   return <FarmForm key={farmId} title={title} farm={farm} />;
 }

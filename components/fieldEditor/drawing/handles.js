@@ -2,7 +2,7 @@ import { computePlanarDistance, interpolatePoint } from '@zafral/domain/geometry
 import { findNearestPixelIndex } from '../../map/rendering/pixels.js';
 
 const MIN_HANDLE_GAP_PX = 14;
-const MIN_LONG_EDGE_PX = 64;
+const MIN_LONG_EDGE_PX = 52;
 const HANDLE_TOUCH_RADIUS_PX = 24;
 
 /**

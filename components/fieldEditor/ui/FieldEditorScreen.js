@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
-import { useRecord, useSyncStatus } from '../../../services/records/hooks.js';
+import { useRecord } from '../../../services/records/hooks.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { OwnerOnlyScreen } from '../../farmEditor/ui/OwnerOnlyScreen.js';
-import { LoadingScreen, NotFoundScreen } from '../../ui/index.js';
 import { FieldForm } from './FieldForm.js';
 
 /** Edits the field `fieldId`, or without it creates one in the plot `plotId`. */
@@ -12,10 +12,9 @@ export function FieldEditorScreen({ fieldId, plotId }) {
   const plot = useRecord('plot', fieldId ? field?.plotId : plotId);
   const farm = useRecord('farm', plot?.farmId);
   const canWrite = useCanWrite('field', fieldId ? 'update' : 'create');
-  const { isDownloading } = useSyncStatus();
   const title = t(fieldId ? 'field.editTitle' : 'field.newTitle');
 
   if (!canWrite) return <OwnerOnlyScreen title={title} />;
-  if (!farm) return isDownloading ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
+  if (!farm) return <MissingRecordScreen typeName={fieldId ? 'field' : 'plot'} />;
   return <FieldForm key={fieldId ?? plotId} title={title} field={field} plot={plot} farm={farm} />;
 }

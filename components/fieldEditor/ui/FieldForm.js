@@ -63,6 +63,7 @@ export function FieldForm({ title, field, plot, farm }) {
             <ScrollArea style={[styles.pane, getVisibility('boundary')]} contentStyle={styles.paneContent}>
               <FormBoundaryEditor
                 name="geometry"
+                onChange={form.flushDraft}
                 farm={farm}
                 plotId={plot.id}
                 neighbors={neighbors}

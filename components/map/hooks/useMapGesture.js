@@ -9,28 +9,44 @@ function computeTouchCenter(touches) {
   return ['x', 'y'].map((axis) => touches.reduce((sum, touch) => sum + touch[axis], 0) / touches.length);
 }
 
-function createMapGesture({ cameraStore, isInScrollView, onTap, beginDrag }) {
+/**
+ * The handlers share mutable state, so they are defined apart from the gesture builders: the worklets Babel plugin
+ * gives each callback that is written inside a builder chain its own copy of the variables that it captures.
+ */
+function createGestureHandlers(cameraStore, beginDrag) {
   let drag = null;
   let pinchFocus;
-
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .averageTouches(true)
-    .onBegin(({ x, y }) => {
+  return {
+    beginPan({ x, y }) {
       drag = beginDrag([x, y]);
-    })
-    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+    },
+    updatePan({ x, y, changeX, changeY, numberOfPointers }) {
       if (drag && numberOfPointers > 1) {
         drag.end(false);
         drag = null;
       }
       if (drag) drag.move([x, y]);
       else cameraStore.panBy([changeX, changeY]);
-    })
-    .onEnd((_event, isCompleted) => {
+    },
+    endPan(_event, isCompleted) {
       drag?.end(isCompleted);
       cameraStore.redraw();
-    });
+    },
+    trackPinchFocus({ allTouches }) {
+      pinchFocus = allTouches.length > 0 ? computeTouchCenter(allTouches) : undefined;
+    },
+    updatePinch: ({ scaleChange }) => cameraStore.zoomBy(scaleChange, { focus: pinchFocus }),
+  };
+}
+
+function createMapGesture({ cameraStore, isInScrollView, onTap, beginDrag }) {
+  const handlers = createGestureHandlers(cameraStore, beginDrag);
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .onBegin(handlers.beginPan)
+    .onChange(handlers.updatePan)
+    .onEnd(handlers.endPan);
   // Vertical swipes belong to the enclosing scroll view. In a browser, touch-action has that effect.
   if (isInScrollView && Platform.OS !== 'web') {
     pan.activeOffsetX([-TOUCH_SLOP_PX, TOUCH_SLOP_PX]).failOffsetY([-TOUCH_SLOP_PX, TOUCH_SLOP_PX]);
@@ -40,11 +56,9 @@ function createMapGesture({ cameraStore, isInScrollView, onTap, beginDrag }) {
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onTouchesMove(({ allTouches }) => {
-      pinchFocus = computeTouchCenter(allTouches);
-    })
-    .onChange(({ scaleChange }) => cameraStore.zoomBy(scaleChange, { focus: pinchFocus }))
-    .onEnd(() => cameraStore.redraw());
+    .onTouchesMove(handlers.trackPinchFocus)
+    .onChange(handlers.updatePinch)
+    .onEnd(cameraStore.redraw);
 
   const tap = Gesture.Tap()
     .runOnJS(true)
