@@ -45,7 +45,7 @@ export function useFieldOptions({ farmId, fieldIds, position }) {
           return [proximity, plotLabel, formatHectares(field.areaHa)].filter(Boolean).join(' · ');
         },
         searchText: `${field.name} ${plotLabel}`,
-        icon: field === currentField ? 'crosshairs-gps' : undefined,
+        icon: field === currentField ? 'crosshairs-gps' : 'vector-polygon',
         distanceM,
       };
     };

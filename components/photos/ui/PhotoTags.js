@@ -9,7 +9,8 @@ export function PhotoTags({ photo, timeZone, ...textProps }) {
   const { formatDateTime } = useFormat();
   return (
     <Text variant="small" color="muted" {...textProps}>
-      {formatDateTime(photo.takenAt, timeZone)} ·{' '}
+      {formatDateTime(photo.takenAt, timeZone)}
+      {'\n'}
       {photo.lat === null ? t('gps.none') : formatCoordinates([photo.lng, photo.lat])}
     </Text>
   );

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { camera } from './camera.js';
 import { createFiles } from './files.js';
 import { createLocation } from './location.js';
@@ -5,6 +6,8 @@ import { network } from './network.js';
 import { tokenStore } from './tokenStore.js';
 
 export function createBrowserServices() {
+  // The page's content security policy forbids eval, and the browser logs zod's probe for it as an error.
+  z.config({ jitless: true });
   return {
     tokenStore,
     network,
