@@ -17,8 +17,28 @@ const CANE_ROWS_PATH = Array.from({ length: CANE_ROW_COUNT }, (_item, index) => 
   return `M${left} 240Q${controlX} 70 450 10Q${controlX + 8} 70 ${left + 24} 240Z`;
 }).join('');
 
+/** The row above a Hero's title: the back button or the wordmark, an optional compact `title`, and `actions`. */
+export function HeroToolbar({ title, actions, onBack, hasWordmark, style }) {
+  const styles = useStyles(createStyles);
+  return (
+    <IconButtonVariantContext value="hero">
+      <Row gap="md" style={[styles.toolbar, style]}>
+        {onBack ? <BackButton onPress={onBack} /> : hasWordmark && <Wordmark color="onHero" />}
+        <Column flex aria-hidden>
+          {title ? (
+            <Text variant="heading" color="onHero" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          ) : null}
+        </Column>
+        <Row>{actions}</Row>
+      </Row>
+    </IconButtonVariantContext>
+  );
+}
+
 /** The deep-green header, ending in the rounded top edge of the sheet that overlaps it. */
-export function Hero({ title, subtitle, actions, onBack, contentStyle, children }) {
+export function Hero({ title, subtitle, toolbar, contentStyle, children }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
@@ -35,21 +55,17 @@ export function Hero({ title, subtitle, actions, onBack, contentStyle, children 
           <Path d={CANE_ROWS_PATH} fill={colors.accent} fillOpacity={0.11} />
         </Svg>
       </View>
-      <IconButtonVariantContext value="hero">
-        <Column gap="lg" style={[styles.content, contentStyle]}>
-          <Row justify="space-between" style={styles.toolbar}>
-            {onBack ? <BackButton onPress={onBack} /> : <Wordmark color="onHero" />}
-            <Row>{actions}</Row>
-          </Row>
-          <Column gap={2}>
-            <Text variant="display" color="onHero" headingLevel={1} maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {subtitle ? <Text color="onHeroMuted">{subtitle}</Text> : null}
-          </Column>
-          {children}
+      {toolbar}
+      <Column gap="lg" style={[styles.content, contentStyle]}>
+        <Column gap={2}>
+          <Text variant="display" color="onHero" headingLevel={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle ? <Text color="onHeroMuted">{subtitle}</Text> : null}
         </Column>
-      </IconButtonVariantContext>
+        {children}
+      </Column>
+
       <View style={styles.sheetEdge} />
     </View>
   );
@@ -57,8 +73,8 @@ export function Hero({ title, subtitle, actions, onBack, contentStyle, children 
 
 const createStyles = ({ colors, radius, sizes, spacing }) => ({
   hero: { marginBottom: -spacing.md, backgroundColor: colors.heroStart },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xl },
-  toolbar: { minHeight: sizes.touchTarget },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  toolbar: { minHeight: sizes.touchTarget + spacing.lg },
   sheetEdge: {
     height: radius.sheet + 1,
     marginBottom: -1,

@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { Children, useContext, useEffect } from 'react';
+import { Children, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStyles, useTheme } from '../../services/theme/index.js';
+import { useIsDesktop, useStyles, useTheme } from '../../services/theme/index.js';
 import { sizes, spacing } from '../../styles/tokens.js';
 import { Button } from './Button.js';
-import { Hero } from './Hero.js';
+import { Hero, HeroToolbar } from './Hero.js';
 import { goBack, useIsScreenFocused } from './navigation.js';
 import { ScreenHeader } from './ScreenHeader.js';
 import { SCROLL_PROPS, ScrollArea } from './ScrollArea.js';
@@ -15,6 +15,7 @@ import { useBottomClearance } from './TabBar.js';
 
 const MAX_WIDTHS = { narrow: 480, readable: sizes.readableWidth, wide: sizes.wideWidth, full: '100%' };
 const FLOATING_ACTION_HEIGHT = 56;
+const HERO_TITLE_HEIGHT = 40;
 
 /** Applies the document title and status bar style while the screen is focused. */
 function ScreenChrome({ title, hasHero }) {
@@ -72,17 +73,33 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isDesktop = useIsDesktop();
   const bottomClearance = useBottomClearance();
+  const [isHeroTitleHidden, setIsHeroTitleHidden] = useState(false);
 
   const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   const headerProps = { title, subtitle, actions, onBack: (hasBack ?? (!isTab || backHref)) ? onBack : undefined };
   const bodyClearance = footer ? 0 : bottomClearance;
   const paddingBottom = bodyClearance + spacing.xl + (floatingAction ? FLOATING_ACTION_HEIGHT + spacing.sm : 0);
+  // A hero's toolbar stays in view when it has the back button, and takes over the title that scrolls away.
+  const isToolbarFixed = Boolean(hero && headerProps.onBack);
+  const heroToolbar = (
+    <HeroToolbar
+      {...headerProps}
+      title={isHeroTitleHidden && title}
+      hasWordmark={!(isTab && isDesktop)}
+      style={columnStyle}
+    />
+  );
   const heroHeader = hero ? (
-    <Hero {...headerProps} contentStyle={columnStyle}>
+    <Hero title={title} subtitle={subtitle} toolbar={!isToolbarFixed && heroToolbar} contentStyle={columnStyle}>
       {hero}
     </Hero>
   ) : null;
+  const scrollProps = isToolbarFixed && {
+    scrollEventThrottle: 50,
+    onScroll: (event) => setIsHeroTitleHidden(event.nativeEvent.contentOffset.y > HERO_TITLE_HEIGHT),
+  };
 
   function renderBody() {
     if (!scroll)
@@ -100,8 +117,21 @@ export function Screen({
         </View>
       </>
     );
-    if (list) return <ScreenList {...list} header={content} columnStyle={columnStyle} paddingBottom={paddingBottom} />;
-    return <ScrollArea contentStyle={{ paddingBottom }}>{content}</ScrollArea>;
+    if (list)
+      return (
+        <ScreenList
+          {...scrollProps}
+          {...list}
+          header={content}
+          columnStyle={columnStyle}
+          paddingBottom={paddingBottom}
+        />
+      );
+    return (
+      <ScrollArea {...scrollProps} contentStyle={{ paddingBottom }}>
+        {content}
+      </ScrollArea>
+    );
   }
 
   return (
@@ -111,7 +141,7 @@ export function Screen({
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <ScreenChrome title={documentTitle} hasHero={Boolean(hero)} />
-      <View style={[{ height: insets.top }, hero && styles.heroStatusBar]} />
+      <View style={[{ paddingTop: insets.top }, hero && styles.heroTop]}>{isToolbarFixed && heroToolbar}</View>
       {!hero && <ScreenHeader {...headerProps} style={columnStyle} />}
       {banner ? <View style={columnStyle}>{banner}</View> : null}
       <View style={styles.body}>
@@ -133,7 +163,7 @@ export function Screen({
 
 const createStyles = ({ colors, radius, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
-  heroStatusBar: { backgroundColor: colors.heroStart },
+  heroTop: { backgroundColor: colors.heroStart },
   body: { flex: 1 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   content: { gap: spacing.lg, paddingTop: spacing.xs },

@@ -8,7 +8,7 @@ export const ScrollToViewContext = createContext(null);
 // In a browser, a scrolling region must be focusable for the keyboard to scroll it.
 export const SCROLL_PROPS = { keyboardShouldPersistTaps: 'handled', ...(Platform.OS === 'web' && { tabIndex: 0 }) };
 
-export function ScrollArea({ style, contentStyle, children }) {
+export function ScrollArea({ style, contentStyle, children, ...scrollProps }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const scrollToView = useCallback((view) => {
@@ -18,7 +18,7 @@ export function ScrollArea({ style, contentStyle, children }) {
   }, []);
 
   return (
-    <ScrollView ref={scrollRef} style={style} contentContainerStyle={styles.content} {...SCROLL_PROPS}>
+    <ScrollView ref={scrollRef} style={style} contentContainerStyle={styles.content} {...SCROLL_PROPS} {...scrollProps}>
       <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>

@@ -41,9 +41,8 @@ export function StatTiles({ stats }) {
 
 /** A row of `stats` for the content of a Hero. */
 export function HeroStats({ stats }) {
-  const styles = useStyles(createStyles);
   return (
-    <Row wrap align="flex-start" style={styles.heroStats}>
+    <Row wrap align="flex-start" gap="xl">
       {stats.map((stat) => (
         <Stat key={stat.label} color="onHero" {...stat} />
       ))}
@@ -81,7 +80,6 @@ const createStyles = ({ colors, radius, shadows, spacing }) => ({
     backgroundColor: colors.card,
     ...shadows.card,
   },
-  heroStats: { columnGap: spacing.xl },
   result: { padding: spacing.lg, borderRadius: radius.card },
   resultStat: { flexGrow: 1, flexShrink: 1 },
 });

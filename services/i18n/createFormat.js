@@ -55,10 +55,6 @@ export function createFormat(language, t) {
     formatQuantity,
     formatHectares: (value) => formatQuantity(value, 'ha', { decimals: 2 }),
     formatTonnes: (value, options) => formatQuantity(value, 't', options),
-    formatDistance: (meters) =>
-      Math.round(meters) < 1000
-        ? formatQuantity(meters, 'm', { decimals: 0 })
-        : formatQuantity(meters / 1000, 'km', { maxDecimals: 1 }),
     formatPercent: (value, options) => `${formatNumber(value, { maxDecimals: 1, ...options })}%`,
     formatDate: createDateFormatter(FULL_DATE),
     formatDayMonth: createDateFormatter(DAY_MONTH),

@@ -1,17 +1,22 @@
+import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../../services/time/hooks.js';
 import { BoundarySketch } from '../../map/index.js';
 import { Card, Column, Icon, Row, Text } from '../../ui/index.js';
 import { useLandSummary } from '../hooks/useLandSummary.js';
 import { useStatusColor } from '../hooks/useStatusLayer.js';
 
-/** The card of a farm, plot or field: a sketch of `fields`, a title, a summary line and badges as `children`. */
+const MIN_REGULAR_WIDTH = 360;
+
+/** The card of a farm or plot: a sketch of `fields`, a title, a summary line and badges as `children`. */
 export function LandCard({ title, subtitle, fields, timeZone, feature = false, onPress, children }) {
   const summary = useLandSummary(fields);
   const getFillColor = useStatusColor(useToday(timeZone));
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   return (
     <Card feature={feature} onPress={onPress}>
       <Row gap="md">
-        <BoundarySketch fields={fields} size={feature ? 84 : 60} getFillColor={getFillColor} />
+        <BoundarySketch fields={fields} size={feature && !isNarrow ? 84 : 60} getFillColor={getFillColor} />
         <Column flex gap="xs">
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="muted">
@@ -19,7 +24,7 @@ export function LandCard({ title, subtitle, fields, timeZone, feature = false, o
           </Text>
           {children}
         </Column>
-        <Icon name="chevron-right" color="muted" />
+        {!isNarrow && <Icon name="chevron-right" color="muted" />}
       </Row>
     </Card>
   );
