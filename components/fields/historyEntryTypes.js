@@ -1,15 +1,8 @@
 import { getLocalDate } from '@zafral/domain/dates.js';
 import { FINDING_LISTS } from '@zafral/domain/inspections/findingLists.js';
 import { getIncidencePct, isPestHigh } from '@zafral/domain/inspections/findings.js';
-import { isTaskOverdue } from '@zafral/domain/tasks/taskStatus.js';
 import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
-
-const TASK_STATUS_TONES = { planned: 'neutral', in_progress: 'info', done: 'success', cancelled: 'neutral' };
-
-function getTaskBadge(task, { t, today }) {
-  if (isTaskOverdue(task, today)) return { tone: 'danger', label: t('history.overdue') };
-  return { tone: TASK_STATUS_TONES[task.status], label: t(`vocabulary:taskStatus.${task.status}`) };
-}
+import { getTaskBadge, getTaskTitle } from '../tasks/index.js';
 
 function describeInspection(inspection, { t, format }) {
   const { candelilla, waterStress, notes } = inspection;
@@ -61,16 +54,23 @@ export const HISTORY_ENTRY_TYPES = {
     tone: 'info',
     getDate: ({ completedAt, dueDate }, timeZone) => (completedAt ? getLocalDate(completedAt, timeZone) : dueDate),
     getInstant: ({ completedAt }) => completedAt,
+    getHref: ({ id }) => `/tasks/${id}`,
     describe: (task, { t, today }) => ({
-      title: task.title || t(`vocabulary:taskType.${task.type}`),
+      title: getTaskTitle(task, t),
       details: [
         task.title && t(`vocabulary:taskType.${task.type}`),
-        t('history.taskArea', { doneHa: task.doneHa, plannedHa: task.plannedHa }),
+        t('tasks:areaProgress', { doneHa: task.doneHa, plannedHa: task.plannedHa }),
       ],
       badge: getTaskBadge(task, { t, today }),
     }),
   },
-  inputApplication: { icon: 'flask-outline', tone: 'neutral', getDate: ({ date }) => date, describe: describeInput },
+  inputApplication: {
+    icon: 'flask-outline',
+    tone: 'neutral',
+    getDate: ({ date }) => date,
+    getHref: ({ taskId }) => `/tasks/${taskId}`,
+    describe: describeInput,
+  },
   yieldEstimate: {
     icon: 'scale',
     tone: 'warning',

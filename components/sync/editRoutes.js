@@ -18,7 +18,7 @@ const EDIT_ROUTES = {
   fieldPlan: getCalendarRoute,
   calendarItem: getCalendarRoute,
   yieldEstimate: ({ fieldId }) => `/fields/${fieldId}/estimate`,
-  progressEntry: ({ taskId }) => `/tasks/${taskId}`,
+  progressEntry: createEditRoute('progress-entries'),
   inputApplication: ({ taskId }) => `/tasks/${taskId}/edit`,
   machineLog: ({ machineId }) => `/machines/${machineId}`,
 };

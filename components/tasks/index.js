@@ -1,2 +1,3 @@
 export { getTaskBadge, getTaskTitle, TASK_TYPE_APPEARANCE } from './appearance.js';
+export { AddProgressButton } from './ui/AddProgressButton.js';
 export { TaskRow } from './ui/TaskRow.js';

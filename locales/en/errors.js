@@ -56,6 +56,9 @@ export default {
   invalid_transition: 'This change of status is not possible. Reopen it first.',
   area_incomplete:
     'Only {{doneHa, number}} of {{plannedHa, number}} ha are done. Add progress, or close with the done area.',
+  below_recorded_area: 'Progress already adds up to {{doneHa, number}} ha. To lower it, edit or delete an entry.',
+  date_after_today: 'The date cannot be after today.',
+  range_reversed: 'The last date cannot be before the first.',
   hour_meter_locked: 'The hour meter now follows the logs. Correct a log to change it.',
   end_not_after_start: 'The end reading must be above the start, {{startHours, number}} h.',
   below_hour_meter: 'The hour meter already reads {{hourMeter, number}} h. Start there or above.',

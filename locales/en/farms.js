@@ -1,6 +1,7 @@
 export default {
   tabs: {
     plots: 'Plots',
+    tasks: 'Tasks',
   },
   map: 'Map',
   editFarm: 'Edit farm',

@@ -50,8 +50,6 @@ export default {
     candelilla: 'Candelilla {{incidence}}',
     aboveThreshold: 'Over threshold',
     nothingFound: 'Nothing found',
-    overdue: 'Overdue',
-    taskArea: '{{doneHa, number}} of {{plannedHa, number}} ha',
     ticket: 'Ticket {{ticket}}',
     syncState: {
       local: 'Waiting to sync',

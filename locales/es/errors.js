@@ -56,6 +56,9 @@ export default {
   invalid_transition: 'Este cambio de estado no es posible. Reábrela primero.',
   area_incomplete:
     'Solo hay {{doneHa, number}} de {{plannedHa, number}} ha hechas. Agrega avance o cierra con el área hecha.',
+  below_recorded_area: 'Los avances ya suman {{doneHa, number}} ha. Para bajarla, edita o elimina un avance.',
+  date_after_today: 'La fecha no puede ser posterior a hoy.',
+  range_reversed: 'La fecha final no puede ser anterior a la inicial.',
   hour_meter_locked: 'El horómetro ya depende de los registros. Corrige un registro para cambiarlo.',
   end_not_after_start: 'La lectura final debe ser mayor que la inicial, {{startHours, number}} h.',
   below_hour_meter: 'El horómetro ya marca {{hourMeter, number}} h. Empieza ahí o más arriba.',

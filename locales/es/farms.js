@@ -1,6 +1,7 @@
 export default {
   tabs: {
     plots: 'Lotes',
+    tasks: 'Labores',
   },
   map: 'Mapa',
   editFarm: 'Editar finca',

@@ -50,8 +50,6 @@ export default {
     candelilla: 'Candelilla {{incidence}}',
     aboveThreshold: 'Sobre el umbral',
     nothingFound: 'Sin hallazgos',
-    overdue: 'Atrasada',
-    taskArea: '{{doneHa, number}} de {{plannedHa, number}} ha',
     ticket: 'Boleto {{ticket}}',
     syncState: {
       local: 'Por sincronizar',

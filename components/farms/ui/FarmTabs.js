@@ -6,7 +6,10 @@ import { FarmContext } from '../hooks/useFarm.js';
 import { MissingRecordScreen } from './MissingRecordScreen.js';
 
 // Each entry has a route file of its name, and a title under `tabs` in the farms locale.
-const FARM_TABS = [{ name: 'plots', icon: 'map' }];
+const FARM_TABS = [
+  { name: 'plots', icon: 'map' },
+  { name: 'tasks', icon: 'clipboard-check' },
+];
 
 export function FarmTabs({ farmId }) {
   const { t } = useTranslation('farms');

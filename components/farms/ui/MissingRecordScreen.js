@@ -1,11 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../../services/records/hooks.js';
-import { LoadingScreen, NotFoundScreen } from '../../ui/index.js';
+import { ErrorState, LoadingScreen, NotFoundScreen, Screen } from '../../ui/index.js';
 
-/** The screen of a record that the store lacks: loading while the first download can still bring it, then not found. */
-export function MissingRecordScreen({ typeName }) {
+/**
+ * The screen of a record that the store lacks: loading while the first download can still bring it, then not found.
+ * `isLoading` and `error` are those of the query for a record that can be in history.
+ */
+export function MissingRecordScreen({ typeName, isLoading = false, error }) {
   const { t } = useTranslation('vocabulary');
-  const { isDownloading, isOnline, error } = useSyncStatus();
+  const { isDownloading, isOnline, error: syncError } = useSyncStatus();
   const title = t(`recordType.${typeName}`);
-  return isDownloading && isOnline && !error ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
+  if (error) {
+    return (
+      <Screen title={title} backHref="/">
+        <ErrorState error={error} />
+      </Screen>
+    );
+  }
+  const canArrive = isLoading || (isDownloading && isOnline && !syncError);
+  return canArrive ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
 }

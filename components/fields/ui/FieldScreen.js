@@ -13,6 +13,7 @@ import { ActionMenu, ChipGroup, goBack, HeroStats, Screen, Section } from '../..
 import { HISTORY_ENTRY_TYPES } from '../historyEntryTypes.js';
 import { useFieldHistory } from '../hooks/useFieldHistory.js';
 import { useFieldMenu } from '../hooks/useFieldMenu.js';
+import { FieldActions } from './FieldActions.js';
 import { FieldBadges } from './FieldBadges.js';
 import { FieldFacts } from './FieldFacts.js';
 import { HistoryEntry } from './HistoryEntry.js';
@@ -71,6 +72,7 @@ function FieldDetail({ field }) {
       }}
     >
       <SyncBar />
+      <FieldActions field={field} />
       <FieldMiniMap field={field} color={getStatusColor(field)} />
       <StageTimeline field={field} today={today} />
       <FieldFacts field={field} today={today} />

@@ -8,8 +8,9 @@ import { useRecord, useRecords } from '../../../services/records/hooks.js';
 import { useDeleteLand } from '../../farms/hooks/useDeleteLand.js';
 import { LandStats } from '../../farms/ui/LandStats.js';
 import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { InputRollUp } from '../../inputs/ui/InputRollUp.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { ActionMenu, EmptyState, goBack, Screen, SearchField, Text } from '../../ui/index.js';
+import { ActionMenu, EmptyState, goBack, Screen, SearchField, SegmentedControl, Text } from '../../ui/index.js';
 import { FieldRow } from './FieldRow.js';
 
 const MIN_SEARCHABLE_FIELD_COUNT = 10;
@@ -26,7 +27,7 @@ function useMatchingFields(fields, query) {
   );
 }
 
-function PlotMenu({ plot }) {
+function PlotMenu({ plot, hasFields }) {
   const { t } = useTranslation('farms');
   const canEdit = useCanWrite('plot', 'update', plot);
   const editAction = {
@@ -34,18 +35,29 @@ function PlotMenu({ plot }) {
     icon: 'pencil-outline',
     onPress: () => router.push(`/plots/${plot.id}/edit`),
   };
+  const taskAction = {
+    label: t('tasks:form.newTitle'),
+    icon: 'clipboard-plus-outline',
+    onPress: () => router.push(`/tasks/new?plotId=${plot.id}`),
+  };
   const deleteAction = useDeleteLand('plot', plot, () => goBack(`/farms/${plot.farmId}/plots`));
-  return <ActionMenu title={plot.name} actions={[canEdit && editAction, deleteAction]} />;
+  return <ActionMenu title={plot.name} actions={[hasFields && taskAction, canEdit && editAction, deleteAction]} />;
 }
 
 function PlotDetail({ plot }) {
   const { t } = useTranslation('farms');
   const [query, setQuery] = useState('');
+  const [section, setSection] = useState('fields');
   const farm = useRecord('farm', plot.farmId);
   const fields = useRecords('field', { plotId: plot.id });
   const matchingFields = useMatchingFields(fields, query);
   const canCreate = useCanWrite('field', 'create');
   const hasFields = fields.length > 0;
+  const showsInputs = hasFields && section === 'inputs';
+  const sectionOptions = [
+    { value: 'fields', label: t('stats.fields') },
+    { value: 'inputs', label: t('tasks:inputs.title') },
+  ];
   const addAction = canCreate && {
     label: t('addField'),
     icon: 'plus',
@@ -58,28 +70,39 @@ function PlotDetail({ plot }) {
       subtitle={[farm?.name, plot.code].filter(Boolean).join(' · ')}
       backHref={`/farms/${plot.farmId}/plots`}
       hero={!hasFields || <LandStats fields={fields} />}
-      actions={<PlotMenu plot={plot} />}
-      floatingAction={hasFields && addAction}
+      actions={<PlotMenu plot={plot} hasFields={hasFields} />}
+      floatingAction={hasFields && !showsInputs && addAction}
       list={{
-        data: matchingFields,
+        data: showsInputs ? [] : matchingFields,
         initialNumToRender: 6,
         renderItem: ({ item }) => <FieldRow field={item} />,
-        empty: hasFields ? (
-          <Text color="muted" align="center">
-            {t('common:select.noMatches')}
-          </Text>
-        ) : (
-          <EmptyState
-            icon="vector-polygon"
-            title={t('plot.empty.title')}
-            message={t(canCreate ? 'plot.empty.ownerMessage' : 'empty.memberMessage')}
-            action={addAction}
-          />
-        ),
+        empty:
+          !showsInputs &&
+          (hasFields ? (
+            <Text color="muted" align="center">
+              {t('common:select.noMatches')}
+            </Text>
+          ) : (
+            <EmptyState
+              icon="vector-polygon"
+              title={t('plot.empty.title')}
+              message={t(canCreate ? 'plot.empty.ownerMessage' : 'empty.memberMessage')}
+              action={addAction}
+            />
+          )),
       }}
     >
       <SyncBar />
-      {(fields.length >= MIN_SEARCHABLE_FIELD_COUNT || query !== '') && (
+      {hasFields && (
+        <SegmentedControl
+          aria-label={t('tasks:rollUp.sections')}
+          options={sectionOptions}
+          value={section}
+          onChange={setSection}
+        />
+      )}
+      {showsInputs && <InputRollUp plotId={plot.id} timeZone={farm?.timeZone} />}
+      {!showsInputs && (fields.length >= MIN_SEARCHABLE_FIELD_COUNT || query !== '') && (
         <SearchField label={t('plot.search')} value={query} onChange={setQuery} />
       )}
     </Screen>

@@ -1,0 +1,30 @@
+import { useRef } from 'react';
+import { useDevice } from '../../../services/device/DeviceProvider.js';
+import { useErrorMessage } from '../../../services/i18n/index.js';
+import { useRecordStore } from '../../../services/records/hooks.js';
+import { useToast } from '../../ui/index.js';
+
+/** Returns a function that saves `changes` outside a form, reports the outcome in a toast and resolves to its success. */
+export function useSaveAction() {
+  const store = useRecordStore();
+  const { haptics } = useDevice();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const isSavingRef = useRef(false);
+
+  return async function saveChanges(changes, successMessage) {
+    if (isSavingRef.current) return false;
+    isSavingRef.current = true;
+    try {
+      await store.save(changes);
+    } catch (error) {
+      showToast(getErrorMessage(error), { tone: 'danger' });
+      return false;
+    } finally {
+      isSavingRef.current = false;
+    }
+    haptics.confirmSave();
+    showToast(successMessage);
+    return true;
+  };
+}

@@ -1,0 +1,23 @@
+import { addDaysToDate } from '@zafral/domain/dates.js';
+
+// The first and last day of each period, as offsets from today. Null leaves that end open.
+const PERIOD_OFFSETS = {
+  any: [null, null],
+  today: [0, 0],
+  next7Days: [0, 7],
+  next30Days: [0, 30],
+  last7Days: [-7, 0],
+  last30Days: [-30, 0],
+  since30Days: [-30, null],
+  since90Days: [-90, null],
+  since365Days: [-365, null],
+};
+
+/** Returns the inclusive `{from, to}` of a date filter. The period 'custom' brings its own. */
+export function getPeriodRange({ period, from, to }, today) {
+  if (period === 'custom') return { from, to };
+  const [firstDate, lastDate] = PERIOD_OFFSETS[period].map((offset) =>
+    offset === null ? null : addDaysToDate(today, offset),
+  );
+  return { from: firstDate, to: lastDate };
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormDateInput, FormSegmentedControl, FormSelect, FormStepper } from '../../forms/index.js';
+import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { Button, IconButton, Row, Text } from '../../ui/index.js';
+import { MAX_POSTPONED_DAYS, UNCHANGED, useAssignForm, useRescheduleForm } from '../hooks/useBulkForms.js';
+import { useCancelTasks } from '../hooks/useCancelTasks.js';
+import { useCatalogOptions, useMemberOptions } from '../hooks/useOptions.js';
+
+function RescheduleSheet({ tasks, today, onSaved, onClose }) {
+  const { t } = useTranslation('tasks');
+  const form = useRescheduleForm({ tasks, today, onSaved });
+  const mode = useWatch({ control: form.control, name: 'mode' });
+  const modeOptions = ['date', 'offset'].map((value) => ({ value, label: t(`reschedule.modes.${value}`) }));
+  return (
+    <FormSheet form={form} title={t('reschedule.title', { count: tasks.length })} onClose={onClose}>
+      <FormSegmentedControl name="mode" aria-label={t('reschedule.action')} options={modeOptions} />
+      {mode === 'date' ? (
+        <FormDateInput name="dueDate" label={t('form.dueDate')} />
+      ) : (
+        <FormStepper
+          name="dayCount"
+          label={t('reschedule.dayCount')}
+          hint={t('reschedule.dayCountHint')}
+          min={1}
+          max={MAX_POSTPONED_DAYS}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+function AssignSheet({ tasks, onSaved, onClose }) {
+  const { t } = useTranslation('tasks');
+  const form = useAssignForm({ tasks, onSaved });
+  const fixedOptions = [
+    { value: UNCHANGED, label: t('assign.unchanged') },
+    { value: null, label: t('assign.unassigned') },
+  ];
+  const crewOptions = useCatalogOptions('crew');
+  const memberOptions = useMemberOptions();
+  return (
+    <FormSheet form={form} title={t('assign.title', { count: tasks.length })} onClose={onClose}>
+      <FormSelect name="crewId" label={t('form.crewId')} options={[...fixedOptions, ...crewOptions]} />
+      <FormSelect name="assigneeId" label={t('form.assigneeId')} options={[...fixedOptions, ...memberOptions]} />
+    </FormSheet>
+  );
+}
+
+/** The footer of the task list while `selection` (see useTaskSelection) is active. */
+export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, toggleAll, stopSelecting }, today }) {
+  const { t } = useTranslation('tasks');
+  const cancelTasks = useCancelTasks();
+  const [sheetName, setSheetName] = useState(null);
+  const hasSelection = tasks.length > 0;
+  const buttonProps = { compact: true, variant: 'secondary', disabled: !hasSelection, style: styles.grow };
+  const sheetProps = { tasks, onSaved: stopSelecting, onClose: () => setSheetName(null) };
+
+  async function cancelSelection() {
+    if (await cancelTasks(tasks)) stopSelecting();
+  }
+
+  return (
+    <>
+      <Row wrap gap={0}>
+        <IconButton icon="close" label={t('list.stopSelecting')} onPress={stopSelecting} />
+        <Text aria-live="polite" variant="bodyStrong" style={styles.grow}>
+          {t('list.selectedCount', { count: tasks.length })}
+        </Text>
+        <Button
+          compact
+          variant="ghost"
+          label={t(isAllSelected ? 'list.selectNone' : 'list.selectAll')}
+          onPress={toggleAll}
+        />
+      </Row>
+      <Row wrap>
+        <Button {...buttonProps} label={t('reschedule.action')} onPress={() => setSheetName('reschedule')} />
+        <Button {...buttonProps} label={t('assign.action')} onPress={() => setSheetName('assign')} />
+        <Button {...buttonProps} variant="dangerGhost" label={t('cancel.bulkAction')} onPress={cancelSelection} />
+      </Row>
+      {hasSelection && sheetName === 'reschedule' && <RescheduleSheet {...sheetProps} today={today} />}
+      {hasSelection && sheetName === 'assign' && <AssignSheet {...sheetProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,0 +1,15 @@
+import { Children } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from '../../ui/index.js';
+
+const MIN_INPUT_WIDTH = 140;
+
+/** Lays short inputs side by side, and one under the other on a narrow screen or with large text. */
+export function InputPair({ children }) {
+  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_INPUT_WIDTH * useWindowDimensions().fontScale };
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+    </Row>
+  );
+}

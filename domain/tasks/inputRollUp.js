@@ -1,0 +1,36 @@
+import { roundTo } from '../numbers.js';
+import { QUANTITY_DECIMAL_COUNT } from './inputQuantity.js';
+import { getDoneFraction, isTaskOpen } from './taskStatus.js';
+
+const roundQuantity = (quantity) => roundTo(quantity, QUANTITY_DECIMAL_COUNT);
+
+/** A done task applied all of `totalQty`; any other, the share of its planned area that is done. */
+export const getAppliedQuantity = ({ totalQty }, task) =>
+  task.status === 'done' ? totalQty : roundQuantity(totalQty * getDoneFraction(task));
+
+/** What an open task has yet to apply. */
+export const getPlannedQuantity = (input, task) =>
+  isTaskOpen(task) ? roundQuantity(input.totalQty - getAppliedQuantity(input, task)) : 0;
+
+/**
+ * Returns `{productId, appliedQty, plannedQty, lines}` for each product with a quantity, in the product's unit. Each of
+ * `lines` is `{input, task, appliedQty, plannedQty}`. An input whose task is not among `tasks` is left out.
+ */
+export function rollUpInputs(inputs, tasks) {
+  const tasksById = new Map(tasks.map((task) => [task.id, task]));
+  const rows = new Map();
+  for (const input of inputs) {
+    const { productId, taskId } = input;
+    const task = tasksById.get(taskId);
+    if (!task) continue;
+    const appliedQty = getAppliedQuantity(input, task);
+    const plannedQty = getPlannedQuantity(input, task);
+    if (appliedQty + plannedQty === 0) continue;
+    const row = rows.get(productId) ?? { productId, appliedQty: 0, plannedQty: 0, lines: [] };
+    row.appliedQty = roundQuantity(row.appliedQty + appliedQty);
+    row.plannedQty = roundQuantity(row.plannedQty + plannedQty);
+    row.lines.push({ input, task, appliedQty, plannedQty });
+    rows.set(productId, row);
+  }
+  return [...rows.values()];
+}
