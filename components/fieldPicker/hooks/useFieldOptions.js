@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';
 import { useCandidateFields } from './useCandidateFields.js';
+import { useFormatDistance } from './useFormatDistance.js';
 
 /** Returns `[{id, label, fields}]` in name order. A label names the farm only when the fields span several. */
 function groupByPlot(fields, plots, farms) {
@@ -22,7 +23,8 @@ function groupByPlot(fields, plots, farms) {
 /** Returns SelectSheet `options`, nearest to `position` first or else by plot and name, and their `plotGroups`. */
 export function useFieldOptions({ farmId, fieldIds, position }) {
   const { t } = useTranslation('inspections');
-  const { formatDistance, formatHectares } = useFormat();
+  const { formatHectares } = useFormat();
+  const formatDistance = useFormatDistance();
   const fields = useCandidateFields({ farmId, fieldIds });
   const plots = useRecords('plot');
   const farms = useRecords('farm');

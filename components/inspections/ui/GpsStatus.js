@@ -2,14 +2,13 @@ import { estimateFieldDistanceM, HEADLAND_WIDTH_M } from '@zafral/domain/positio
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
-import { useFormat } from '../../../services/i18n/index.js';
-import { useCurrentField } from '../../fieldPicker/index.js';
+import { useCurrentField, useFormatDistance } from '../../fieldPicker/index.js';
 import { Banner } from '../../ui/index.js';
 
 /** Says what position a new inspection of `field` would get, and reports each `(fix, currentField)` to `onLocation`. */
 export function GpsStatus({ field, isEditing, onLocation }) {
   const { t } = useTranslation('inspections');
-  const { formatDistance } = useFormat();
+  const formatDistance = useFormatDistance();
   const { openSettings } = useDevice();
   const { field: currentField, position, permission, error } = useCurrentField({ shouldPrompt: !isEditing });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord, useSyncState } from '../../../services/records/hooks.js';
+import { useFormatDistance } from '../../fieldPicker/index.js';
 import { useDeleteRecord } from '../../forms/index.js';
 import { PhotoGrid } from '../../photos/ui/PhotoGrid.js';
 import { Badge, Banner, IconButton, ListGroup, ListRow, Row, Screen, Text, goBack } from '../../ui/index.js';
@@ -49,7 +50,7 @@ function InspectionActions({ inspection }) {
 
 function InspectionOrigin({ inspection, field }) {
   const { t } = useTranslation('inspections');
-  const { formatDistance } = useFormat();
+  const formatDistance = useFormatDistance();
   const plot = useRecord('plot', field.plotId);
   const { lat, lng, accuracyM } = inspection;
   return (
