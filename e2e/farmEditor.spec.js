@@ -15,6 +15,7 @@ test("a farm takes pasted coordinates and the device's time zone, and is deleted
     .poll(() => api.list('/farms'))
     .toMatchObject([{ centerLat: 14.25, centerLng: -90.75, timeZone: 'America/Guatemala' }]);
 
+  await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Edit farm' }).click();
   await page.getByRole('button', { name: 'Delete farm' }).click();
   await page.getByLabel('Type “River farm” to confirm').fill('River farm');

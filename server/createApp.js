@@ -10,6 +10,7 @@ import { parseJsonBody } from './http/parseJsonBody.js';
 import { createRequestLog } from './http/requestLog.js';
 import { setSecurityHeaders } from './http/securityHeaders.js';
 import { createWebAppRouter } from './http/webApp.js';
+import { createImportRouter } from './imports/routes.js';
 import { createOpenApiRouter } from './openapi/routes.js';
 import { createPhotoRouter } from './photos/routes.js';
 import { createRecordRouter } from './records/routes.js';
@@ -51,6 +52,7 @@ export function createApp(dependencies) {
   app.use(createAuthenticator(dependencies));
 
   app.use(createPhotoRouter(dependencies));
+  app.use(createImportRouter(dependencies));
   // Routers that read multipart bodies go above this line.
   app.use(parseJsonBody);
   app.use(createSyncRouter(dependencies));

@@ -51,6 +51,12 @@ function createFakeCamera() {
   };
 }
 
+/** The next pick returns what was pushed to `nextFiles`. */
+function createFakeDocumentPicker() {
+  const nextFiles = [];
+  return { nextFiles, pickFile: async () => nextFiles.shift() ?? null };
+}
+
 function createFakeFiles(clock) {
   const entries = new Map();
   const listFiles = (directory) => [...entries.values()].filter(({ key }) => key.startsWith(`${directory}/`));
@@ -111,6 +117,7 @@ export function createFakeDevice({ clock = { now: () => Date.now() }, ...overrid
     openSettings: async () => {},
     location: createFakeLocation(clock),
     camera: createFakeCamera(),
+    documentPicker: createFakeDocumentPicker(),
     files: createFakeFiles(clock),
     ...overrides,
   };

@@ -19,7 +19,7 @@ export default {
   },
   empty: {
     title: 'Aún no hay lotes',
-    ownerMessage: 'Un lote agrupa tablones vecinos. Agrega uno y luego dibuja sus tablones.',
+    ownerMessage: 'Un lote agrupa tablones vecinos. Impórtalos de un plano, o agrega un lote y dibújalos.',
     memberMessage: 'Aparecerán aquí cuando un propietario los agregue.',
   },
   plot: {

@@ -1,6 +1,7 @@
 /** Every error that the HTTP layer raises, by code. Errors of schemas and farm rules are the domain's `RuleError`. */
 export const ERROR_CATALOGUE = {
   malformed_request: { status: 400, message: 'The request is malformed.' },
+  file_unreadable: { status: 400, message: 'The file is damaged or incomplete.' },
   invalid_cursor: { status: 400, message: 'The cursor was not issued by this server.' },
 
   unauthorized: { status: 401, message: 'A valid bearer token is required.' },
@@ -28,6 +29,7 @@ export const ERROR_CATALOGUE = {
 
   service_unavailable: { status: 503, message: 'The database is unavailable.', retryAfterSeconds: 5 },
   media_unavailable: { status: 503, message: 'The media directory cannot be written.', retryAfterSeconds: 60 },
+  imports_busy: { status: 503, message: 'Too many imports are waiting.', retryAfterSeconds: 30 },
   mail_unavailable: { status: 503, message: 'The mail server is unavailable.', retryAfterSeconds: 60 },
 };
 

@@ -17,15 +17,18 @@ function translateUploadError(error, maxMegabytes) {
   });
 }
 
-/** Middleware for a multipart body: puts its text parts in `request.body` and the part `file` in `request.file`. */
-export function createUploadParser(maxMegabytes) {
+/**
+ * Middleware for a multipart body: puts its text parts in `request.body` and the part `file` in `request.file`.
+ * With `directory`, the file is written there instead of held in memory, and the route must remove `file.path`.
+ */
+export function createUploadParser(maxMegabytes, { directory } = {}) {
   const limits = {
     fileSize: maxMegabytes * BYTES_PER_MEGABYTE,
     fieldSize: BYTES_PER_MEGABYTE,
     fields: MAX_TEXT_PART_COUNT,
     files: 1,
   };
-  const parseMultipart = multer({ limits, defParamCharset: 'utf8' }).single('file');
+  const parseMultipart = multer({ dest: directory, limits, defParamCharset: 'utf8' }).single('file');
 
   return (request, response, next) => {
     if (!request.is('multipart/form-data')) {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { describeAccountPaths } from '../accounts/openapi.js';
 import { describeServicePaths, errorSchema } from '../http/openapi.js';
+import { describeImportPaths } from '../imports/openapi.js';
 import { describePhotoPaths } from '../photos/openapi.js';
 import { describeRecordPaths } from '../records/openapi.js';
 import { describeSyncPaths } from '../sync/openapi.js';
@@ -15,6 +16,7 @@ const PATH_DESCRIBERS = [
   describeSyncPaths,
   describeRecordPaths,
   describePhotoPaths,
+  describeImportPaths,
 ];
 
 /** Returns the OpenAPI 3.1 document, generated from the zod schemas that the routes validate with. */

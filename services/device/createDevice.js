@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './browser/createBrowserServices.js';
+import { documentPicker } from './documentPicker.js';
 import { createPhoneServices } from './phone/createPhoneServices.js';
 
 /**
@@ -16,6 +17,7 @@ import { createPhoneServices } from './phone/createPhoneServices.js';
  *   A fix is `{lat, lng, accuracyM, timestamp}`.
  * - `camera`: `getPermission()`, `requestPermission()`; `takePhoto()`, `pickPhotos()` and `getPendingPhotos()` resolve
  *   to `[{uri, exif}]`, empty when cancelled; `compressPhoto(uri)` consumes that temporary `uri` and resolves to JPEG bytes.
+ * - `documentPicker.pickFile()`: `{name, byteCount, uploadPart}` (a FormData value), or null when cancelled.
  * - `files` holds JPEG files under relative keys such as `<memberId>/photos/<photoId>.jpg`: `save(key, bytes)`,
  *   `getUri(key)` (null when absent; pass it to the sync `releaseUri` after use), `getUploadPart(key)` (a FormData
  *   value, null when absent), `remove(key)`, `list(directory)` (`[{key, byteCount, savedAt}]`), `removeDirectory(directory)`.
@@ -25,6 +27,7 @@ export function createDevice() {
     storage: createAsyncStorage('zafral'),
     generateId: () => randomUUID(),
     clock: { now: () => Date.now() },
+    documentPicker,
     ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
   };
 }

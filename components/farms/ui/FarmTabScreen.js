@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCanWrite } from '../../../services/auth/hooks.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { IconButton, Screen } from '../../ui/index.js';
+import { ActionMenu, Screen } from '../../ui/index.js';
 import { useFarm } from '../hooks/useFarm.js';
+import { useFarmMenu } from '../hooks/useFarmMenu.js';
 
-/** The Screen of the farm tab named `tab`: the farm's name, the way back to Home, its edit button and the sync bar. */
+/** The Screen of the farm tab named `tab`: the farm's name, the way back to Home, its menu and the sync bar. */
 export function FarmTabScreen({ tab, actions, children, ...screenProps }) {
   const { t } = useTranslation('farms');
   const farm = useFarm();
-  const canEdit = useCanWrite('farm', 'update', farm);
+  const menuActions = useFarmMenu(farm);
   const tabTitle = t(`tabs.${tab}`);
   return (
     <Screen
@@ -21,13 +21,7 @@ export function FarmTabScreen({ tab, actions, children, ...screenProps }) {
       actions={
         <>
           {actions}
-          {canEdit && (
-            <IconButton
-              icon="pencil-outline"
-              label={t('editFarm')}
-              onPress={() => router.push(`/farms/${farm.id}/edit`)}
-            />
-          )}
+          <ActionMenu title={farm.name} actions={menuActions} />
         </>
       }
       {...screenProps}

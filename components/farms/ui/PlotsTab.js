@@ -7,7 +7,7 @@ import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecords } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { FarmMap } from '../../map/index.js';
-import { EmptyState, Section, TwoPane, useIsDesktop } from '../../ui/index.js';
+import { Button, EmptyState, Section, TwoPane, useIsDesktop } from '../../ui/index.js';
 import { useFarm } from '../hooks/useFarm.js';
 import { useLandSummary } from '../hooks/useLandSummary.js';
 import { useStatusLayer } from '../hooks/useStatusLayer.js';
@@ -38,6 +38,11 @@ export function PlotsTab() {
     icon: 'plus',
     onPress: () => router.push(`/plots/new?farmId=${farm.id}`),
   };
+  const importAction = {
+    label: t('imports:fields.title'),
+    icon: 'map-plus',
+    onPress: () => router.push(`/farms/${farm.id}/import`),
+  };
 
   return (
     <TwoPane asideLabel={t('map')} aside={<StatusMap farm={farm} fields={fields} style={styles.desktopMap} />}>
@@ -54,9 +59,12 @@ export function PlotsTab() {
               icon="view-grid-plus-outline"
               title={t('empty.title')}
               message={t(canCreate ? 'empty.ownerMessage' : 'empty.memberMessage')}
-              action={addAction}
-            />
+              action={canCreate && importAction}
+            >
+              {addAction && <Button variant="secondary" {...addAction} />}
+            </EmptyState>
           ),
+          footer: canCreate && hasPlots && fields.length === 0 && <Button variant="secondary" {...importAction} />,
         }}
       >
         {!isDesktop && <StatusMap farm={farm} fields={fields} style={fields.length > 0 && styles.phoneMap} />}

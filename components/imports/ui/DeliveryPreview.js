@@ -1,0 +1,46 @@
+import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { sumBy } from '@zafral/domain/numbers.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../services/i18n/index.js';
+import { useRecords } from '../../../services/records/hooks.js';
+import { StatTiles } from '../../ui/index.js';
+import { useDeliveryDescriber } from '../hooks/useRowDescriptions.js';
+import { ImportSettings } from './ImportSettings.js';
+import { OptionRow } from './OptionRow.js';
+import { PreviewStep } from './PreviewStep.js';
+
+const AUTOMATIC_FRONT = 'automatic';
+
+export function DeliveryPreview({ flow }) {
+  const { t } = useTranslation('imports');
+  const { formatNumber } = useFormat();
+  const describeRow = useDeliveryDescriber();
+  const { farm, options, preview, changeOptions } = flow;
+  const fronts = sortByName(useRecords('harvestFront', { farmId: farm.id }));
+  const netTonnes = sumBy(preview.rows, ({ record }) => record?.netKg ?? 0) / 1000;
+
+  return (
+    <PreviewStep flow={flow} rows={preview.rows} describeRow={describeRow}>
+      <StatTiles
+        stats={[
+          { label: t('deliveries.countLabel'), value: formatNumber(preview.rows.length - preview.counts.rejected) },
+          { label: t('properties.netWeight'), value: formatNumber(netTonnes, { decimals: 2 }), unit: 't' },
+        ]}
+      />
+      <ImportSettings flow={flow}>
+        {fronts.length > 1 && (
+          <OptionRow
+            icon="truck-outline"
+            title={t('settings.front')}
+            value={options.frontId ?? AUTOMATIC_FRONT}
+            options={[
+              { value: AUTOMATIC_FRONT, label: t('settings.automaticFront') },
+              ...fronts.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            onChange={(value) => changeOptions({ ...options, frontId: value === AUTOMATIC_FRONT ? null : value })}
+          />
+        )}
+      </ImportSettings>
+    </PreviewStep>
+  );
+}

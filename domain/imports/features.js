@@ -1,0 +1,70 @@
+// Converts GeoJSON features, which every map format is read into, to table rows and field geometry.
+import { createRuleError } from '../errors.js';
+import { normalizeRing } from '../geometry/boundary.js';
+import { arePositionsEqual } from '../geometry/rings.js';
+import { normalizeCell } from './cells.js';
+import { createDetail } from './details.js';
+import { MAX_COLUMN_COUNT } from './table.js';
+
+const toArray = (value) => (Array.isArray(value) ? value : []);
+const isPosition = (position) => Number.isFinite(position?.[0]) && Number.isFinite(position[1]);
+const isGeographic = ([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
+const isClosedLine = (line) =>
+  toArray(line).length > 3 && line.every(isPosition) && arePositionsEqual(line[0], line.at(-1));
+
+/** Returns the polygons of `geometry`, each a list of rings with the outer one first. A closed line is a polygon. */
+export function listPolygons(geometry) {
+  const coordinates = toArray(geometry?.coordinates);
+  switch (geometry?.type) {
+    case 'Polygon':
+      return coordinates.length > 0 ? [coordinates.map(toArray)] : [];
+    case 'LineString':
+      return isClosedLine(coordinates) ? [[coordinates]] : [];
+    case 'MultiPolygon':
+    case 'MultiLineString':
+      return coordinates.flatMap((part) =>
+        listPolygons({ type: geometry.type.replace('Multi', ''), coordinates: part }),
+      );
+    case 'GeometryCollection':
+      return toArray(geometry.geometries).flatMap(listPolygons);
+    default:
+      return [];
+  }
+}
+
+function readPolygons(geometry, projectPosition) {
+  const refuse = (code, message) => ({ error: createDetail(code, 'boundary', message) });
+  const sourcePolygons = listPolygons(geometry);
+  if (sourcePolygons.length === 0) return refuse('no_polygon', 'The feature has no polygon or closed line');
+  if (!sourcePolygons.flat(2).every(isPosition)) return refuse('invalid_coordinates', 'A coordinate is not a number');
+  const polygons = sourcePolygons.map((rings) =>
+    rings.map((ring) => normalizeRing(ring.map(([x, y]) => projectPosition([x, y])))),
+  );
+  if (polygons.flat(2).every(isGeographic)) return { polygons };
+  return refuse('projected_coordinates', 'The coordinates are not longitudes and latitudes');
+}
+
+/** `projectPosition` converts a position of the file to [lng, lat]. */
+export function buildFeatureTable({ features, projectPosition = (position) => position }) {
+  const isScalar = (value) => value === null || typeof value !== 'object';
+  const names = new Set();
+  for (const { properties } of features) {
+    for (const [name, value] of Object.entries(properties ?? {})) if (isScalar(value)) names.add(name);
+  }
+  const columnNames = [...names].slice(0, MAX_COLUMN_COUNT);
+  const rows = features.map(({ properties, geometry }, index) => ({
+    rowNumber: index + 1,
+    cells: columnNames.map((name) => (isScalar(properties?.[name]) ? normalizeCell(properties?.[name]) : '')),
+    ...readPolygons(geometry, projectPosition),
+  }));
+  if (!rows.some((row) => row.polygons) && rows.some((row) => row.error.code === 'projected_coordinates')) {
+    const message = 'The coordinates are projected, and the file has no .prj or known crs to convert them with';
+    throw createRuleError('projected_coordinates', 'file', message);
+  }
+  return { columnNames, rows, hasGeometry: true };
+}
+
+export function toFieldGeometry(polygons) {
+  const [boundary, ...additionalOuterRings] = polygons.map(([outerRing]) => outerRing);
+  return { boundary, additionalOuterRings, innerRings: polygons.flatMap((rings) => rings.slice(1)) };
+}

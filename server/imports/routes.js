@@ -1,0 +1,78 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import querystring from 'node:querystring';
+import { pipeline } from 'node:stream/promises';
+
+import { parseWithSchema } from '@zafral/domain/errors.js';
+import { MAX_FILE_MEGABYTES } from '@zafral/domain/imports/limits.js';
+import { OPTION_SCHEMAS } from '@zafral/domain/imports/options.js';
+import { canWrite } from '@zafral/domain/records/permissions.js';
+import { Router } from 'express';
+import pLimit from 'p-limit';
+
+import { HttpError } from '../http/HttpError.js';
+import { createUploadParser } from '../http/parseUpload.js';
+import { requireRecord } from '../records/requireRecord.js';
+import { runImport } from './runImport.js';
+
+export const RECORD_TYPES_BY_KIND = { fields: 'field', deliveries: 'delivery' };
+const MAX_WAITING_IMPORT_COUNT = 20;
+
+function parseOptionsJson(text) {
+  try {
+    return JSON.parse(text || '{}');
+  } catch (cause) {
+    throw new HttpError('malformed_request', [], { message: 'The part "options" is not valid JSON.', cause });
+  }
+}
+
+export function createImportRouter(dependencies) {
+  const router = Router();
+  // Uploads wait on disk and run one at a time, so memory does not grow with the number of clients.
+  const parseUpload = createUploadParser(MAX_FILE_MEGABYTES, { directory: tmpdir() });
+  const runExclusively = pLimit(1);
+
+  const createGuard =
+    (typeName) =>
+    async ({ actor, params }, _response, next) => {
+      await requireRecord(dependencies.repositories, actor, 'farm', params.id);
+      if (!canWrite(actor, typeName, 'create')) throw new HttpError('forbidden');
+      if (runExclusively.pendingCount >= MAX_WAITING_IMPORT_COUNT) throw new HttpError('imports_busy');
+      next();
+    };
+
+  async function importUpload(kind, { actor, params, body, file }, signal) {
+    try {
+      const options = parseWithSchema(OPTION_SCHEMAS[kind], parseOptionsJson(body.options));
+      // React Native percent-encodes the name of an uploaded file.
+      const fileName = querystring.unescape(file.originalname);
+      const request = {
+        kind,
+        actor,
+        farmId: params.id,
+        filePath: file.path,
+        fileName,
+        options,
+        signal,
+      };
+      return await runExclusively(runImport, dependencies, request);
+    } finally {
+      await rm(file.path, { force: true });
+    }
+  }
+
+  for (const [kind, typeName] of Object.entries(RECORD_TYPES_BY_KIND)) {
+    router.post(`/farms/:id/imports/${kind}`, createGuard(typeName), parseUpload, async (request, response) => {
+      const disconnection = new AbortController();
+      response.once('close', () => disconnection.abort());
+      if (response.closed) disconnection.abort();
+      try {
+        await pipeline(await importUpload(kind, request, disconnection.signal), response.type('json'));
+      } catch (error) {
+        // A client that has disconnected needs no reply, and is no failure of the server.
+        if (error.name !== 'AbortError' && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+      }
+    });
+  }
+  return router;
+}
