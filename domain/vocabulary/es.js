@@ -55,10 +55,10 @@ export default {
   severity: { 0: 'Nula', 1: 'Baja', 2: 'Media', 3: 'Alta' },
   damageGrade: {
     1: 'Sin daño o manchas aisladas',
-    2: 'Rayas amarillas en hasta el 25 % del área foliar',
-    3: 'Café rojizo, 26–50 %',
-    4: 'Secándose, 51–75 %',
-    5: 'Aspecto quemado, más del 75 %',
+    2: 'Rayas amarillas en hasta el 25% del área foliar',
+    3: 'Café rojizo, 26–50%',
+    4: 'Secándose, 51–75%',
+    5: 'Aspecto quemado, más del 75%',
   },
   leafRolling: {
     0: 'Plana',
