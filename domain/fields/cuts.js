@@ -33,6 +33,8 @@ function listPlantingCuts(planting, nextPlantingDate, deliveryDays) {
       ratoon: baselineRatoon === null ? null : Math.max(0, baselineRatoon + index - baselineCutCount),
       variety,
       areaHa,
+      plantingDate,
+      previousCutDate: previousEndDate,
       cycleStartDate: getLaterDate(plantingDate, previousEndDate),
       isAfterBaseline: index >= baselineCutCount,
       hasDeliveries: cycleDays.some((day) => !day.isPartialCut),

@@ -12,3 +12,5 @@ export function averageSamples(samples) {
   const getMean = (property) => Number((sumBy(samples, (sample) => sample[property]) / samples.length).toPrecision(10));
   return { stalksPerM: getMean('stalksPerM'), stalkWeightKg: getMean('stalkWeightKg') };
 }
+
+export const toTonnes = (weightKg) => roundTo(weightKg / KILOGRAMS_PER_TONNE);

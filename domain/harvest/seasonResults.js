@@ -1,0 +1,99 @@
+import { groupBy } from '../collections.js';
+import { countDaysBetween } from '../dates.js';
+import { HARVESTED_STAGE_DAYS } from '../fields/cropCycle.js';
+import { listAllCuts } from '../fields/cuts.js';
+import { roundTo, sumBy } from '../numbers.js';
+import { normalizeName } from '../text.js';
+import { findCutEstimate } from '../yield/cycleEstimates.js';
+import { KILOGRAMS_PER_TONNE, toTonnes } from '../yield/estimate.js';
+
+export const DAYS_PER_MONTH = 365.25 / 12;
+
+const divideTonnes = (netKg, divisor) => (divisor > 0 ? roundTo(netKg / KILOGRAMS_PER_TONNE / divisor) : null);
+
+/** By how many percent `value` is above (positive) or below (negative) `reference`; null without a reference. */
+export const computeDifferencePct = (value, reference) => (reference > 0 ? 100 * (value / reference - 1) : null);
+
+function isCutInProgress(field, cut, today) {
+  const hasOpenFront = field.summary.openFronts.some(({ frontId }) =>
+    cut.deliveryDays.some((day) => day.frontId === frontId),
+  );
+  return hasOpenFront && countDaysBetween(cut.endDate, today) <= HARVESTED_STAGE_DAYS;
+}
+
+function getCutAgeDays({ cycleStartDate, previousCutDate, startDate, isAfterBaseline, ratoon }) {
+  // A typed cut of a ratoon follows a cut whose date is not recorded.
+  const isStartUnknown = !cycleStartDate || (!previousCutDate && !isAfterBaseline && ratoon > 0);
+  return isStartUnknown ? null : Math.max(0, countDaysBetween(cycleStartDate, startDate));
+}
+
+function buildCutResult(field, cut, today) {
+  const { startDate, endDate, plantingDate, variety, ratoon, areaHa, netKg } = cut;
+  const ageDays = getCutAgeDays(cut);
+  const tonnes = toTonnes(netKg);
+  const estimateTonnes = findCutEstimate(field, cut, endDate)?.tonnes ?? null;
+  return {
+    fieldId: field.id,
+    plotId: field.plotId,
+    startDate,
+    endDate,
+    plantingDate,
+    variety,
+    ratoon,
+    areaHa,
+    netKg,
+    tonnes,
+    tPerHa: divideTonnes(netKg, areaHa),
+    ageDays,
+    ageMonths: ageDays === null ? null : roundTo(ageDays / DAYS_PER_MONTH),
+    tPerHaPerMonth: divideTonnes(netKg, (areaHa * (ageDays ?? 0)) / DAYS_PER_MONTH),
+    estimateTonnes,
+    estimateDifferencePct: computeDifferencePct(tonnes, estimateTonnes),
+    isInProgress: isCutInProgress(field, cut, today),
+  };
+}
+
+/** Lists, in date order, the result of each delivered cut of `field` that began from `from` to `to` (both optional). */
+export function listCutResults(field, { from, to, today }) {
+  const isInRange = ({ startDate }) => (!from || startDate >= from) && (!to || startDate <= to);
+  if (!field.cuts.some(isInRange)) return [];
+  return listAllCuts(field)
+    .filter((cut) => cut.hasDeliveries && isInRange(cut))
+    .map((cut) => buildCutResult(field, cut, today));
+}
+
+/** `tonnes` covers all `results`. The area and the yields, which are weighted by area, cover the finished cuts. */
+export function sumCutResults(results) {
+  const sumNetKg = (items) => sumBy(items, (result) => result.netKg);
+  const finishedResults = results.filter((result) => !result.isInProgress);
+  const agedResults = finishedResults.filter((result) => result.ageDays > 0);
+  const estimatedResults = finishedResults.filter((result) => result.estimateTonnes > 0);
+  const areaHa = roundTo(sumBy(finishedResults, (result) => result.areaHa));
+  const hectareMonths = sumBy(agedResults, (result) => result.areaHa * result.ageDays) / DAYS_PER_MONTH;
+  const estimateTonnes = roundTo(sumBy(estimatedResults, (result) => result.estimateTonnes)) || null;
+  return {
+    cutCount: results.length,
+    inProgressCount: results.length - finishedResults.length,
+    tonnes: toTonnes(sumNetKg(results)),
+    areaHa,
+    tPerHa: divideTonnes(sumNetKg(finishedResults), areaHa),
+    tPerHaPerMonth: divideTonnes(sumNetKg(agedResults), hectareMonths),
+    estimateTonnes,
+    estimateDifferencePct: computeDifferencePct(toTonnes(sumNetKg(estimatedResults)), estimateTonnes),
+  };
+}
+
+/** Returns the totals for each `value` of `property`: 'plotId', 'variety' or 'ratoon'. */
+export function groupCutResults(results, property) {
+  const getKey = (result) => (property === 'variety' ? normalizeName(result.variety) : result[property]);
+  return [...groupBy(results, getKey).values()].map((groupResults) => ({
+    value: groupResults[0][property],
+    ...sumCutResults(groupResults),
+  }));
+}
+
+/** Returns `{cuts, total}` for `fields`. `range` is `{from, to, today}`, as for `listCutResults`. */
+export function computeSeasonResults(fields, range) {
+  const cuts = fields.flatMap((field) => listCutResults(field, range));
+  return { cuts, total: sumCutResults(cuts) };
+}
