@@ -20,7 +20,7 @@ const EDIT_ROUTES = {
   yieldEstimate: ({ fieldId }) => `/fields/${fieldId}/estimate`,
   progressEntry: createEditRoute('progress-entries'),
   inputApplication: ({ taskId }) => `/tasks/${taskId}/edit`,
-  machineLog: ({ machineId }) => `/machines/${machineId}`,
+  machineLog: createEditRoute('machine-logs'),
 };
 
 /** Returns the route of the screen that edits `record`, or null when its type has none. */

@@ -8,6 +8,8 @@ const PERIOD_OFFSETS = {
   next30Days: [0, 30],
   last7Days: [-7, 0],
   last30Days: [-30, 0],
+  last90Days: [-90, 0],
+  last365Days: [-365, 0],
   since30Days: [-30, null],
   since90Days: [-90, null],
   since365Days: [-365, null],

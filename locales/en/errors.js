@@ -78,6 +78,7 @@ export default {
   below_recorded_area: 'Progress already adds up to {{doneHa, number}} ha. To lower it, edit or delete an entry.',
   date_after_today: 'The date cannot be after today.',
   range_reversed: 'The last date cannot be before the first.',
+  name_line_too_long: 'One line is too long for a name. Put each name on its own line.',
   hour_meter_locked: 'The hour meter now follows the logs. Correct a log to change it.',
   end_not_after_start: 'The end reading must be above the start, {{startHours, number}} h.',
   below_hour_meter: 'The hour meter already reads {{hourMeter, number}} h. Start there or above.',

@@ -36,7 +36,7 @@ export default {
       'Its plots, fields and all their records and photos will be deleted for everyone. This cannot be undone.',
     deleted: 'Farm deleted',
   },
-  ownerOnly: { title: 'Only an owner can do this', message: 'Ask an owner to add or change farms and fields.' },
+  ownerOnly: { title: 'Only an owner can do this', message: 'Ask an owner to make this change.' },
   field: {
     newTitle: 'New field',
     editTitle: 'Edit field',

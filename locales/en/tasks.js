@@ -64,6 +64,8 @@ export default {
     next30Days: 'Next 30 days',
     last7Days: 'Last 7 days',
     last30Days: 'Last 30 days',
+    last90Days: 'Last 90 days',
+    last365Days: 'Last 12 months',
     since30Days: 'From 30 days ago',
     since90Days: 'From 90 days ago',
     since365Days: 'From a year ago',

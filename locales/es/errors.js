@@ -79,6 +79,7 @@ export default {
   below_recorded_area: 'Los avances ya suman {{doneHa, number}} ha. Para bajarla, edita o elimina un avance.',
   date_after_today: 'La fecha no puede ser posterior a hoy.',
   range_reversed: 'La fecha final no puede ser anterior a la inicial.',
+  name_line_too_long: 'Una línea es demasiado larga para un nombre. Escribe cada nombre en su propia línea.',
   hour_meter_locked: 'El horómetro ya depende de los registros. Corrige un registro para cambiarlo.',
   end_not_after_start: 'La lectura final debe ser mayor que la inicial, {{startHours, number}} h.',
   below_hour_meter: 'El horómetro ya marca {{hourMeter, number}} h. Empieza ahí o más arriba.',

@@ -37,7 +37,7 @@ export default {
   },
   ownerOnly: {
     title: 'Solo un propietario puede hacerlo',
-    message: 'Pide a un propietario que agregue o cambie fincas y tablones.',
+    message: 'Pide a un propietario que haga este cambio.',
   },
   field: {
     newTitle: 'Nuevo tablón',

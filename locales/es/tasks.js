@@ -64,6 +64,8 @@ export default {
     next30Days: 'Próximos 30 días',
     last7Days: 'Últimos 7 días',
     last30Days: 'Últimos 30 días',
+    last90Days: 'Últimos 90 días',
+    last365Days: 'Últimos 12 meses',
     since30Days: 'Desde hace 30 días',
     since90Days: 'Desde hace 90 días',
     since365Days: 'Desde hace un año',

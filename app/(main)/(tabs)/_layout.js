@@ -7,6 +7,7 @@ export default function RootTabsLayout() {
   return (
     <Tabs {...useTabNavigatorProps()}>
       <Tabs.Screen name="index" options={{ title: t('tabs.home'), tabBarIconName: 'home-variant' }} />
+      <Tabs.Screen name="resources" options={{ title: t('resources:title'), tabBarIconName: 'tractor' }} />
       <Tabs.Screen name="settings" options={{ title: t('tabs.settings'), tabBarIconName: 'cog' }} />
     </Tabs>
   );

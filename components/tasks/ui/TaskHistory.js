@@ -12,7 +12,7 @@ const compareNewestFirst = (first, second) =>
   compareValues(second.date, first.date) || compareValues(second.editedAt, first.editedAt);
 
 /** A row that opens the record's form for those who may edit it. */
-function RecordRow({ typeName, record, details, children, ...rowProps }) {
+export function RecordRow({ typeName, record, details, children, ...rowProps }) {
   const { t } = useTranslation('tasks');
   const { formatDate } = useFormat();
   const canEdit = useCanWrite(typeName, 'update', record);

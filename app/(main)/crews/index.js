@@ -1,0 +1,5 @@
+import { CrewListScreen } from '../../../components/crews/ui/CrewListScreen.js';
+
+export default function CrewListRoute() {
+  return <CrewListScreen />;
+}

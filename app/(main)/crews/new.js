@@ -1,0 +1,5 @@
+import { CrewFormScreen } from '../../../components/crews/ui/CrewFormScreen.js';
+
+export default function NewCrewRoute() {
+  return <CrewFormScreen />;
+}

@@ -1,0 +1,5 @@
+import { ImplementFormScreen } from '../../../components/machinery/ui/MachineryFormScreens.js';
+
+export default function NewImplementRoute() {
+  return <ImplementFormScreen />;
+}

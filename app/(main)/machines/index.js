@@ -1,0 +1,5 @@
+import { MachineListScreen } from '../../../components/machinery/ui/MachineryListScreens.js';
+
+export default function MachineListRoute() {
+  return <MachineListScreen />;
+}

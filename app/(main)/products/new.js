@@ -1,0 +1,5 @@
+import { ProductFormScreen } from '../../../components/products/ui/ProductFormScreen.js';
+
+export default function NewProductRoute() {
+  return <ProductFormScreen />;
+}
