@@ -2,6 +2,7 @@ import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { roundTo } from '@zafral/domain/numbers.js';
 import { checkWorkDate, progressFormSchema, proposeProgress } from '@zafral/domain/tasks/progress.js';
 import { addProgress, listTaskChanges } from '@zafral/domain/tasks/taskAggregate.js';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
@@ -21,6 +22,8 @@ export function useNewProgressForm({ saved, field, today }) {
   const showToast = useToast();
   const { requestCompletion, closeRequest } = useTaskCompletion();
   const { task } = saved;
+  // The task as it was before the save, so that the leaving screen does not count the new entry twice.
+  const [submittedTask, setSubmittedTask] = useState(null);
   const crewSize = useRecords('worker', { crewId: task.crewId, active: true }).length;
 
   const form = useDraftForm({
@@ -31,14 +34,17 @@ export function useNewProgressForm({ saved, field, today }) {
       checkWorkDate(values.date, today, 'date');
       const progressed = addProgress(saved, values);
       const aggregate = intent === 'complete' ? await requestCompletion(progressed, field) : progressed;
-      return aggregate ? store.save(listTaskChanges(saved, aggregate)) : SUBMIT_CANCELLED;
+      if (!aggregate) return SUBMIT_CANCELLED;
+      setSubmittedTask(task);
+      return store.save(listTaskChanges(saved, aggregate));
     },
     onSaved(_records, { intent }) {
       showToast(t(intent === 'complete' ? 'close.saved' : 'progress.saved'));
       goBack(`/tasks/${task.id}`);
     },
   });
-  return { form, doneHa: useResultingArea(form, task.doneHa), closeRequest };
+  const shownTask = submittedTask && !form.formError ? submittedTask : task;
+  return { form, task: shownTask, doneHa: useResultingArea(form, shownTask.doneHa), closeRequest };
 }
 
 export function useEditProgressForm({ entry, task, today }) {

@@ -10,7 +10,7 @@ export function AddProgressButton({ task }) {
   const field = useRecord('field', task.fieldId);
   return (
     <IconButton
-      icon="progress-check"
+      icon="progress-pencil"
       variant="tonal"
       label={t('progress.addTo', { title: getTaskTitle(task, t), field: field?.name })}
       onPress={() => router.push(`/tasks/${task.id}/progress`)}

@@ -14,8 +14,7 @@ import { ProgressInputs } from './ProgressInputs.js';
 function NewProgressForm({ saved, field }) {
   const { t } = useTranslation('tasks');
   const today = useToday(field.timeZone);
-  const { form, doneHa, closeRequest } = useNewProgressForm({ saved, field, today });
-  const { task } = saved;
+  const { form, task, doneHa, closeRequest } = useNewProgressForm({ saved, field, today });
   return (
     <FormScreen
       form={form}
@@ -24,7 +23,7 @@ function NewProgressForm({ saved, field }) {
       backHref={`/tasks/${task.id}`}
       footer={isTaskOpen(task) && <CompleteButton form={form} doneHa={doneHa} plannedHa={task.plannedHa} />}
     >
-      {!isTaskOpen(task) && !form.isSubmitting && <Banner message={t('progress.taskClosed')} />}
+      {!isTaskOpen(task) && <Banner message={t('progress.taskClosed')} />}
       <ProgressInputs field={field} doneHa={doneHa} plannedHa={task.plannedHa} today={today} />
       {closeRequest && <CloseSheet {...closeRequest} />}
     </FormScreen>

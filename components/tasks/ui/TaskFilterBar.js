@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useRecords } from '../../../services/records/hooks.js';
+import { spacing } from '../../../styles/tokens.js';
 import { Row } from '../../ui/index.js';
 import { useTaskTypeOptions } from '../hooks/useOptions.js';
 import { TASK_PERIODS } from '../taskFilters.js';
@@ -25,7 +26,13 @@ export function TaskFilterBar({ farmId, filters, today, onChange }) {
   };
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -spacing.lg }}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg }}
+    >
       <Row gap={6} role="group" aria-label={t('filters.title')}>
         <SelectFilter
           name={t('filters.status')}

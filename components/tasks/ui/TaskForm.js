@@ -52,7 +52,7 @@ function AssignmentSection() {
 /** Edits the `saved` aggregate, or creates tasks from `initialValues`. `farm` narrows the choice of fields. */
 export function TaskForm({ saved = null, initialValues, farm, draftKey, today, backHref }) {
   const { t } = useTranslation('tasks');
-  const typeOptions = useTaskTypeOptions();
+  const typeOptions = useTaskTypeOptions().map(({ value, label }) => ({ value, label }));
   const { form, fields, resetPlannedArea, closeRequest } = useTaskForm({
     saved,
     initialValues,

@@ -1,54 +1,61 @@
 import { getDoneFraction } from '@zafral/domain/tasks/taskStatus.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Badge, ListRow, ProgressBar, Row, Text } from '../../ui/index.js';
+import { Badge, Column, ListRow, ProgressBar, Row, Text } from '../../ui/index.js';
 import { getTaskBadge, getTaskTitle, TASK_TYPE_APPEARANCE } from '../appearance.js';
 
 /** A ListRow that describes `task` and opens it. Put it in a ListGroup or an unpadded Card; `rowProps` override. */
 export function TaskRow({ task, showsField = true, showsCrew = true, children, ...rowProps }) {
   const { t } = useTranslation('tasks');
-  const { formatDate, formatDayMonth, formatHectares } = useFormat();
+  const { formatDate, formatDayMonth, formatHectares, formatPercent } = useFormat();
   const field = useRecord('field', task.fieldId);
   const plot = useRecord('plot', field?.plotId);
   const crew = useRecord('crew', task.crewId);
   const today = useToday(field?.timeZone);
   const formatDueDate = task.dueDate.slice(0, 4) === today.slice(0, 4) ? formatDayMonth : formatDate;
-  const isInProgress = task.status === 'in_progress';
-  const { doneHa, plannedHa } = task;
+  const areaText = formatHectares(task.status === 'done' ? task.doneHa : task.plannedHa);
+  const donePct = getDoneFraction(task) * 100;
 
   return (
     <ListRow
       {...TASK_TYPE_APPEARANCE[task.type]}
       title={getTaskTitle(task, t)}
-      subtitle={[showsField && field?.name, showsField && plot?.name, showsCrew && crew?.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[showsField && field?.name, showsField && plot?.name, areaText].filter(Boolean).join(' · ')}
       onPress={() => router.push(`/tasks/${task.id}`)}
       {...rowProps}
     >
-      <Row wrap style={styles.line}>
-        <Badge {...getTaskBadge(task, { t, today })} />
+      {showsCrew && crew && (
         <Text variant="caption" color="muted">
-          {formatDueDate(task.dueDate)}
-          {' · '}
-          {isInProgress
-            ? t('areaProgress', { doneHa, plannedHa })
-            : formatHectares(task.status === 'done' ? doneHa : plannedHa)}
+          {crew.name}
         </Text>
-      </Row>
-      {isInProgress && (
-        <View aria-hidden style={styles.line}>
-          <ProgressBar percent={getDoneFraction(task) * 100} label={t('progress.title')} height={4} />
-        </View>
       )}
+      <Row wrap style={styles.status}>
+        <Badge {...getTaskBadge(task, { t, today })} />
+        <Text variant="label" color="muted">
+          {formatDueDate(task.dueDate)}
+        </Text>
+        {task.status === 'in_progress' && donePct > 0 && (
+          <Row gap="xs" style={styles.progress}>
+            <Column flex aria-hidden>
+              <ProgressBar percent={donePct} label={t('progress.title')} height={6} />
+            </Column>
+            <Text variant="small" color="muted">
+              {formatPercent(donePct, { maxDecimals: 0 })}
+            </Text>
+          </Row>
+        )}
+      </Row>
       {children}
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ line: { marginTop: spacing.xs, rowGap: spacing.xs } });
+const styles = StyleSheet.create({
+  status: { marginTop: spacing.xs, rowGap: spacing.xs },
+  progress: { flexGrow: 1, flexBasis: 60, maxWidth: 160 },
+});

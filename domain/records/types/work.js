@@ -50,6 +50,12 @@ function checkTaskStatus(record, { previous, hasConflict }) {
   }
 }
 
+/** A device queues the derived status, so an in_progress that progress entries explain is not the user's choice. */
+function isStartedByUser({ status, summary }, previous) {
+  if (status !== 'in_progress') return false;
+  return previous?.status === 'in_progress' ? previous.isStarted : summary.progressDays.length === 0;
+}
+
 export const task = defineRecordType({
   name: 'task',
   collection: 'tasks',
@@ -96,7 +102,7 @@ export const task = defineRecordType({
   prepare: (record, { records, previous }) => ({
     plannedHa: record.plannedHa ?? records.requireRecord('field', record.fieldId, 'fieldId').areaHa,
     completedAt: record.status === 'done' ? (record.completedAt ?? previous?.completedAt ?? record.editedAt) : null,
-    isStarted: record.status === 'in_progress' && (previous?.status !== 'in_progress' || previous.isStarted),
+    isStarted: isStartedByUser(record, previous),
   }),
   derive(record) {
     const { progressDays } = record.summary;
