@@ -64,11 +64,15 @@ function readGpx(document, name) {
   return [{ name, features }];
 }
 
+function parseDocument(text) {
+  const document = new DOMParser({ locator: false, onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
+  const { prefix } = document.documentElement;
+  // togeojson finds elements by their unprefixed names.
+  return prefix ? parseDocument(text.replaceAll(`<${prefix}:`, '<').replaceAll(`</${prefix}:`, '</')) : document;
+}
+
 export function readXml(text, { name }) {
-  const document = new DOMParser({ locator: false, onError: onErrorStopParsing }).parseFromString(
-    text.trim(),
-    'text/xml',
-  );
+  const document = parseDocument(text.trim());
   const rootName = document.documentElement.localName;
   if (rootName === 'gpx') return readGpx(document, name);
   if (['kml', 'Document', 'Folder', 'Placemark'].includes(rootName)) return readKml(document, name);
