@@ -1,13 +1,15 @@
 import { pickWritableValues } from '@zafral/domain/mutations/changes.js';
+import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import isDeepEqual from 'fast-deep-equal';
 import { findRecordEntries, requeueEntry } from './editQueue.js';
-import { createEntry, findMissingReference, getEntryKey, isDelete, markRejected } from './entries.js';
+import { createEntry, findMissingReference, getEntryKey, isCreate, isDelete, markRejected } from './entries.js';
 
 /** True when the values of a superseded mutation exist nowhere else. The loser of an edit gets a conflict record. */
 function losesValues(entry, { record, hasConflict }) {
   if (isDelete(entry) || entry.isRecovery) return false;
-  if (!record) return true;
   const { recordType, record: values } = entry.mutation;
+  if (isCreate(entry) && getRecordType(recordType).isRedundantCreate?.(values, record)) return false;
+  if (!record) return true;
   return !hasConflict && !isDeepEqual(values, pickWritableValues(recordType, record));
 }
 

@@ -27,6 +27,8 @@ const COMMON_SHAPE = {
  * - `partition`: for history, `{ownerProperty, dateProperty, period, shardProperty, residentWhen}`.
  * - `summaries`: what each record contributes to `summary` of a record that it refers to (see summaries.js).
  * - `getId(values)`, `isRecreatable`: for a name-based id, which can be created again after its deletion.
+ * - `isRedundantCreate(values, record)`: true when a create that another device's has superseded loses nothing that
+ *   its author typed, so it needs no notice. `record` is null when it has been deleted since.
  * - `convertInput(values, current)`: translates form, REST or import values into `shape`; `inputShape` lists the
  *   further properties that it takes.
  * - `prepare(record, context)`: returns the normalised and defaulted properties of a user's write.

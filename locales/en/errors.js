@@ -91,4 +91,5 @@ export default {
   duplicate_ticket: 'Ticket {{ticket}} is already recorded on this front.',
   photo_file_missing: 'Its file is no longer on this device.',
   unsupported_store_format: 'A newer version of Zafral saved the records on this device. Update the app.',
+  already_accepted: 'This activity is already a task. Cancel the task instead.',
 };

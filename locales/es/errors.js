@@ -93,4 +93,5 @@ export default {
   photo_file_missing: 'Su archivo ya no está en este dispositivo.',
   unsupported_store_format:
     'Una versión más nueva de Zafral guardó los registros de este dispositivo. Actualiza la app.',
+  already_accepted: 'Esta actividad ya es una labor. Cancela la labor si no se hará.',
 };

@@ -12,7 +12,7 @@ export function useSaveAction() {
   const getErrorMessage = useErrorMessage();
   const isSavingRef = useRef(false);
 
-  return async function saveChanges(changes, successMessage) {
+  return async function saveChanges(changes, successMessage, toastOptions) {
     if (isSavingRef.current) return false;
     isSavingRef.current = true;
     try {
@@ -24,7 +24,7 @@ export function useSaveAction() {
       isSavingRef.current = false;
     }
     haptics.confirmSave();
-    showToast(successMessage);
+    showToast(successMessage, toastOptions);
     return true;
   };
 }

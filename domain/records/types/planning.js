@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { createRuleError } from '../../errors.js';
 import { deriveId, getFieldPlanId } from '../../ids.js';
 import {
-  createFarmPartition,
+  createFieldPartition,
   defineRecordType,
   FIELD_REFERENCE,
+  isInteractive,
   MEMBER_WRITES,
   OWNER_WRITES,
 } from '../defineRecordType.js';
@@ -70,7 +71,17 @@ export const calendarItem = defineRecordType({
   parentProperty: 'fieldId',
   references: { fieldId: FIELD_REFERENCE, taskId: { recordType: 'task', onDelete: 'setNull' } },
   immutableProperties: ['fieldId'],
-  partition: createFarmPartition('dueDate'),
+  partition: createFieldPartition('dueDate'),
   writers: MEMBER_WRITES,
   isRecreatable: true,
+  isRedundantCreate: (values, record) => record?.state === values.state || record?.state === 'accepted',
+  // An accepted item stays accepted. A queued edit could not know of the acceptance, so it is ignored, not refused.
+  prepare(record, { previous, source }) {
+    if (previous?.state !== 'accepted' || record.state === 'accepted') return {};
+    if (isInteractive(source)) {
+      throw createRuleError('already_accepted', 'state', `An accepted calendarItem cannot become ${record.state}`);
+    }
+    const { state, taskId, dueDate, taskType, title } = previous;
+    return { state, taskId, dueDate, taskType, title };
+  },
 });

@@ -91,6 +91,7 @@ export const task = defineRecordType({
   },
   partition: createFarmPartition('dueDate', { property: 'status', values: OPEN_TASK_STATUSES }),
   writers: MEMBER_WRITES,
+  isRedundantCreate: ({ templateItemId }) => Boolean(templateItemId),
   summaries: [
     defineMaximumSummary({
       property: 'fieldId',
