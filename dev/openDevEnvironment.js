@@ -7,14 +7,19 @@ import { isDatabaseUnavailable } from '../server/database/databaseErrors.js';
 import { openDatabase } from '../server/database/openDatabase.js';
 import { createLogger } from '../server/logger.js';
 import { createMediaStore } from '../server/photos/createMediaStore.js';
+import { createPushService } from '../server/push/createPushService.js';
 import { StartupError } from '../server/runCommand.js';
 import { DEV_DATABASE_URL, ensureDatabase } from './database.js';
+import { createFixedWeatherSource } from './fakes/createFixedWeatherSource.js';
+import { createRecordingPushService } from './fakes/createRecordingPushService.js';
 import { createTerminalMailer } from './fakes/createTerminalMailer.js';
 
 const MEDIA_DIRECTORY = fileURLToPath(new URL('../.dev-data/media', import.meta.url));
 const URL_REMEDY = 'set DATABASE_URL=postgres://user:password@host/zafral_dev';
 const INVALID_AUTHORIZATION_SQLSTATE_CLASS = '28';
 const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
+
+const printPush = ({ userIds, title, body }) => console.log(`Push (recipients: ${userIds.length}) ${title}. ${body}`);
 
 function describeDatabaseFailure(error, databaseUrl) {
   if (isDatabaseUnavailable(error)) {
@@ -44,6 +49,11 @@ export async function openDevEnvironment(config) {
   const dependencies = {
     repositories,
     mailer: createTerminalMailer(),
+    pushService: createRecordingPushService({
+      delegate: createPushService(repositories, systemClock),
+      onSend: printPush,
+    }),
+    weatherSource: createFixedWeatherSource(systemClock),
     mediaStore: createMediaStore(MEDIA_DIRECTORY),
     clock: systemClock,
     logger,

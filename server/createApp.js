@@ -13,16 +13,18 @@ import { createWebAppRouter } from './http/webApp.js';
 import { createImportRouter } from './imports/routes.js';
 import { createOpenApiRouter } from './openapi/routes.js';
 import { createPhotoRouter } from './photos/routes.js';
+import { createPushRouter } from './push/routes.js';
 import { createRecordRouter } from './records/routes.js';
 import { createSyncRouter } from './sync/routes.js';
+import { createWeatherRouter } from './weather/routes.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 /**
  * Creates the Express application. It keeps no state of its own.
  *
- * @param {{repositories, mailer, mediaStore, clock, logger, config}} dependencies `config` has the properties of
- *   `DEFAULT_CONFIG`.
+ * @param {{repositories, mailer, pushService, weatherSource, mediaStore, clock, logger, config}} dependencies
+ *   `config` has the properties of `DEFAULT_CONFIG`.
  */
 export function createApp(dependencies) {
   const { repositories, logger, config } = dependencies;
@@ -57,6 +59,8 @@ export function createApp(dependencies) {
   app.use(parseJsonBody);
   app.use(createSyncRouter(dependencies));
   app.use(createAccountRouter(dependencies));
+  app.use(createPushRouter(dependencies));
+  app.use(createWeatherRouter(dependencies));
   app.use(createRecordRouter(dependencies));
 
   app.use(() => {

@@ -6,8 +6,10 @@ import { openDatabase } from './database/openDatabase.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/createSmtpMailer.js';
 import { createMediaStore } from './photos/createMediaStore.js';
+import { createPushService } from './push/createPushService.js';
 import { StartupError, runCommand, waitForStopSignal } from './runCommand.js';
 import { startServer } from './startServer.js';
+import { createWeatherSource } from './weather/createWeatherSource.js';
 
 async function prepareMediaDirectory(directory) {
   try {
@@ -28,6 +30,8 @@ await runCommand(async () => {
   const server = await startServer({
     repositories: database.repositories,
     mailer: createSmtpMailer(config),
+    pushService: createPushService(database.repositories, systemClock),
+    weatherSource: createWeatherSource(config),
     mediaStore: createMediaStore(config.mediaDirectory),
     clock: systemClock,
     logger,

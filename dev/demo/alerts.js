@@ -1,20 +1,25 @@
-import { createRecord } from '@zafral/domain/mutations/changes.js';
-import { isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
+import { getLastScheduledTime } from '@zafral/domain/alerts/schedule.js';
+import { updateRecord } from '@zafral/domain/mutations/changes.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import { runAlertJobForFarms } from '../../server/alerts/alertJob.js';
+import { createPushService } from '../../server/push/createPushService.js';
+import { commitChanges } from '../../server/records/commitChanges.js';
+import { DEMO_TIME_ZONE } from './generatorContext.js';
 
-/** Returns the alerts that the daily job would have opened by today. Every fifth one is acknowledged. */
-export function generateAlerts({ conditions, jobs }, { random, getInstant }) {
-  const monitoringAlerts = [...conditions]
-    .filter(([, condition]) => condition === 'unmonitored')
-    .map(([fieldId]) => ({ kind: 'no_monitoring', fieldId, openedAt: getInstant(-2, 0) }));
-  const taskAlerts = jobs
-    .filter((job) => isTaskOpen(job) && job.dueDay < 0)
-    .map(({ field, taskId, dueDay }) => ({
-      kind: 'overdue_task',
-      fieldId: field.id,
-      taskId,
-      openedAt: getInstant(dueDay + 1, 0),
-    }));
-  return [...monitoringAlerts, ...taskAlerts].map((values, index) =>
-    createRecord('alert', { id: random.nextUuid(), ...values, state: index % 5 === 4 ? 'acknowledged' : 'open' }),
-  );
+/** Runs the alert job as of two mornings ago, acknowledges one alert per farm, and runs the job again now. */
+export async function seedAlerts(dependencies, actor) {
+  const { repositories, clock } = dependencies;
+  const { orgId } = actor;
+  const farms = await repositories.records.findRecords(orgId, 'farm', [{ orgId }]);
+  const pushService = createPushService(repositories, clock);
+  const runJobAt = (time) => runAlertJobForFarms({ ...dependencies, pushService, clock: { now: () => time } }, farms);
+
+  await runJobAt(getLastScheduledTime(clock.now() - 2 * millisecondsInDay, DEMO_TIME_ZONE));
+  await commitChanges(dependencies, actor, async ({ records }) => {
+    const alerts = await records.findRecords(orgId, 'alert', [{ kind: 'overdue_task' }]);
+    return farms
+      .flatMap(({ id }) => alerts.find(({ farmId }) => farmId === id) ?? [])
+      .map((alert) => updateRecord('alert', alert, { state: 'acknowledged' }));
+  });
+  await runJobAt(clock.now());
 }

@@ -1,4 +1,3 @@
-import { generateAlerts } from './alerts.js';
 import { createGeneratorContext } from './generatorContext.js';
 import { generateEstimates, generateHarvest } from './harvest.js';
 import { assignConditions, generateInspections } from './inspections.js';
@@ -59,8 +58,8 @@ function pickExampleIds({ changes, photos, jobs }) {
  *
  * `size` is a key of `DATA_SIZES`; `language` that of names and notes; `assigneeId` a member who gets some tasks.
  * Returns:
- * - `batches`: `{role, changes}` in the order to apply, with the role of their author (null for the server's alerts).
- *   They need the source 'system', since they hold alerts and deliveries to closed fronts.
+ * - `batches`: `{role, changes}` in the order to apply, with the role of their author.
+ *   They need the source 'system', since they hold deliveries to closed fronts. Alerts are left to the alert job.
  * - `changes`: the same changes as one array.
  * - `photos`: `{subject, values}` for each photo to upload (see drawPhoto.js).
  * - `exampleIds`: the id of one record by record type.
@@ -82,11 +81,8 @@ export function generateDemoData({ now, seed = DEMO_SEED, size = 'demo', languag
     ...farms.flatMap((farm) => generateHarvest(farm, context)),
   ];
   const estimates = generateEstimates(fields, context);
-  const alerts = generateAlerts({ conditions, jobs }, context);
 
-  const createdCount = [structure, work, estimates, alerts]
-    .flat()
-    .filter(({ operation }) => operation === 'create').length;
+  const createdCount = [structure, work, estimates].flat().filter(({ operation }) => operation === 'create').length;
   const inspectionCount = recordCount ? recordCount - createdCount : fields.length * INSPECTIONS_PER_FIELD;
   const { changes: inspections, photos } = generateInspections({ fields, conditions, inspectionCount }, context);
 
@@ -94,7 +90,6 @@ export function generateDemoData({ now, seed = DEMO_SEED, size = 'demo', languag
     { role: 'owner', changes: structure },
     { role: 'supervisor', changes: work },
     { role: 'technician', changes: [...estimates, ...inspections] },
-    { role: null, changes: alerts },
   ];
   const changes = batches.flatMap((batch) => batch.changes);
   return { batches, changes, photos, exampleIds: pickExampleIds({ changes, photos, jobs }) };

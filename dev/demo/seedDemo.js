@@ -4,6 +4,7 @@ import { storePhoto } from '../../server/photos/storePhoto.js';
 import { applyChanges } from '../../server/records/applyChanges.js';
 import { createMemberAccount, createOwnerAccount } from '../accounts.js';
 import { generateEmail } from '../startTemporaryServer.js';
+import { seedAlerts } from './alerts.js';
 import { drawPhoto } from './drawPhoto.js';
 import { generateDemoData } from './generateDemoData.js';
 import { DEMO_LOGINS } from './logins.js';
@@ -49,19 +50,18 @@ export async function seedChanges({ repositories, clock }, actor, changes) {
   }
 }
 
-/** Writes `generateDemoData(options)` to the organisation of `accounts`, and resolves to its `exampleIds`. */
+/** Writes `generateDemoData(options)` and its alerts to the organisation of `accounts`. Resolves to its `exampleIds`. */
 export async function seedRecords(dependencies, accounts, options) {
   const { batches, photos, exampleIds } = generateDemoData({
     now: dependencies.clock.now(),
     assigneeId: accounts.supervisor.member.id,
     ...options,
   });
-  const serverActor = { orgId: accounts.owner.actor.orgId, memberId: null };
-  for (const { role, changes } of batches)
-    await seedChanges(dependencies, role ? accounts[role].actor : serverActor, changes);
+  for (const { role, changes } of batches) await seedChanges(dependencies, accounts[role].actor, changes);
   for (const [index, { subject, values }] of photos.entries()) {
     await storePhoto(dependencies, accounts.technician.actor, values, await renderPhoto(subject, index));
   }
+  await seedAlerts(dependencies, accounts.owner.actor);
   return exampleIds;
 }
 

@@ -77,7 +77,8 @@ export function createAccountRouter(dependencies) {
 
   router.delete('/account', async ({ actor }, response) => {
     await deleteAccount(dependencies, actor);
-    response.sendStatus(204);
+    // The browser's HTTP cache holds photos.
+    response.set('Clear-Site-Data', '"cache"').sendStatus(204);
   });
 
   router.get('/organization', async ({ actor }, response) => {

@@ -1,5 +1,8 @@
 import { createAccountRepository } from '../accounts/createAccountRepository.js';
+import { createAlertJobRepository } from '../alerts/createAlertJobRepository.js';
+import { createPushRepository } from '../push/createPushRepository.js';
 import { createRecordRepository } from '../records/createRecordRepository.js';
+import { createForecastRepository } from '../weather/createForecastRepository.js';
 
 const HEALTH_TIMEOUT_MS = 3000;
 
@@ -8,6 +11,9 @@ function bindRepositories(queryable) {
   return {
     records: createRecordRepository(queryable),
     accounts: createAccountRepository(queryable),
+    alertJob: createAlertJobRepository(queryable),
+    pushes: createPushRepository(queryable),
+    forecasts: createForecastRepository(queryable),
   };
 }
 

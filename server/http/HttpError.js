@@ -30,6 +30,7 @@ export const ERROR_CATALOGUE = {
   service_unavailable: { status: 503, message: 'The database is unavailable.', retryAfterSeconds: 5 },
   media_unavailable: { status: 503, message: 'The media directory cannot be written.', retryAfterSeconds: 60 },
   imports_busy: { status: 503, message: 'Too many imports are waiting.', retryAfterSeconds: 30 },
+  weather_unavailable: { status: 503, message: 'Forecast unavailable.', retryAfterSeconds: 60 },
   mail_unavailable: { status: 503, message: 'The mail server is unavailable.', retryAfterSeconds: 60 },
 };
 

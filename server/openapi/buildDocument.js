@@ -5,8 +5,10 @@ import { describeAccountPaths } from '../accounts/openapi.js';
 import { describeServicePaths, errorSchema } from '../http/openapi.js';
 import { describeImportPaths } from '../imports/openapi.js';
 import { describePhotoPaths } from '../photos/openapi.js';
+import { describePushPaths } from '../push/openapi.js';
 import { describeRecordPaths } from '../records/openapi.js';
 import { describeSyncPaths } from '../sync/openapi.js';
+import { describeWeatherPaths } from '../weather/openapi.js';
 import { toJsonSchema } from './describeOperation.js';
 
 // Each feature describes its routes in <feature>/openapi.js, as `{[path]: {[method]: describeOperation(...)}}`.
@@ -16,6 +18,8 @@ const PATH_DESCRIBERS = [
   describeSyncPaths,
   describeRecordPaths,
   describePhotoPaths,
+  describePushPaths,
+  describeWeatherPaths,
   describeImportPaths,
 ];
 
