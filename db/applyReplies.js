@@ -35,6 +35,17 @@ function collectChanges(entries, { results = [], changes = {}, deletions = [] })
   return changesByType;
 }
 
+function addPatchedRecords(changesByType, confirmed, patches = {}) {
+  for (const [typeName, typePatches] of Object.entries(patches)) {
+    for (const patch of RECORD_TYPES[typeName] ? typePatches : []) {
+      const base = confirmed.getTable(typeName).getRecord(patch.id);
+      // The retry repeats applied mutations, and so gets whole records.
+      if (!base) throw new Error(`The reply patches ${typeName} ${patch.id}, which the store does not hold`);
+      setChange(changesByType, typeName, patch.id, { ...base, ...patch });
+    }
+  }
+}
+
 /** A download that starts again lists no earlier deletions, so what an interrupted first page left must go. */
 async function removeUncommittedRecords(replica) {
   const removedCount = await replica.documents.removeByPrefix(getGenerationNamespace(replica.manifest.generation));
@@ -46,6 +57,7 @@ export async function applyReply(replica, reply) {
   if (replica.manifest.cursor === null) await removeUncommittedRecords(replica);
   const { queue, manifest, clock, generateId } = replica;
   const changesByType = collectChanges(queue.entries, reply);
+  addPatchedRecords(changesByType, replica.confirmed, reply.patches);
   const { cursor, hasMore } = reply;
   await replica.writeConfirmed({
     changesByType,

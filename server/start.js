@@ -1,3 +1,6 @@
+// Compiles each schema on its first use. It must be imported before any schema is built.
+import 'zod/compile';
+
 import { access, constants, mkdir } from 'node:fs/promises';
 
 import { systemClock } from './clock.js';

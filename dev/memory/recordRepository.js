@@ -98,10 +98,10 @@ export function createMemoryRecordRepository() {
       return takePage(entries, limits);
     },
 
-    async listChanges(orgId, { after, through = Infinity, ...limits }) {
+    async listChanges(orgId, { after, ...limits }) {
       const entries = Object.values(getOrganization(orgId).tables)
         .flatMap((table) => [...table.values()])
-        .filter(({ changeNumber }) => changeNumber > after && changeNumber <= through)
+        .filter(({ changeNumber }) => changeNumber > after)
         .sort((left, right) => left.changeNumber - right.changeNumber);
       return takePage(entries, limits);
     },

@@ -16,35 +16,43 @@ export function assignInheritedValues(records, type, draft) {
   return draft;
 }
 
-function updateSummary(records, type, summary, targetId, removedEntry, addedEntry) {
-  if (isEqual(removedEntry, addedEntry)) return;
-  const targetType = RECORD_TYPES[type.references[summary.property].recordType];
-  const target = records.getRecord(targetType.name, targetId);
-  if (!target) return;
+/** Returns the `value` of `summary` on the record `targetId`, after one child changed from `previous` to `record`. */
+function foldChange(records, type, summary, { targetId, value, record, previous }) {
+  const removedEntry = previous ? summary.getEntry(previous) : null;
+  const addedEntry = record ? summary.getEntry(record) : null;
+  if (isEqual(removedEntry, addedEntry)) return value;
 
-  let value = target.summary[summary.name];
+  let remainingValue = value;
   if (removedEntry && summary.removeEntry) {
-    value = summary.removeEntry(value, removedEntry);
+    remainingValue = summary.removeEntry(value, removedEntry);
   } else if (removedEntry && isEqual(value, removedEntry)) {
     const entries = records.listRecords(type.name, { [summary.property]: targetId }).map(summary.getEntry);
-    value = entries.filter(Boolean).reduce(summary.addEntry, summary.emptyValue);
+    remainingValue = entries.filter(Boolean).reduce(summary.addEntry, summary.emptyValue);
   }
-  if (addedEntry) value = summary.addEntry(value, addedEntry);
-  if (value === target.summary[summary.name]) return;
+  return addedEntry ? summary.addEntry(remainingValue, addedEntry) : remainingValue;
+}
 
-  const draft = { ...target, summary: { ...target.summary, [summary.name]: value } };
-  writeRecord(records, targetType, assignDerivedValues(records, targetType, draft), target);
+function updateTarget(records, { referrerType, recordType, summaries }, targetId, record, previous) {
+  const target = records.getRecord(recordType, targetId);
+  if (!target) return;
+  const summary = { ...target.summary };
+  for (const definition of summaries) {
+    const value = summary[definition.name];
+    summary[definition.name] = foldChange(records, referrerType, definition, { targetId, value, record, previous });
+  }
+  if (summaries.every(({ name }) => summary[name] === target.summary[name])) return;
+  const targetType = RECORD_TYPES[recordType];
+  writeRecord(records, targetType, assignDerivedValues(records, targetType, { ...target, summary }), target);
 }
 
 function updateSummaries(records, type, record, previous) {
-  for (const summary of type.summaries) {
-    const removedEntry = previous ? summary.getEntry(previous) : null;
-    const addedEntry = record ? summary.getEntry(record) : null;
-    const previousIds = new Set(listReferencedIds(previous?.[summary.property]));
-    for (const id of listReferencedIds(record?.[summary.property])) {
-      updateSummary(records, type, summary, id, previousIds.delete(id) ? removedEntry : null, addedEntry);
+  for (const reference of OUTGOING_REFERENCES[type.name]) {
+    if (reference.summaries.length === 0) continue;
+    const previousIds = new Set(listReferencedIds(previous?.[reference.property]));
+    for (const id of listReferencedIds(record?.[reference.property])) {
+      updateTarget(records, reference, id, record, previousIds.delete(id) ? previous : undefined);
     }
-    for (const id of previousIds) updateSummary(records, type, summary, id, removedEntry, null);
+    for (const id of previousIds) updateTarget(records, reference, id, undefined, previous);
   }
 }
 

@@ -7,6 +7,7 @@ const ALL_REFERENCES = Object.values(RECORD_TYPES).flatMap((referrerType) =>
     property,
     inherits,
     observedProperties: [...inherits, ...watches],
+    summaries: referrerType.summaries.filter((summary) => summary.property === property),
   })),
 );
 
@@ -26,9 +27,7 @@ export const INCOMING_REFERENCES = indexByType((name) =>
 export const EMPTY_SUMMARIES = indexByType((name) =>
   Object.fromEntries(
     INCOMING_REFERENCES[name]
-      .flatMap(({ referrerType, property }) =>
-        referrerType.summaries.filter((summary) => summary.property === property),
-      )
+      .flatMap(({ summaries }) => summaries)
       .map((summary) => [summary.name, summary.emptyValue]),
   ),
 );

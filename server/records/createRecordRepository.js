@@ -135,11 +135,11 @@ export function createRecordRepository(queryable) {
     listRows: (orgId, typeName, query) => runStatement(buildSelectPage(orgId, TABLES[typeName], query)),
 
     /**
-     * Returns `{changeNumber, recordType, id, json, byteCount}` for the changes numbered above `after` and up to
-     * `through`, in order and bounded like `listRows`. The `json` of a deletion is 'null'.
+     * Returns `{changeNumber, recordType, id, json, byteCount}` for the changes numbered above `after`,
+     * in order and bounded like `listRows`. The `json` of a deletion is 'null'.
      */
-    listChanges: (orgId, { after, through = Number.MAX_SAFE_INTEGER, maxRows, maxBytes }) =>
-      runStatement(SELECT_CHANGES, [orgId, after, through, maxRows, maxBytes]),
+    listChanges: (orgId, { after, maxRows, maxBytes }) =>
+      runStatement(SELECT_CHANGES, [orgId, after, maxRows, maxBytes]),
 
     /** Deletes every row of the organisation, and queues its media directory. */
     async deleteOrganization(orgId, now) {

@@ -118,8 +118,7 @@ export function buildSelectPage(orgId, table, { scope = 'all', where = {}, after
 
 const selectChangedRows = (tableName) => `
   SELECT * FROM ${tableName}
-  WHERE ${IN_ORGANIZATION} AND ${IS_NUMBERED}
-    AND change_number > (SELECT $2::bigint) AND change_number <= (SELECT $3::bigint)`;
+  WHERE ${IN_ORGANIZATION} AND ${IS_NUMBERED} AND change_number > (SELECT $2::bigint)`;
 
 const changeSelections = [
   ...Object.values(TABLES).map(
@@ -129,9 +128,9 @@ const changeSelections = [
   ),
   `SELECT change_number, record_type, id, 'null' FROM (${selectChangedRows('tombstones')}) stored`,
 ];
-const FIRST_CHANGES = 'ORDER BY change_number LIMIT (SELECT $4::integer)';
+const FIRST_CHANGES = 'ORDER BY change_number LIMIT (SELECT $3::integer)';
 
-/** $2, $3: the range of change numbers. $4: rows. $5: bytes. One statement, so every table is read in one snapshot. */
+/** $2: the last change number sent. $3: rows. $4: bytes. One statement, so every table is read in one snapshot. */
 export const SELECT_CHANGES = {
   name: 'select_changes',
   text: limitBytes(
@@ -139,7 +138,7 @@ export const SELECT_CHANGES = {
     {
       columns: 'change_number AS "changeNumber", record_type AS "recordType", id',
       order: 'change_number',
-      maxBytes: '$5',
+      maxBytes: '$4',
     },
   ),
 };

@@ -15,8 +15,10 @@ export function describeSyncPaths() {
     error: errorSchema.nullable(),
     record: z.union([z.null(), ...typeNames.map(referToSchema)]),
   });
+  const patchSchema = z.looseObject({}).describe('Only with acceptsPatches: the properties that the device lacks');
   const replySchema = z.object({
-    results: z.array(resultSchema),
+    results: z.array(z.union([resultSchema, z.object({ patch: patchSchema })])),
+    patches: z.record(z.string(), z.array(patchSchema)).optional(),
     changes: z.object(Object.fromEntries(typeNames.map((name) => [name, z.array(referToSchema(name)).optional()]))),
     deletions: z.array(mutationSchema.pick({ recordType: true, recordId: true })),
     cursor: z.string().nullable(),

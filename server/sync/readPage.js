@@ -29,9 +29,8 @@ async function readDownloadPage(records, position, syncState, limits) {
 async function readChangePage(records, position, syncState, limits) {
   if (position.changeNumber === syncState.changeNumber) return { rows: [], position, hasMore: false };
 
-  // Under the lock, higher numbers are this request's own. Without it, they are later commits that the snapshot has whole.
-  const through = syncState.isLocked ? syncState.changeNumber : undefined;
-  const rows = await records.listChanges(position.orgId, { after: position.changeNumber, through, ...limits });
+  // Without the lock, numbers above the counter are later commits, which the snapshot has whole.
+  const rows = await records.listChanges(position.orgId, { after: position.changeNumber, ...limits });
   const hasMore = rows.length >= limits.maxRows || countBytes(rows) >= limits.maxBytes;
   const lastChangeNumber = rows.at(-1)?.changeNumber ?? 0;
   const changeNumber = hasMore ? lastChangeNumber : Math.max(lastChangeNumber, syncState.changeNumber);

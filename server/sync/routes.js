@@ -9,6 +9,6 @@ export function createSyncRouter(dependencies) {
   return Router().post('/sync', async ({ actor, body }, response) => {
     const syncRequest = parseWithSchema(syncRequestSchema, body);
     const reply = await synchronize(dependencies, actor, syncRequest);
-    response.type('json').send(serializeReply(reply, syncRequest.mutations, dependencies.clock.now()));
+    response.type('json').send(serializeReply(reply, syncRequest, dependencies.clock.now()));
   });
 }

@@ -43,6 +43,7 @@ export const positionSchema = z.object({
 export const syncRequestSchema = z.object({
   deviceId: z.string().max(200).optional(),
   sentAt: z.iso.datetime({ offset: true }),
+  acceptsPatches: z.boolean().default(false),
   cursor: z.string().nullable().default(null),
   mutations: z
     .array(z.unknown())

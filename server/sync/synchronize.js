@@ -39,13 +39,16 @@ async function exchangeChanges(repositories, { actor, mutations, now, requestedP
   const startPosition = resolvePosition(requestedPosition, actor.orgId, syncState);
   if (!startPosition) return RESET_REPLY;
 
+  // The page is read first: a write renumbers its record, which would hide that it had changed since the cursor.
+  const { rows, position, hasMore } = await readPage(records, startPosition, { ...syncState, isLocked }, pageLimits);
   const outcome = isLocked
     ? await applyMutations(repositories, { actor, mutations, source: 'sync', now, syncState })
     : NO_OUTCOME;
-  const { rows, position, hasMore } = await readPage(records, startPosition, { ...syncState, isLocked }, pageLimits);
   // The reply holds all of its own changes, so a device that has caught up continues after them.
   const cursor = encodeCursor(isLocked && !hasMore ? { ...position, changeNumber: outcome.changeNumber } : position);
-  return { ...outcome, rows, cursor, hasMore, resetRequired: false };
+  // True when the device, given `rows`, holds every record as it stood before these mutations.
+  const isDeviceCurrent = !startPosition.download && !hasMore;
+  return { ...outcome, rows, cursor, hasMore, resetRequired: false, isDeviceCurrent };
 }
 
 /**

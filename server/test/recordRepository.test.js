@@ -88,8 +88,7 @@ for (const [storageName, records] of Object.entries({
         byteCount: 4,
       };
       assert.deepEqual(listIds(await listChanges()), [ids.worker, crew.recordId]);
-      for (const query of [{ through: changeNumber + 1 }, { maxRows: 1 }, { maxBytes: 4 }])
-        assert.deepEqual(await listChanges(query), [deletion]);
+      for (const query of [{ maxRows: 1 }, { maxBytes: 4 }]) assert.deepEqual(await listChanges(query), [deletion]);
       assert.equal((await records.getSyncState(orgId)).changeNumber, changeNumber + 2);
       const tombstones = [
         { recordType: 'worker', id: ids.worker },

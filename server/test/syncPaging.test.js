@@ -43,7 +43,7 @@ const createPagedClient = (limits) =>
       maxBytes: 1e6,
       ...limits,
     });
-    return JSON.parse(serializeReply(reply, request.mutations, server.clock.now()));
+    return JSON.parse(serializeReply(reply, request, server.clock.now()));
   });
 
 async function assertConverged(device) {

@@ -10,7 +10,7 @@ export function createRecordExchange({ store, httpClient, compress, clock, onRep
       const mutationTexts = serializeBatch(mutations, maxCount);
       let reply;
       try {
-        reply = await postSync({ httpClient, compress, clock }, { deviceId, cursor, mutationTexts, signal });
+        reply = await postSync({ httpClient, compress, clock }, { deviceId, cursor, mutations, mutationTexts, signal });
       } catch (error) {
         // A proxy can have a lower body limit than the server.
         if (error.status !== 413 || mutationTexts.length === 0) throw error;

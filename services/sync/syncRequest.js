@@ -1,3 +1,4 @@
+import { getSentRecord } from '@zafral/domain/mutations/patches.js';
 import { gzipSync, strToU8 } from 'fflate';
 import { ApiError } from '../api/ApiError.js';
 
@@ -8,7 +9,7 @@ const MIN_COMPRESSED_LENGTH = 1400;
 const BASE_TIMEOUT_MS = 60_000;
 const SLOWEST_UPLOAD_BYTES_PER_MS = 8;
 
-export const gzipText = (text) => gzipSync(strToU8(text), { level: 3 });
+export const gzipText = (text) => gzipSync(strToU8(text), { level: 2 });
 
 /** Serialises the leading mutations that fit in one request: at least one, and at most `maxCount`. */
 export function serializeBatch(mutations, maxCount) {
@@ -28,9 +29,24 @@ function isSyncReply(reply, { cursor, mutationTexts }) {
   return typeof reply?.cursor === 'string' && reply.results?.length === mutationTexts.length;
 }
 
+/** A result that is only a patch stands for an applied mutation with no conflict. */
+export function expandResult(result, mutation) {
+  if (!result.patch) return result;
+  const record = Object.assign(getSentRecord(mutation), result.patch);
+  return { mutationId: mutation.mutationId, status: 'applied', hasConflict: false, error: null, record };
+}
+
 /** Posts one batch to `/sync`. A 200 that is not a sync reply, such as a captive portal's page, is an error. */
-export async function postSync({ httpClient, compress, clock }, { deviceId, cursor, mutationTexts, signal }) {
-  const envelope = JSON.stringify({ deviceId, sentAt: new Date(clock.now()).toISOString(), cursor });
+export async function postSync(
+  { httpClient, compress, clock },
+  { deviceId, cursor, mutations, mutationTexts, signal },
+) {
+  const envelope = JSON.stringify({
+    deviceId,
+    sentAt: new Date(clock.now()).toISOString(),
+    cursor,
+    acceptsPatches: true,
+  });
   const text = `${envelope.slice(0, -1)},"mutations":[${mutationTexts.join(',')}]}`;
   const isCompressed = text.length >= MIN_COMPRESSED_LENGTH;
   const body = isCompressed ? await compress(text) : text;
@@ -42,5 +58,5 @@ export async function postSync({ httpClient, compress, clock }, { deviceId, curs
   if (!isSyncReply(reply, { cursor, mutationTexts })) {
     throw new ApiError({ status, code: 'unexpected_response', message: 'The response body is not a sync reply' });
   }
-  return reply;
+  return { ...reply, results: reply.results?.map((result, index) => expandResult(result, mutations[index])) };
 }

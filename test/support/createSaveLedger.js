@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import { pickWritableValues } from '@zafral/domain/mutations/changes.js';
 import { getEntryKey } from '../../db/queue/entries.js';
+import { expandResult } from '../../services/sync/syncRequest.js';
 
 const hasSameEffect = (first, second) =>
   getEntryKey({ mutation: first }) === getEntryKey({ mutation: second }) &&
@@ -32,7 +33,8 @@ export function createSaveLedger(device) {
     async trackRequest(send, { body }) {
       const response = await send();
       const { mutations } = JSON.parse(typeof body === 'string' ? body : gunzipSync(body));
-      response.data.results.forEach((result, index) => {
+      response.data.results.forEach((sentResult, index) => {
+        const result = expandResult(sentResult, mutations[index]);
         const key = getEntryKey({ mutation: mutations[index] });
         const saved = unsettledByKey.get(key);
         if (!saved || !hasSameEffect(saved, mutations[index])) return;
