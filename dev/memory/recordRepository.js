@@ -90,7 +90,7 @@ export function createMemoryRecordRepository() {
       // The parts of a key have fixed widths, so the joined keys sort as the tuples do.
       const sortProperties = getSortProperties(typeName, scope);
       const entries = listRecords(orgId, typeName)
-        .filter((record) => scope === 'all' || isResident(typeName, record) === (scope === 'resident'))
+        .filter((record) => ['all', 'dated'].includes(scope) || isResident(typeName, record) === (scope === 'resident'))
         .map((record) => ({ record, key: sortProperties.map((property) => record[property]).join() }))
         .filter(({ record, key }) => key > (afterKey?.join() ?? '') && matchesFilter(record, where))
         .sort((left, right) => (left.key < right.key ? -1 : 1))

@@ -22,9 +22,11 @@ export function normalizeCell(cell) {
   const text = String(cell ?? '')
     .replace(INVISIBLE_CHARACTERS, '')
     .trim();
-  // ="007" is how a CSV file keeps leading zeros in Excel.
-  return unescapeFormula(text.slice(0, MAX_CELL_LENGTH).replace(/^="(.*)"$/, '$1'));
+  return text.slice(0, MAX_CELL_LENGTH);
 }
+
+/** Also undoes what keeps a CSV cell as text in Excel: an apostrophe before a formula, and ="007" for leading zeros. */
+export const normalizeCsvCell = (text) => unescapeFormula(normalizeCell(text).replace(/^="(.*)"$/, '$1'));
 
 export const isMissingValue = (cell) => cell === '' || MISSING_VALUE.test(cell);
 

@@ -48,6 +48,14 @@ export const flagSchema = z.boolean().default(false);
 /** A property that may be null or left out. */
 export const allowNull = (schema) => schema.nullable().default(null);
 
+/** Inclusive dates. Null leaves that end open. */
+export const dateRangeSchema = z
+  .object({ from: allowNull(dateSchema), to: allowNull(dateSchema) })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    ...withCode('range_reversed', 'to must not be before from'),
+    path: ['to'],
+  });
+
 /** An array that may be left out. Its length is checked before its items, so an oversized one is refused quickly. */
 export const createListSchema = (itemSchema, maxLength = MAX_ARRAY_LENGTH) =>
   z

@@ -26,7 +26,9 @@ export function handleError(error, _request, response, _next) {
   if (status >= 500) response.err = error;
 
   if (response.headersSent) {
-    // Closing the connection tells the client that the streamed body is incomplete.
+    // Closing the connection tells the client that the streamed body is incomplete. To an HTTP/1.0 proxy an orderly
+    // close is the end of the body, so a TCP connection is reset.
+    if (response.socket?.writable && !response.socket.encrypted) response.socket.resetAndDestroy();
     response.destroy();
     return;
   }

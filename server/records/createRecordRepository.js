@@ -129,8 +129,8 @@ export function createRecordRepository(queryable) {
 
     /**
      * Returns `{id, json, byteCount}` for the records after `afterKey`, ordered by `getSortProperties`. `query` is
-     * `{scope: 'all' | 'resident' | 'history', where, afterKey, maxRows, maxBytes}`. The row that reaches `maxBytes`
-     * is the last. PostgreSQL writes the JSON, so a page can be sent without being parsed.
+     * `{scope: 'all' | 'resident' | 'history' | 'dated', where, afterKey, maxRows, maxBytes}`. The row that reaches
+     * `maxBytes` is the last. PostgreSQL writes the JSON, so a page can be sent without being parsed.
      */
     listRows: (orgId, typeName, query) => runStatement(buildSelectPage(orgId, TABLES[typeName], query)),
 

@@ -4,7 +4,7 @@
 // would otherwise take an organisation that is newer than its statistics to be empty, and scan all of its rows.
 import pg from 'pg';
 
-import { getSortProperties, TABLES } from './tables.js';
+import { getSortProperties, isPartitionOrdered, TABLES } from './tables.js';
 
 const IN_ORGANIZATION = 'org_id = (SELECT $1::uuid)';
 // The predicate of the partial indexes that sync reads: see 001_records.sql.
@@ -84,9 +84,9 @@ export function buildSelectByProperties(table, properties) {
 }
 
 function listScopeConditions(table, scope) {
-  const conditions = scope === 'history' ? [IS_NUMBERED] : [];
+  const conditions = isPartitionOrdered(scope) ? [IS_NUMBERED] : [];
   const residentWhen = table.type.partition?.residentWhen;
-  if (scope === 'all' || !residentWhen) return conditions;
+  if (scope === 'all' || scope === 'dated' || !residentWhen) return conditions;
   // A partial index matches only literal values.
   const isResident = `${table.columns[residentWhen.property].name} IN (${residentWhen.values.map(pg.escapeLiteral)})`;
   return [...conditions, scope === 'resident' ? isResident : `NOT ${isResident}`];

@@ -34,8 +34,11 @@ function describeTable(type) {
 /** By type name, `{type, name, columns}`; `columns` has `{property, name, sqlType}` by property. */
 export const TABLES = Object.fromEntries(Object.values(RECORD_TYPES).map((type) => [type.name, describeTable(type)]));
 
+/** True for the scopes that are read by partition owner and date: 'history', and 'dated', which adds resident records. */
+export const isPartitionOrdered = (scope) => scope === 'history' || scope === 'dated';
+
 /** The properties that order a listing. History follows the device's partitions, so that each is written once. */
 export function getSortProperties(typeName, scope) {
   const { partition } = RECORD_TYPES[typeName];
-  return scope === 'history' ? [partition.ownerProperty, partition.dateProperty, 'id'] : ['id'];
+  return isPartitionOrdered(scope) ? [partition.ownerProperty, partition.dateProperty, 'id'] : ['id'];
 }

@@ -106,6 +106,7 @@ for (const [storageName, records] of Object.entries({
       const taskIds = tasks.map(({ recordId }) => recordId);
       const listTaskIds = async (query) => listIds(await records.listRows(orgId, 'task', { ...NO_LIMITS, ...query }));
       assert.deepEqual(await listTaskIds({ scope: 'resident' }), [ids.task]);
+      assert.deepEqual(await listTaskIds({ scope: 'dated' }), [...taskIds, ids.task]);
       assert.deepEqual(await listTaskIds({ scope: 'history', maxRows: 2 }), taskIds.slice(0, 2));
       assert.deepEqual(
         await listTaskIds({ scope: 'history', maxBytes: 1, afterKey: [ids.farm, '2024-01-01', taskIds[0]] }),

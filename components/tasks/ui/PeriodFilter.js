@@ -1,20 +1,12 @@
-import { allowNull, dateSchema, withCode } from '@zafral/domain/records/schemaParts.js';
+import { dateRangeSchema } from '@zafral/domain/records/schemaParts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useFormat } from '../../../services/i18n/index.js';
 import { FormDateInput, useDraftForm } from '../../forms/index.js';
 import { FormSheet } from '../../shell/ui/FormSheet.js';
 import { ChipGroup, Divider } from '../../ui/index.js';
 import { getPeriodRange } from '../periods.js';
 import { FilterChip } from './FilterChip.js';
-
-const rangeSchema = z
-  .object({ from: allowNull(dateSchema), to: allowNull(dateSchema) })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    ...withCode('range_reversed', 'to must not be before from'),
-    path: ['to'],
-  });
 
 function PeriodSheet({ name, periods, value, today, onChange, onClose }) {
   const { t } = useTranslation('tasks');
@@ -23,7 +15,7 @@ function PeriodSheet({ name, periods, value, today, onChange, onClose }) {
     onClose();
   }
   const form = useDraftForm({
-    schema: rangeSchema,
+    schema: dateRangeSchema,
     defaultValues: getPeriodRange(value, today),
     onSubmit: (range) => selectPeriod(range.from || range.to ? 'custom' : 'any', range),
   });

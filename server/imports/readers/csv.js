@@ -1,4 +1,4 @@
-import { normalizeCell } from '@zafral/domain/imports/cells.js';
+import { normalizeCsvCell } from '@zafral/domain/imports/cells.js';
 import { createDetail } from '@zafral/domain/imports/details.js';
 import { MAX_ROW_COUNT } from '@zafral/domain/imports/limits.js';
 import { checkRowCount } from '@zafral/domain/imports/mappedTable.js';
@@ -24,7 +24,7 @@ function parseGrid(text, delimiter, maxRowCount) {
       fastMode: false,
       step({ data, errors, meta }, parser) {
         rowNumber += 1;
-        const cells = data.slice(0, MAX_COLUMN_COUNT).map(normalizeCell);
+        const cells = data.slice(0, MAX_COLUMN_COUNT).map(normalizeCsvCell);
         if (errors.length > 0) {
           const error = createDetail('unbalanced_quote', '', `Row ${rowNumber} has an unbalanced quote`);
           grid.push({ rowNumber, cells: cells.map((cell) => cell.split('\n')[0]), error });
