@@ -1,7 +1,4 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { addDaysToDate, countDaysBetween, getLaterDate } from './dates.js';
+import { addDaysToDate, countDaysBetween, getLaterDate, getWeekStartDate } from './dates.js';
 import { roundTo } from './numbers.js';
 
 const MAX_POINT_COUNT = 100;
@@ -9,10 +6,7 @@ const MAX_POINT_COUNT = 100;
 // From shortest to longest. Adding `maxDayCount` to an interval's first date gives a date in the next interval.
 const INTERVALS = {
   day: { maxDayCount: 1, getStartDate: (date) => date },
-  week: {
-    maxDayCount: 7,
-    getStartDate: (date) => formatISO(startOfISOWeek(parseISO(date)), { representation: 'date' }),
-  },
+  week: { maxDayCount: 7, getStartDate: getWeekStartDate },
   month: { maxDayCount: 31, getStartDate: (date) => `${date.slice(0, 7)}-01` },
   year: { maxDayCount: 366, getStartDate: (date) => `${date.slice(0, 4)}-01-01` },
 };

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 const formattersByTimeZone = new Map();
 
@@ -48,6 +49,9 @@ export function isTimeZone(timeZone) {
 
 export const addDaysToDate = (date, dayCount) =>
   formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+
+/** Returns the Monday of the week that contains `date`. */
+export const getWeekStartDate = (date) => formatISO(startOfISOWeek(parseISO(date)), { representation: 'date' });
 
 /** Negative when `endDate` is before `startDate`. */
 export const countDaysBetween = (startDate, endDate) =>

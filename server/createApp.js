@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 
 import { createAccountRouter, createAuthRouter } from './accounts/routes.js';
+import { createCalendarRouter } from './calendar/routes.js';
 import { createAuthenticator } from './http/authenticate.js';
 import { handleError } from './http/handleError.js';
 import { HttpError } from './http/HttpError.js';
@@ -61,6 +62,7 @@ export function createApp(dependencies) {
   app.use(createAccountRouter(dependencies));
   app.use(createPushRouter(dependencies));
   app.use(createWeatherRouter(dependencies));
+  app.use(createCalendarRouter(dependencies));
   app.use(createRecordRouter(dependencies));
 
   app.use(() => {

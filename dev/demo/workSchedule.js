@@ -1,4 +1,8 @@
-import { createRecord } from '@zafral/domain/mutations/changes.js';
+import { listCalendarItems } from '@zafral/domain/calendar/calendarItems.js';
+import { buildAcceptance, buildDismissal } from '@zafral/domain/calendar/decisions.js';
+import { buildPlanChanges } from '@zafral/domain/calendar/fieldPlans.js';
+import { countDaysBetween } from '@zafral/domain/dates.js';
+import { deriveCropCycle } from '@zafral/domain/fields/cropCycle.js';
 import { ACTIVITIES } from './catalog.js';
 
 // Activities due later than this are left undecided, so that calendars show them as suggestions.
@@ -23,44 +27,53 @@ function chooseStatus(dueDay, random) {
   return random.nextBoolean(0.03) ? 'cancelled' : 'done';
 }
 
-function listDecidedItems(field, template) {
-  const nextCutDay = field.cuts.find((cut) => cut.startDay > 0)?.startDay;
-  const anchorDays = { [field.isReplanted ? 'planting' : 'cut']: field.cycleStartDay, next_cut: nextCutDay };
-  return template.items
-    .filter(({ anchor }) => anchorDays[anchor] !== undefined)
-    .map((item) => ({ ...item, dueDay: anchorDays[item.anchor] + item.offsetDays }))
-    .filter(({ dueDay }) => dueDay <= ACCEPTED_DAYS_AHEAD);
+/** Returns the field as it stands once its deliveries are stored, as far as its calendar reads it. */
+function deriveFieldRecord({ values, cuts }, getDate) {
+  const deliveryDays = cuts
+    .filter(({ startDay }) => startDay <= 0)
+    .flatMap(({ startDay, endDay }) => [startDay, Math.min(0, endDay)])
+    .map((day) => ({ date: getDate(day), isPartialCut: false, netKg: 0 }));
+  const record = { baselineCutDate: null, baselineRatoon: 0, ...values, summary: { deliveryDays } };
+  return { ...record, ...deriveCropCycle(record) };
+}
+
+/** Lists the suggestions of the field's current cycle that are due by `ACCEPTED_DAYS_AHEAD`. */
+function listDueSuggestions(field, plan, template, getDate) {
+  const items = template.items.filter(({ anchor }) => anchor !== 'planting' || field.isReplanted);
+  return listCalendarItems({
+    field: deriveFieldRecord(field, getDate),
+    plan,
+    template: { items },
+    storedItems: [],
+  }).filter(({ dueDate }) => dueDate <= getDate(ACCEPTED_DAYS_AHEAD));
 }
 
 /**
  * Decides the work of each field's current cycle. Returns `jobs`, each `{taskId, field, activity, dueDay, status,
  * templateItemId}`, and the `changes` that create field plans and calendar decisions.
  */
-export function scheduleWork(fields, template, { random, language, getDate }) {
+export function scheduleWork(fields, template, { random, getDate }) {
   const jobs = [];
   const changes = [];
   const plantedFields = fields.filter((field) => !field.values.isFallow);
 
   for (const field of plantedFields) {
     const { startDay } = field.cuts.at(-1);
-    const plannedCutDate = startDay > 0 ? getDate(startDay) : null;
-    changes.push(createRecord('fieldPlan', { fieldId: field.id, templateId: template.id, plannedCutDate }));
+    const plan = { templateId: template.id, plannedCutDate: startDay > 0 ? getDate(startDay) : null };
+    changes.push(...buildPlanChanges(field.id, null, plan));
 
-    for (const { itemId: templateItemId, activity, dueDay } of listDecidedItems(field, template)) {
-      const taskId = random.nextBoolean(0.06) ? null : random.nextUuid();
-      if (taskId) jobs.push({ taskId, field, activity, dueDay, templateItemId, status: chooseStatus(dueDay, random) });
-      changes.push(
-        createRecord('calendarItem', {
-          id: random.nextUuid(),
-          fieldId: field.id,
-          templateItemId,
-          dueDate: getDate(dueDay),
-          state: taskId ? 'accepted' : 'dismissed',
-          taskId,
-          taskType: activity.type,
-          title: activity.title[language],
-        }),
-      );
+    for (const item of listDueSuggestions(field, plan, template, getDate)) {
+      if (random.nextBoolean(0.06)) {
+        changes.push(...buildDismissal(item, []));
+        continue;
+      }
+      // generateTasks creates the task under this id, with its crew and machinery.
+      const [{ recordId: taskId }, acceptance] = buildAcceptance([item], []);
+      const { templateItemId } = item;
+      const { activity } = template.items.find(({ itemId }) => itemId === templateItemId);
+      const dueDay = countDaysBetween(getDate(0), item.dueDate);
+      jobs.push({ taskId, field, activity, dueDay, templateItemId, status: chooseStatus(dueDay, random) });
+      changes.push(acceptance);
     }
   }
 

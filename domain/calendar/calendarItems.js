@@ -12,6 +12,8 @@ export const PAST_ACTIVITY_DAYS = 30;
 /** An item due before this date is a past activity, which no bulk acceptance includes. */
 export const getFirstCurrentDate = (today) => addDaysToDate(today, -PAST_ACTIVITY_DAYS);
 
+export const isPastActivity = ({ dueDate }, today) => dueDate < getFirstCurrentDate(today);
+
 /** A stored item is no decision once its dismissal is undone. */
 export const isDecided = (item) => item.state !== 'suggested';
 
@@ -55,15 +57,4 @@ const compareItems = (first, second) =>
 export function listCalendarItems({ field, plan, template, storedItems }) {
   const suggestions = listSuggestions(listFieldOccurrences({ field, plan, template }), storedItems);
   return [...suggestions, ...storedItems.filter(isDecided)].sort(compareItems);
-}
-
-/** Separates the past activities from `items`. `suggestions` are those that "Accept all" takes. */
-export function splitCalendarItems(items, today) {
-  const firstCurrentDate = getFirstCurrentDate(today);
-  const currentItems = items.filter(({ dueDate }) => dueDate >= firstCurrentDate);
-  return {
-    pastItems: items.filter(({ dueDate }) => dueDate < firstCurrentDate),
-    currentItems,
-    suggestions: currentItems.filter((item) => !isDecided(item)),
-  };
 }

@@ -1,15 +1,14 @@
 import { groupBy } from '../collections.js';
-import { addDaysToDate, getLaterDate } from '../dates.js';
+import { addDaysToDate, getLaterDate, getWeekStartDate } from '../dates.js';
 import { compareNames, compareValues } from '../text.js';
 import { getFirstCurrentDate, listSuggestions } from './calendarItems.js';
 import { listOccurrencesInRange } from './occurrences.js';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 /** Returns the Monday and the Sunday of the week that contains `date`. */
 export function getWeekRange(date) {
-  const daysSinceMonday = (new Date(date).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
-  const from = addDaysToDate(date, -daysSinceMonday);
+  const from = getWeekStartDate(date);
   return { from, to: addDaysToDate(from, DAYS_PER_WEEK - 1) };
 }
 

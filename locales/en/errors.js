@@ -92,4 +92,5 @@ export default {
   photo_file_missing: 'Its file is no longer on this device.',
   unsupported_store_format: 'A newer version of Zafral saved the records on this device. Update the app.',
   already_accepted: 'This activity is already a task. Cancel the task instead.',
+  cut_too_early: 'Choose a date more than {{dayCount}} days after planting or the last cut.',
 };

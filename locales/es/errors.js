@@ -94,4 +94,5 @@ export default {
   unsupported_store_format:
     'Una versión más nueva de Zafral guardó los registros de este dispositivo. Actualiza la app.',
   already_accepted: 'Esta actividad ya es una labor. Cancela la labor si no se hará.',
+  cut_too_early: 'Elige una fecha más de {{dayCount}} días después de la siembra o del último corte.',
 };

@@ -2,6 +2,7 @@ import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { z } from 'zod';
 
 import { describeAccountPaths } from '../accounts/openapi.js';
+import { describeCalendarPaths } from '../calendar/openapi.js';
 import { describeServicePaths, errorSchema } from '../http/openapi.js';
 import { describeImportPaths } from '../imports/openapi.js';
 import { describePhotoPaths } from '../photos/openapi.js';
@@ -18,6 +19,7 @@ const PATH_DESCRIBERS = [
   describeSyncPaths,
   describeRecordPaths,
   describePhotoPaths,
+  describeCalendarPaths,
   describePushPaths,
   describeWeatherPaths,
   describeImportPaths,

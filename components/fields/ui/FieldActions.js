@@ -8,6 +8,7 @@ const MIN_TILE_WIDTH = 88;
 
 const FIELD_ACTIONS = [
   { labelKey: 'tasks:form.newTitle', icon: 'clipboard-plus-outline', getHref: ({ id }) => `/tasks/new?fieldId=${id}` },
+  { labelKey: 'calendar:field.action', icon: 'calendar-month-outline', getHref: ({ id }) => `/fields/${id}/calendar` },
 ];
 
 /** The field's actions besides Inspect, as a row of tiles. */

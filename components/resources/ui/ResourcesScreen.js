@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecords } from '../../../services/records/hooks.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
+import { TemplatesLink } from '../../templates/ui/TemplatesLink.js';
 import { IconButton, ListGroup, ListRow, Screen, Section } from '../../ui/index.js';
 import { CATALOG_APPEARANCE, getCatalogHref } from '../catalogs.js';
 
@@ -24,6 +25,7 @@ function CatalogLink({ typeName }) {
 
 export function ResourcesScreen() {
   const { t } = useTranslation('resources');
+  const canPlan = useCanWrite('planTemplate', 'create');
   const hasMachines = useRecords('machine', { isArchived: false }).length > 0;
   return (
     <Screen hero title={t('title')} subtitle={t('subtitle')}>
@@ -51,6 +53,7 @@ export function ResourcesScreen() {
       <Section title={t('sections.agronomy')}>
         <ListGroup>
           <CatalogLink typeName="product" />
+          {canPlan && <TemplatesLink />}
         </ListGroup>
       </Section>
     </Screen>

@@ -1,0 +1,1 @@
+export const TEMPLATE_APPEARANCE = { icon: 'calendar-text-outline', tone: 'success' };
