@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { applyReply, confirmUpload, forgetFileKeys, rejectEntry } from './applyReplies.js';
 import { getOrCreate } from './collections.js';
-import { createDraftStore } from './createDraftStore.js';
+import { createKeyValueStore } from './createKeyValueStore.js';
 import { createMutex } from './mutex.js';
 import { openReplica } from './openReplica.js';
 import { getRecordKey } from './queue/entries.js';
@@ -21,7 +21,8 @@ export const serializeQuery = (query) => JSON.stringify(query, (_property, value
  */
 export function createRecordStore({ storage, member, clock, generateId }) {
   const documents = createDocumentStore(storage, `member/${member.id}/`);
-  const drafts = createDraftStore(documents);
+  const drafts = createKeyValueStore(documents, 'draft/');
+  const cache = createKeyValueStore(documents, 'cache/');
   const runExclusively = createMutex();
   const state = createStore(() => ({ enqueueCount: 0 }));
   const resultsByType = new Map();
@@ -74,7 +75,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
     await runExclusively(() => {
       isWritable = false;
     });
-    await drafts.flushWrites();
+    await Promise.all([drafts.flushWrites(), cache.flushWrites()]);
   }
 
   // Queued edits wait during a reset, because they can refer to records that must be created again first.
@@ -83,6 +84,8 @@ export function createRecordStore({ storage, member, clock, generateId }) {
   return {
     state,
     drafts,
+    /** The member's values that are not records, such as forecasts. `destroy` erases them too. */
+    cache,
     member,
     close,
     open: () =>
@@ -95,7 +98,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
     /** Closes the store and removes everything that it holds for this member. */
     async destroy() {
       await close();
-      await drafts.disableWrites();
+      await Promise.all([drafts.disableWrites(), cache.disableWrites()]);
       await documents.removeByPrefix('');
     },
 

@@ -92,6 +92,37 @@ function createFakeNetwork() {
   };
 }
 
+/** `visibleNotifications` holds what was shown and not dismissed. */
+function createFakeNotifications() {
+  const listeners = new Set();
+  const visibleNotifications = [];
+  return {
+    ...createFakePermission(),
+    platform: 'android',
+    visibleNotifications,
+    show: async (notification) => visibleNotifications.push(notification),
+    dismissAll: async () => visibleNotifications.splice(0),
+    emitTap: (href) => listeners.forEach((listener) => listener(href)),
+    subscribeToTaps(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createFakeBackgroundTask() {
+  let isRegistered = false;
+  return {
+    isRegistered: () => isRegistered,
+    async register() {
+      isRegistered = true;
+    },
+    async unregister() {
+      isRegistered = false;
+    },
+  };
+}
+
 function createFakeTokenStore() {
   let token = null;
   return {
@@ -115,6 +146,8 @@ export function createFakeDevice({ clock = { now: () => Date.now() }, ...overrid
     network: createFakeNetwork(),
     haptics: { confirmSave: async () => {} },
     openSettings: async () => {},
+    notifications: createFakeNotifications(),
+    backgroundTask: createFakeBackgroundTask(),
     location: createFakeLocation(clock),
     camera: createFakeCamera(),
     documentPicker: createFakeDocumentPicker(),

@@ -38,6 +38,7 @@ export default {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
   },
+  selection: { all: 'Select all', none: 'Select none', stop: 'Stop selecting' },
   select: {
     placeholder: 'Choose',
     searchOrType: 'Search or type your own',

@@ -1,4 +1,7 @@
 export default {
+  confirmation_mismatch: 'This does not match. Type the text between the quotation marks.',
+  deletion_scope_changed:
+    'You are now the only owner, so this would also delete the organisation. Check again what is deleted.',
   network_error: 'No connection to the server. Check your signal and try again.',
   unexpected_response: 'The server did not answer properly. Try again in a few minutes.',
   unauthorized: 'Your session has ended. Sign in again.',

@@ -2,6 +2,8 @@ export default {
   tabs: {
     plots: 'Plots',
     tasks: 'Tasks',
+    weather: 'Weather',
+    alerts: 'Alerts',
   },
   map: 'Map',
   editFarm: 'Edit farm',

@@ -38,6 +38,7 @@ export default {
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
   },
+  selection: { all: 'Todas', none: 'Ninguna', stop: 'Dejar de seleccionar' },
   select: {
     placeholder: 'Elegir',
     searchOrType: 'Busca o escribe otro',

@@ -1,4 +1,7 @@
 export default {
+  confirmation_mismatch: 'No coincide. Escribe el texto que está entre comillas.',
+  deletion_scope_changed:
+    'Ahora eres el único propietario, así que también se eliminaría la organización. Revisa de nuevo qué se elimina.',
   network_error: 'No hay conexión con el servidor. Revisa tu señal e inténtalo de nuevo.',
   unexpected_response: 'El servidor no respondió bien. Inténtalo en unos minutos.',
   unauthorized: 'Tu sesión terminó. Inicia sesión de nuevo.',

@@ -2,6 +2,8 @@ export default {
   tabs: {
     plots: 'Lotes',
     tasks: 'Labores',
+    weather: 'Clima',
+    alerts: 'Alertas',
   },
   map: 'Mapa',
   editFarm: 'Editar finca',

@@ -1,4 +1,4 @@
-import { isActiveOwner } from '@zafral/domain/records/types/organization.js';
+import { hasOtherActiveOwner } from '@zafral/domain/records/types/organization.js';
 
 import { sweepMedia } from '../photos/sweepMedia.js';
 import { lockSyncState } from '../records/applyMutations.js';
@@ -15,7 +15,7 @@ export async function deleteAccount(dependencies, actor) {
     const user = await requireUser(transaction, actor);
     const members = await records.findRecords(actor.orgId, 'member', [{ orgId: actor.orgId }]);
 
-    if (members.some((member) => member.id !== user.id && isActiveOwner(member))) {
+    if (hasOtherActiveOwner(members, user.id)) {
       await accounts.deleteCodes([user.email]);
       await eraseMember(transaction, actor, now);
     } else {

@@ -13,3 +13,5 @@ export const verifyCode = async (httpClient, body) => (await httpClient.post('/a
 
 /** Resolves to `{member, organization}`. */
 export const updateAccount = async (httpClient, changes) => (await httpClient.patch('/account', changes)).data;
+
+export const deleteAccount = (httpClient) => httpClient.delete('/account');

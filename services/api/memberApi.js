@@ -7,3 +7,6 @@ export const updateMemberRole = async (httpClient, memberId, role) =>
 
 /** Removes an active member, or revokes an invitation. */
 export const deleteMember = (httpClient, memberId) => httpClient.delete(`/members/${memberId}`);
+
+export const listActiveMembers = async (httpClient) =>
+  (await httpClient.get('/members', { params: { status: 'active', limit: 1000 } })).data.items;

@@ -5,7 +5,7 @@ import { SessionContext } from './contexts.js';
 import { useSessionManager } from './hooks.js';
 
 /** Lays the synced member and organization records over the stored account, so a role change applies at once. */
-function LiveSessionProvider({ account, httpClient, children }) {
+function LiveSessionProvider({ account, services: { httpClient, forecastCache }, children }) {
   const { signOut, getToken } = useSessionManager();
   const syncedMember = useRecord('member', account.member.id);
   const syncedOrganization = useRecord('organization', account.organization.id);
@@ -15,10 +15,11 @@ function LiveSessionProvider({ account, httpClient, children }) {
       member: { ...account.member, ...syncedMember },
       organization: { ...account.organization, ...syncedOrganization },
       httpClient,
+      forecastCache,
       getToken,
       signOut,
     }),
-    [account, syncedMember, syncedOrganization, httpClient, getToken, signOut],
+    [account, syncedMember, syncedOrganization, httpClient, forecastCache, getToken, signOut],
   );
   return <SessionContext value={session}>{children}</SessionContext>;
 }
@@ -27,7 +28,7 @@ function LiveSessionProvider({ account, httpClient, children }) {
 export function SignedInProvider({ account, services, children }) {
   return (
     <RecordsProvider store={services.store} syncEngine={services.syncEngine}>
-      <LiveSessionProvider account={account} httpClient={services.httpClient}>
+      <LiveSessionProvider account={account} services={services}>
         {children}
       </LiveSessionProvider>
     </RecordsProvider>

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { createMutex } from '../../db/mutex.js';
-import { postLogout } from '../api/accountApi.js';
+import { deleteAccount, postLogout } from '../api/accountApi.js';
 import { createSessionStorage } from './createSessionStorage.js';
 import { openMemberServices } from './openMemberServices.js';
 
+const DELETION_REQUESTED_KEY = 'isAccountDeletionRequested';
 const INITIAL_STATE = { status: 'loading', account: null, services: null, endedSession: null, error: null };
 
 /**
@@ -51,8 +52,11 @@ export function createSessionManager({ device, createClient }) {
 
   function expireSession(refusedToken) {
     return runTransition(async () => {
-      if (state.getState().status !== 'signedIn' || !sessionStorage.isCurrentToken(refusedToken)) return;
-      await endSession({ reason: 'unauthorized' });
+      const { status, services } = state.getState();
+      if (status !== 'signedIn' || !sessionStorage.isCurrentToken(refusedToken)) return;
+      // The server may have deleted the account although its reply was lost.
+      const isDeletionRequested = await services.store.cache.get(DELETION_REQUESTED_KEY);
+      await endSession({ reason: 'unauthorized', shouldErase: isDeletionRequested && !services.hasUnsyncedWork() });
     });
   }
 
@@ -100,6 +104,20 @@ export function createSessionManager({ device, createClient }) {
         if (state.getState().account?.member.id !== account.member.id) return;
         await sessionStorage.saveAccount(account);
         state.setState({ account });
+      }),
+
+    /**
+     * Deletes the account on the server, and then all its data on the device. It is one transition, so that a sync
+     * which the server refuses meanwhile cannot end the session with the data kept. Rejects when the request fails.
+     */
+    deleteAccount: () =>
+      runExclusively(async () => {
+        const { store, httpClient } = state.getState().services;
+        await deleteAccount(httpClient).catch(async (error) => {
+          if (error.status !== 401) await store.cache.set(DELETION_REQUESTED_KEY, true);
+          throw error;
+        });
+        await endSession({ reason: 'signOut', shouldErase: true });
       }),
 
     /** Erases the member's data from the device, unless it holds unsynced work and `discardUnsyncedWork` is false. */

@@ -8,7 +8,7 @@ export const useSessionManager = () => useContext(SessionManagerContext);
 /** Returns the session manager's state, signed in or not. */
 export const useSessionState = () => useStore(useSessionManager().state);
 
-/** Returns `{member, organization, httpClient, getToken, signOut}`. */
+/** Returns `{member, organization, httpClient, forecastCache, getToken, signOut}`. */
 export function useSession() {
   const session = useContext(SessionContext);
   if (!session) throw new Error('useSession requires a SignedInProvider ancestor');

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { createRecordStore } from '../../db/createRecordStore.js';
 import { createSyncEngine } from '../sync/createSyncEngine.js';
+import { createForecastCache } from '../weather/createForecastCache.js';
 
 /** Opens the member's record store and starts its sync engine, which also runs on reconnect and on foreground. */
 export async function openMemberServices({ device, member, httpClient }) {
@@ -25,6 +26,7 @@ export async function openMemberServices({ device, member, httpClient }) {
     store,
     syncEngine,
     httpClient,
+    forecastCache: createForecastCache({ store, httpClient, clock }),
 
     hasUnsyncedWork() {
       const { pendingCount, rejectedCount } = store.state.getState();
@@ -36,7 +38,7 @@ export async function openMemberServices({ device, member, httpClient }) {
       await store.close();
     },
 
-    /** Closes the services and erases the member's records, queue, drafts and photo files from the device. */
+    /** Closes the services and erases the member's records, queue, drafts, caches and photo files from the device. */
     async destroy() {
       await stopSync();
       await store.destroy();

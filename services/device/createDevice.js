@@ -3,7 +3,6 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './browser/createBrowserServices.js';
 import { documentPicker } from './documentPicker.js';
-import { createPhoneServices } from './phone/createPhoneServices.js';
 
 /**
  * Builds the services of the phone or the browser. Methods return promises, except those marked "sync".
@@ -18,6 +17,9 @@ import { createPhoneServices } from './phone/createPhoneServices.js';
  * - `camera`: `getPermission()`, `requestPermission()`; `takePhoto()`, `pickPhotos()` and `getPendingPhotos()` resolve
  *   to `[{uri, exif}]`, empty when cancelled; `compressPhoto(uri)` consumes that temporary `uri` and resolves to JPEG bytes.
  * - `documentPicker.pickFile()`: `{name, byteCount, uploadPart}` (a FormData value), or null when cancelled.
+ * - `notifications`: `platform`; `getPermission()`, which can also be 'unsupported'; `requestPermission()`;
+ *   `show({id, title, body, href})`; `dismissAll()`; `subscribeToTaps(listener(href))` (sync), which returns `unsubscribe`.
+ * - `backgroundTask`: `register()` and `unregister()` the periodic sync of a closed app.
  * - `files` holds JPEG files under relative keys such as `<memberId>/photos/<photoId>.jpg`: `save(key, bytes)`,
  *   `getUri(key)` (null when absent; pass it to the sync `releaseUri` after use), `getUploadPart(key)` (a FormData
  *   value, null when absent), `remove(key)`, `list(directory)` (`[{key, byteCount, savedAt}]`), `removeDirectory(directory)`.
@@ -28,6 +30,9 @@ export function createDevice() {
     generateId: () => randomUUID(),
     clock: { now: () => Date.now() },
     documentPicker,
-    ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
+    // Required on a phone only: importing expo-notifications has side effects that a browser does not support.
+    ...(Platform.OS === 'web'
+      ? createBrowserServices()
+      : require('./phone/createPhoneServices.js').createPhoneServices()),
   };
 }

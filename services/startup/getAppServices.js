@@ -1,9 +1,13 @@
+import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { createHttpClient } from '../api/createHttpClient.js';
 import { createSessionManager } from '../auth/createSessionManager.js';
 import { getApiBaseUrl } from '../config/getApiBaseUrl.js';
 import { createDevice } from '../device/createDevice.js';
+import { createI18n } from '../i18n/createI18n.js';
+import { startPushDelivery } from '../notifications/startPushDelivery.js';
 import { createPreferencesStore } from '../preferences/createPreferencesStore.js';
+import { selectLanguage } from '../preferences/selectLanguage.js';
 import { createTabLock } from './createTabLock.js';
 
 let runningServices = null;
@@ -16,13 +20,15 @@ function startAppServices() {
     device,
     createClient: (options) => createHttpClient({ baseUrl, ...options }),
   });
+  const getTranslator = () => createI18n(preferencesStore.getState().chosenLanguage ?? selectLanguage(getLocales())).t;
+  const pushDelivery = startPushDelivery({ device, sessionManager, getTranslator });
 
   async function restoreState() {
     await preferencesStore.persist.rehydrate();
     await sessionManager.restore();
   }
 
-  const appServices = { device, preferencesStore, sessionManager };
+  const appServices = { device, preferencesStore, sessionManager, pushDelivery };
   if (Platform.OS !== 'web') {
     restoreState();
     return appServices;

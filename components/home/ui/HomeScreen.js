@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite, useSession } from '../../../services/auth/hooks.js';
 import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
+import { AlertBell } from '../../alerts/ui/AlertBell.js';
 import { LandStats } from '../../farms/ui/LandStats.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { Button, Card, EmptyState, Screen, Section, Skeleton } from '../../ui/index.js';
@@ -49,6 +50,7 @@ export function HomeScreen() {
       subtitle={t(member.name ? 'greetingWithName' : 'greeting', { name: member.name })}
       documentTitle={t('title')}
       hasBack={false}
+      actions={<AlertBell />}
       hero={fields.length === 0 || <LandStats fields={fields} />}
       list={{
         data: sortedFarms,

@@ -1,8 +1,10 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
+import { AlertSettingsSection } from '../../alerts/ui/AlertSettingsSection.js';
 import { getMemberLabel } from '../../members/getMemberLabel.js';
 import { MemberAvatar } from '../../members/ui/MemberAvatar.js';
+import { PrivacySection } from '../../privacy/ui/PrivacySection.js';
 import { Column, Row, Screen, Text } from '../../ui/index.js';
 import { AccountSection } from './AccountSection.js';
 import { DeviceSection } from './DeviceSection.js';
@@ -32,8 +34,10 @@ export function SettingsScreen() {
     <Screen title={t('tabs.settings')} hero={<MemberSummary />}>
       <Column gap="xl">
         <OrganizationSection />
+        <AlertSettingsSection />
         <DeviceSection />
         <AccountSection />
+        <PrivacySection />
         <Text variant="caption" color="muted" align="center">
           {t('version', { version: Constants.expoConfig?.version })}
         </Text>

@@ -4,11 +4,24 @@ import { Form, SubmitButton } from '../../forms/index.js';
 import { Banner, Sheet } from '../../ui/index.js';
 
 /** A short form in a sheet. With `needsNetwork`, it says so while the device is offline. */
-export function FormSheet({ form, title, submitLabel, needsNetwork = false, onClose, children }) {
+export function FormSheet({
+  form,
+  title,
+  submitLabel,
+  needsNetwork = false,
+  isDestructive = false,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation('settings');
   const { isOnline } = useSyncStatus();
   return (
-    <Sheet visible title={title} onClose={onClose} footer={<SubmitButton form={form} label={submitLabel} />}>
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={submitLabel} variant={isDestructive ? 'danger' : 'primary'} />}
+    >
       {needsNetwork && !isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('needsNetwork')} />}
       <Form form={form}>{children}</Form>
     </Sheet>

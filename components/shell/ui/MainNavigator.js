@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
 import { useSessionState } from '../../../services/auth/hooks.js';
 import { SignedInProvider } from '../../../services/auth/SignedInProvider.js';
+import { useNotificationTaps } from '../../alerts/hooks/useNotificationTaps.js';
 import { useInspectionRecovery } from '../../inspections/hooks/useInspectionRecovery.js';
 import { SyncNotices } from '../../sync/ui/SyncNotices.js';
 import { useAccountLanguageSync } from '../hooks/useAccountLanguageSync.js';
@@ -19,6 +20,7 @@ function SignInRedirect({ shouldReturn }) {
 function SessionEffects() {
   useAccountLanguageSync();
   useInspectionRecovery();
+  useNotificationTaps();
   return null;
 }
 

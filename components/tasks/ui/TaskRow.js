@@ -7,6 +7,7 @@ import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { Badge, Column, ListRow, ProgressBar, Row, Text } from '../../ui/index.js';
+import { ForecastNote } from '../../weather/ui/ForecastNote.js';
 import { getTaskBadge, getTaskTitle, TASK_TYPE_APPEARANCE } from '../appearance.js';
 
 /** A ListRow that describes `task` and opens it. Put it in a ListGroup or an unpadded Card; `rowProps` override. */
@@ -50,6 +51,7 @@ export function TaskRow({ task, showsField = true, showsCrew = true, children, .
           </Row>
         )}
       </Row>
+      <ForecastNote task={task} today={today} />
       {children}
     </ListRow>
   );

@@ -9,6 +9,7 @@ import { TaskInputs } from '../../inputs/ui/TaskInputs.js';
 import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { ActionMenu, Badge, Banner, Button, HeroStats, IconButton, ProgressBar, Row, Screen } from '../../ui/index.js';
+import { ForecastNote } from '../../weather/ui/ForecastNote.js';
 import { getTaskBadge, getTaskTitle, TASK_TYPE_APPEARANCE } from '../appearance.js';
 import { useTask } from '../hooks/useTask.js';
 import { useTaskActions } from '../hooks/useTaskActions.js';
@@ -88,6 +89,7 @@ function TaskDetail({ saved, field }) {
         />
       )}
       {task.status === 'done' && !isAreaComplete(task) && <Banner tone="warning" message={t('detail.doneBelowPlan')} />}
+      <ForecastNote isDetailed task={task} today={today} />
       <ProgressSection task={task} />
       {inputs.length > 0 && <TaskInputs task={task} inputs={inputs} />}
       <MachineLogSection task={task} />

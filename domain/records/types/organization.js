@@ -4,25 +4,28 @@ import { defineRecordType } from '../defineRecordType.js';
 import { LANGUAGES, MEMBER_STATUSES, ROLES } from '../enums.js';
 import { allowNull, idSchema, instantSchema, nameSchema, optionalNameSchema } from '../schemaParts.js';
 
+export const INSPECTION_GAP_RANGE = { min: 7, max: 90 };
+
 export const organization = defineRecordType({
   name: 'organization',
   collection: null,
   shape: {
     name: nameSchema,
     language: z.enum(LANGUAGES).default('en'),
-    inspectionGapDays: z.int().min(7).max(90).default(21),
+    inspectionGapDays: z.int().min(INSPECTION_GAP_RANGE.min).max(INSPECTION_GAP_RANGE.max).default(21),
   },
   derivedShape: { createdAt: instantSchema },
   writers: { create: 'system', edit: 'owner', delete: 'system' },
 });
 
-export const isActiveOwner = ({ role, status }) => role === 'owner' && status === 'active';
+const isActiveOwner = ({ role, status }) => role === 'owner' && status === 'active';
+
+export const hasOtherActiveOwner = (members, memberId) =>
+  members.some((member) => member.id !== memberId && isActiveOwner(member));
 
 function checkAnotherOwnerExists(member, records) {
   if (!isActiveOwner(member)) return;
-  if (
-    !records.listRecords('member', { role: 'owner' }).some((owner) => owner.id !== member.id && isActiveOwner(owner))
-  ) {
+  if (!hasOtherActiveOwner(records.listRecords('member', { role: 'owner' }), member.id)) {
     throw createRuleError('last_owner', 'role', 'The last active owner cannot be removed or demoted');
   }
 }

@@ -3,6 +3,7 @@ import { camera } from './camera.js';
 import { createFiles } from './files.js';
 import { createLocation } from './location.js';
 import { network } from './network.js';
+import { notifications } from './notifications.js';
 import { tokenStore } from './tokenStore.js';
 
 export function createBrowserServices() {
@@ -14,6 +15,9 @@ export function createBrowserServices() {
     // A page has no haptic engine; the toast alone confirms a save.
     haptics: { confirmSave: async () => {} },
     openSettings: null,
+    notifications,
+    // A closed page runs no code.
+    backgroundTask: { register: async () => {}, unregister: async () => {} },
     location: createLocation(),
     camera,
     files: createFiles(),

@@ -1,9 +1,11 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
+import { backgroundTask } from './backgroundTask.js';
 import { camera } from './camera.js';
 import { files } from './files.js';
 import { location } from './location.js';
 import { createNetwork } from './network.js';
+import { createNotifications } from './notifications.js';
 import { tokenStore } from './tokenStore.js';
 
 export function createPhoneServices() {
@@ -12,6 +14,8 @@ export function createPhoneServices() {
     network: createNetwork(),
     haptics: { confirmSave: () => notificationAsync(NotificationFeedbackType.Success) },
     openSettings: () => Linking.openSettings(),
+    notifications: createNotifications(),
+    backgroundTask,
     location,
     camera,
     files,

@@ -1,20 +1,20 @@
 import { createMutex } from './mutex.js';
 
-/** Form drafts by key. They have their own lock, so typing never waits for a download. */
-export function createDraftStore(documents) {
+/** Values by key, under `namePrefix`. They have their own lock, so typing never waits for a download. */
+export function createKeyValueStore(documents, namePrefix) {
   const runExclusively = createMutex();
-  const getName = (key) => `draft/${key}`;
+  const getName = (key) => namePrefix + key;
   let isDestroyed = false;
 
-  const writeDraft = (key, draft) =>
+  const writeValue = (key, value) =>
     runExclusively(async () => {
-      if (!isDestroyed) await documents.write(getName(key), draft ?? null);
+      if (!isDestroyed) await documents.write(getName(key), value ?? null);
     });
 
   return {
     get: (key) => runExclusively(() => documents.read(getName(key))),
-    set: writeDraft,
-    remove: (key) => writeDraft(key, null),
+    set: writeValue,
+    remove: (key) => writeValue(key, null),
     flushWrites: () => runExclusively(() => undefined),
     /** Ignores later writes: a form that unmounts after account deletion must not store its draft again. */
     disableWrites: () =>

@@ -1,0 +1,1 @@
+export { AlertsTab as default } from '../../../../../components/alerts/ui/AlertsTab.js';

@@ -1,0 +1,1 @@
+export { WeatherTab as default } from '../../../../../components/weather/ui/WeatherTab.js';

@@ -1,0 +1,14 @@
+import { updateRecord } from '@zafral/domain/mutations/changes.js';
+import { useTranslation } from 'react-i18next';
+import { useSaveAction } from '../../tasks/hooks/useSaveAction.js';
+
+/** Returns a function that acknowledges `alerts` and resolves to its success. */
+export function useAcknowledgeAlerts() {
+  const { t } = useTranslation('alerts');
+  const saveChanges = useSaveAction();
+  return (alerts) =>
+    saveChanges(
+      alerts.map((alert) => updateRecord('alert', alert, { state: 'acknowledged' })),
+      t('acknowledged', { count: alerts.length }),
+    );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button.js';
+import { IconButton } from './IconButton.js';
+import { Row } from './Stack.js';
+import { Text } from './Text.js';
+
+/** The first row of a list's footer while `selection` (see useSelection) is active. */
+export function SelectionBar({ selection: { isAllSelected, toggleAll, stopSelecting }, countLabel }) {
+  const { t } = useTranslation('common', { keyPrefix: 'selection' });
+  return (
+    <Row wrap gap={0}>
+      <IconButton icon="close" label={t('stop')} onPress={stopSelecting} />
+      <Text aria-live="polite" variant="bodyStrong" style={{ flexGrow: 1 }}>
+        {countLabel}
+      </Text>
+      <Button compact variant="ghost" label={t(isAllSelected ? 'none' : 'all')} onPress={toggleAll} />
+    </Row>
+  );
+}
