@@ -22,7 +22,10 @@ export function useWeek({ farmId, plotId, type, from, to, today }) {
     [from, plannedFields, to, today, type],
   );
 
-  const { storedItems, loadedFieldIds, loadMore, ...decisionQuery } = usePagedDecisions(occurrences);
+  const { storedItems, loadedFieldIds, loadMore, loadAll, ...decisionQuery } = usePagedDecisions(
+    occurrences,
+    [from, plotId, type].join(),
+  );
   const taskQuery = useRecordQuery('task', {
     where: { farmId, status: LISTED_STATUSES, ...(type && { type }) },
     from,
@@ -47,6 +50,7 @@ export function useWeek({ farmId, plotId, type, from, to, today }) {
     hasPlans: plannedFields.length > 0,
     taskCount: taskQuery.records.filter(({ fieldId }) => fieldsById.has(fieldId)).length,
     suggestionCount: entries.filter(({ suggestion }) => suggestion).length,
+    loadAll,
     loadMore: isComplete || isLoading || error ? undefined : loadMore,
   };
 }

@@ -55,6 +55,11 @@ function FarmWeek({ farm, filters }) {
       t(isComplete ? 'week.suggestionCount' : 'week.partialSuggestionCount', { count: suggestionCount }),
   ];
 
+  function acceptAll() {
+    week.loadAll();
+    return decisions.acceptAll(week.occurrences);
+  }
+
   function renderRow({ item: { groupKey, task, suggestion } }) {
     if (suggestion) return <WeekSuggestion item={suggestion} decisions={decisions} />;
     if (task) {
@@ -87,7 +92,7 @@ function FarmWeek({ farm, filters }) {
             icon="check-all"
             label={isComplete ? t('accept.allCounted', { count: suggestionCount }) : t('accept.all')}
             loading={decisions.isAcceptingAll}
-            onPress={() => decisions.acceptAll(week.occurrences)}
+            onPress={acceptAll}
           />
         )
       }
