@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
+import { spacing } from '../../../styles/tokens.js';
 import { bindInput, FormNumberInput, FormSelect } from '../../forms/index.js';
 import { useCatalogOptions } from '../../tasks/hooks/useOptions.js';
 import { InputPair } from '../../tasks/ui/InputPair.js';
-import { Button, Card, NumberInput, Row } from '../../ui/index.js';
+import { Button, Card, IconButton, NumberInput, Row } from '../../ui/index.js';
 import { useInputLine } from '../hooks/useInputLine.js';
 import { useProduct } from '../hooks/useProduct.js';
 
@@ -35,12 +37,22 @@ export function InputLine({ name, scope, onRemove }) {
 
   return (
     <Card role="group" aria-label={product.name}>
-      <FormSelect
-        name={`${name}.productId`}
-        label={t('inputs.product')}
-        options={productOptions}
-        emptyMessage={t('form.emptyCatalog')}
-      />
+      <Row gap={0} align="flex-start">
+        <FormSelect
+          name={`${name}.productId`}
+          label={t('inputs.product')}
+          options={productOptions}
+          emptyMessage={t('form.emptyCatalog')}
+          style={styles.product}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="muted"
+          label={t('inputs.remove', { name: product.name })}
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      </Row>
       <InputPair>
         <FormNumberInput
           name={`${name}.ratePerHa`}
@@ -60,25 +72,20 @@ export function InputLine({ name, scope, onRemove }) {
           onChange={handleTotalChange}
         />
       </InputPair>
-      <Row wrap>
-        {otherBases.map((otherBasis) => (
-          <Button
-            key={otherBasis}
-            compact
-            variant="secondary"
-            label={t(`inputs.useBasis.${otherBasis}`)}
-            onPress={() => setBasis(otherBasis)}
-          />
-        ))}
+      {otherBases.map((otherBasis) => (
         <Button
+          key={otherBasis}
           compact
-          variant="dangerGhost"
-          label={t('common:actions.remove')}
-          aria-label={t('inputs.remove', { name: product.name })}
-          onPress={onRemove}
-          style={{ marginLeft: 'auto' }}
+          variant="secondary"
+          label={t(`inputs.useBasis.${otherBasis}`)}
+          onPress={() => setBasis(otherBasis)}
         />
-      </Row>
+      ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  product: { flex: 1 },
+  remove: { marginTop: spacing.xl + spacing.xs, marginRight: -spacing.md },
+});

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { EmptyState, Screen } from '../../ui/index.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionForm } from './InspectionForm.js';
-import { UnavailableScreen } from './UnavailableScreen.js';
 
 export function EditInspectionScreen({ inspectionId }) {
   const { t } = useTranslation('inspections');
@@ -11,8 +11,7 @@ export function EditInspectionScreen({ inspectionId }) {
   const canEdit = useCanWrite('inspection', 'update', inspection);
   const backHref = `/inspections/${inspectionId}`;
 
-  if (!inspection || error)
-    return <UnavailableScreen title={t('form.editTitle')} isLoading={isLoading} error={error} />;
+  if (!inspection || error) return <MissingRecordScreen typeName="inspection" isLoading={isLoading} error={error} />;
   if (!canEdit) {
     return (
       <Screen title={t('form.editTitle')} backHref={backHref}>

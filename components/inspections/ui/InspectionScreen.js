@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord, useSyncState } from '../../../services/records/hooks.js';
+import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { useFormatDistance } from '../../fieldPicker/index.js';
 import { useDeleteRecord } from '../../forms/index.js';
 import { PhotoGrid } from '../../photos/ui/PhotoGrid.js';
@@ -11,7 +12,6 @@ import { Badge, Banner, IconButton, ListGroup, ListRow, Row, Screen, Text, goBac
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionFindings } from './InspectionFindings.js';
 import { SectionCard } from './SectionCard.js';
-import { UnavailableScreen } from './UnavailableScreen.js';
 
 const SYNC_BADGES = {
   local: { tone: 'warning', icon: 'cloud-upload-outline' },
@@ -79,7 +79,7 @@ export function InspectionScreen({ inspectionId }) {
   const { inspection, field, photos, isLoading, error } = useInspection(inspectionId);
   const author = useRecord('member', inspection?.authorId);
   const syncState = useSyncState('inspection', inspectionId);
-  if (!inspection || error) return <UnavailableScreen title={t('detail.title')} isLoading={isLoading} error={error} />;
+  if (!inspection || error) return <MissingRecordScreen typeName="inspection" isLoading={isLoading} error={error} />;
 
   const badges = (
     <Row wrap>

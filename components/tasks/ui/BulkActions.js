@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { sizes } from '../../../styles/tokens.js';
 import { FormDateInput, FormSegmentedControl, FormSelect, FormStepper } from '../../forms/index.js';
 import { FormSheet } from '../../shell/ui/FormSheet.js';
-import { Button, IconButton, Row, Text } from '../../ui/index.js';
+import { Button, Icon, IconButton, Row, Text, Touchable } from '../../ui/index.js';
 import { MAX_POSTPONED_DAYS, UNCHANGED, useAssignForm, useRescheduleForm } from '../hooks/useBulkForms.js';
 import { useCancelTasks } from '../hooks/useCancelTasks.js';
 import { useCatalogOptions, useMemberOptions } from '../hooks/useOptions.js';
@@ -55,12 +56,17 @@ export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, 
   const cancelTasks = useCancelTasks();
   const [sheetName, setSheetName] = useState(null);
   const hasSelection = tasks.length > 0;
-  const buttonProps = { compact: true, variant: 'secondary', disabled: !hasSelection, style: styles.grow };
   const sheetProps = { tasks, onSaved: stopSelecting, onClose: () => setSheetName(null) };
 
   async function cancelSelection() {
     if (await cancelTasks(tasks)) stopSelecting();
   }
+
+  const actions = [
+    { labelKey: 'reschedule.action', icon: 'calendar-arrow-right', onPress: () => setSheetName('reschedule') },
+    { labelKey: 'assign.action', icon: 'account-group', onPress: () => setSheetName('assign') },
+    { labelKey: 'cancel.bulkAction', icon: 'cancel', color: 'danger', onPress: cancelSelection },
+  ];
 
   return (
     <>
@@ -76,10 +82,21 @@ export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, 
           onPress={toggleAll}
         />
       </Row>
-      <Row wrap>
-        <Button {...buttonProps} label={t('reschedule.action')} onPress={() => setSheetName('reschedule')} />
-        <Button {...buttonProps} label={t('assign.action')} onPress={() => setSheetName('assign')} />
-        <Button {...buttonProps} variant="dangerGhost" label={t('cancel.bulkAction')} onPress={cancelSelection} />
+      <Row gap={0} align="stretch">
+        {actions.map(({ labelKey, icon, color = 'success', onPress }) => (
+          <Touchable
+            key={labelKey}
+            aria-label={t(labelKey)}
+            disabled={!hasSelection}
+            onPress={onPress}
+            style={styles.action}
+          >
+            <Icon name={icon} size={24} color={color} />
+            <Text variant="small" color={color} align="center" maxFontSizeMultiplier={1.3}>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        ))}
       </Row>
       {hasSelection && sheetName === 'reschedule' && <RescheduleSheet {...sheetProps} today={today} />}
       {hasSelection && sheetName === 'assign' && <AssignSheet {...sheetProps} />}
@@ -87,4 +104,7 @@ export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, 
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  action: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
+});

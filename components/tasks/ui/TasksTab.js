@@ -86,7 +86,7 @@ export function TasksTab({ searchParams }) {
       {hasFields && (
         <Column gap="xs">
           <TaskFilterBar farmId={farmId} filters={filters} today={today} onChange={setFilters} />
-          <Row wrap gap={0} style={{ minHeight: sizes.touchTarget, marginBottom: -spacing.sm }}>
+          <Row wrap gap={0} style={{ minHeight: sizes.touchTarget, alignContent: 'center', marginBottom: -spacing.sm }}>
             <Text aria-live="polite" variant="label" color="muted" style={{ flexGrow: 1 }}>
               {list.isLoading ? '' : t('list.count', { count: list.tasks.length })}
             </Text>
