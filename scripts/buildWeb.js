@@ -5,6 +5,7 @@ import zlib from 'node:zlib';
 import sharp from 'sharp';
 import { generateSW } from 'workbox-build';
 import { exportApp, listFiles, PROJECT_DIRECTORY } from './exportApp.js';
+import { writeIconFont } from './iconFont.js';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const ICON_SIZES = [192, 512];
@@ -38,13 +39,14 @@ async function writeWebManifest() {
   await writeFile(path.join(OUTPUT_DIRECTORY, 'manifest.webmanifest'), JSON.stringify(manifest));
 }
 
-/** Links the manifest and registers the service worker. The development server's page has neither. */
-async function extendPage() {
+/** Adds `fontTags`, the manifest and the service worker. The development server's page has none of them. */
+async function extendPage(fontTags) {
   const registration = `addEventListener('load', () => navigator.serviceWorker?.register('${basePath}/sw.js', { scope: '${basePath}' }));\n`;
   await writeFile(path.join(OUTPUT_DIRECTORY, 'register-sw.js'), registration);
 
   const pagePath = path.join(OUTPUT_DIRECTORY, 'index.html');
   const headTags = [
+    ...fontTags,
     `<link rel="manifest" href="${basePath}/manifest.webmanifest">`,
     `<link rel="apple-touch-icon" href="${basePath}/icon-${ICON_SIZES[0]}.png">`,
     `<script src="${basePath}/register-sw.js" defer></script>`,
@@ -87,9 +89,12 @@ async function writeCompressedSiblings(filePath) {
 process.env.EXPO_PUBLIC_API_URL = '';
 
 const sourceMapPaths = await exportApp({ platforms: ['web'], outputDirectory: OUTPUT_DIRECTORY });
+const sourceMaps = await Promise.all(
+  sourceMapPaths.map(async (filePath) => JSON.parse(await readFile(filePath, 'utf8'))),
+);
 await Promise.all(sourceMapPaths.map((sourceMapPath) => rm(sourceMapPath)));
 await writeWebManifest();
-await extendPage();
+await extendPage(await writeIconFont({ outputDirectory: OUTPUT_DIRECTORY, basePath, sourceMaps }));
 await writeServiceWorker();
 const filePaths = await listFiles(OUTPUT_DIRECTORY);
 await Promise.all(
