@@ -2,6 +2,7 @@ import { getLocalDate } from '@zafral/domain/dates.js';
 import { FINDING_LISTS } from '@zafral/domain/inspections/findingLists.js';
 import { getIncidencePct, isPestHigh } from '@zafral/domain/inspections/findings.js';
 import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
+import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { getTaskBadge, getTaskTitle } from '../tasks/index.js';
 
 function describeInspection(inspection, { t, format }) {
@@ -75,6 +76,7 @@ export const HISTORY_ENTRY_TYPES = {
     icon: 'scale',
     tone: 'warning',
     getDate: ({ date }) => date,
+    getHref: ({ id, fieldId }) => `/fields/${fieldId}/estimate?estimateId=${id}`,
     describe: ({ tonnes, tPerHa }, { t, format }) => ({
       title: t('vocabulary:recordType.yieldEstimate'),
       details: [format.formatTonnes(tonnes), format.formatQuantity(tPerHa, 't/ha')],
@@ -85,9 +87,11 @@ export const HISTORY_ENTRY_TYPES = {
     tone: 'warning',
     getDate: ({ day }) => day,
     getInstant: ({ date }) => date,
-    describe: ({ netKg, ticket, truck }, { t, format }) => ({
+    getHref: ({ id }) => `/deliveries/${id}/edit`,
+    describe: ({ netKg, ticket, truck, isPartialCut }, { t, format }) => ({
       title: t('vocabulary:recordType.delivery'),
-      details: [format.formatTonnes(netKg / 1000), t('history.ticket', { ticket }), truck],
+      details: [format.formatTonnes(toTonnes(netKg)), t('history.ticket', { ticket }), truck],
+      badge: isPartialCut && { label: t('harvest:delivery.partialCut') },
     }),
   },
 };

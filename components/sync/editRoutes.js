@@ -17,7 +17,7 @@ const EDIT_ROUTES = {
   worker: ({ crewId }) => `/crews/${crewId}`,
   fieldPlan: getCalendarRoute,
   calendarItem: getCalendarRoute,
-  yieldEstimate: ({ fieldId }) => `/fields/${fieldId}/estimate`,
+  yieldEstimate: ({ id, fieldId }) => `/fields/${fieldId}/estimate?estimateId=${id}`,
   progressEntry: createEditRoute('progress-entries'),
   inputApplication: ({ taskId }) => `/tasks/${taskId}/edit`,
   machineLog: createEditRoute('machine-logs'),

@@ -1,5 +1,6 @@
 export { useIsDesktop } from '../../services/theme/index.js';
 export { ActionMenu } from './ActionMenu.js';
+export { ActionTiles } from './ActionTiles.js';
 export { Badge, CountBadge } from './Badge.js';
 export { Banner } from './Banner.js';
 export { Button } from './Button.js';

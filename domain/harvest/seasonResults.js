@@ -12,7 +12,8 @@ export const DAYS_PER_MONTH = 365.25 / 12;
 const divideTonnes = (netKg, divisor) => (divisor > 0 ? roundTo(netKg / KILOGRAMS_PER_TONNE / divisor) : null);
 
 /** By how many percent `value` is above (positive) or below (negative) `reference`; null without a reference. */
-export const computeDifferencePct = (value, reference) => (reference > 0 ? 100 * (value / reference - 1) : null);
+export const computeDifferencePct = (value, reference) =>
+  reference > 0 ? (100 * (value - reference)) / reference : null;
 
 function isCutInProgress(field, cut, today) {
   const hasOpenFront = field.summary.openFronts.some(({ frontId }) =>
@@ -97,3 +98,7 @@ export function computeSeasonResults(fields, range) {
   const cuts = fields.flatMap((field) => listCutResults(field, range));
   return { cuts, total: sumCutResults(cuts) };
 }
+
+/** The result of the latest finished cut of `field`, or null. */
+export const findLastCutResult = (field, today) =>
+  listCutResults(field, { today }).findLast((result) => !result.isInProgress) ?? null;

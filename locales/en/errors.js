@@ -87,6 +87,8 @@ export default {
   below_hour_meter: 'The hour meter already reads {{hourMeter, number}} h. Start there or above.',
   hours_overlap: 'Another log already covers {{startHours, number}}–{{endHours, number}} h.',
   different_farm: 'This field is on another farm.',
+  front_without_fields: 'Choose at least one field.',
+  replant_too_early: 'The new planting must come after the present planting and its last cut.',
   front_closed: 'This front is closed. Reopen it to add deliveries.',
   field_not_in_front: 'This field is not in the front. Add it to the front first.',
   net_not_positive: 'The tare must be less than the gross weight.',

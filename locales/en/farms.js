@@ -2,6 +2,7 @@ export default {
   tabs: {
     plots: 'Plots',
     tasks: 'Tasks',
+    harvest: 'Harvest',
     weather: 'Weather',
     alerts: 'Alerts',
   },

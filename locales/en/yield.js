@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: 'Estimate yield',
+  editTitle: 'Edit estimate',
+  date: 'Sampled on',
+  saved: 'Estimate saved: {{tonnes}}',
+  delete: 'Delete estimate',
+  deleteTitle: 'Delete this estimate?',
+  deleteMessage: 'Harvest progress then uses the latest other estimate of that crop, if there is one.',
+  deleted: 'Estimate deleted',
+  samples: {
+    instructions:
+      'Count the millable stalks along a metre of row, and weigh a typical one. Several points are averaged.',
+    stalksPerM: 'Stalks per metre',
+    stalkWeightKg: 'Stalk weight',
+    point: 'Point {{number}}',
+    count: 'Sample points',
+    add: 'Add a sample point',
+    remove: 'Remove point {{number}}',
+  },
+  result: {
+    tPerHa: 'Yield',
+    tonnes: 'Whole field',
+    basis: 'For {{area}}, with rows {{spacing}} apart',
+    mean: 'Mean of {{pointCount}} points: {{stalks}} stalks of {{weight}}',
+    againstLastCut: '{{difference}} on the last cut’s {{yield}}',
+    unusual: 'An unusual yield. Check that the count is for one metre and the weight for one stalk.',
+  },
+  earlier: {
+    title: 'Earlier estimates',
+    unit: 'In t/ha.',
+    legend: 'In t/ha. Grey bars are of earlier crops.',
+    lastCut: 'Real yield of the last cut: {{yield}}',
+    thisCrop: 'this crop',
+    pastCrop: 'earlier crop',
+  },
+};

@@ -88,6 +88,8 @@ export default {
   below_hour_meter: 'El horómetro ya marca {{hourMeter, number}} h. Empieza ahí o más arriba.',
   hours_overlap: 'Otro registro ya cubre {{startHours, number}}–{{endHours, number}} h.',
   different_farm: 'Este tablón es de otra finca.',
+  front_without_fields: 'Elige al menos un tablón.',
+  replant_too_early: 'La nueva siembra debe ser posterior a la siembra actual y a su último corte.',
   front_closed: 'Este frente está cerrado. Reábrelo para agregar entregas.',
   field_not_in_front: 'Este tablón no está en el frente. Agrégalo primero.',
   net_not_positive: 'La tara debe ser menor que el peso bruto.',

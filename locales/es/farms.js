@@ -2,6 +2,7 @@ export default {
   tabs: {
     plots: 'Lotes',
     tasks: 'Labores',
+    harvest: 'Cosecha',
     weather: 'Clima',
     alerts: 'Alertas',
   },

@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Estimar rendimiento',
+  editTitle: 'Editar estimado',
+  date: 'Fecha del muestreo',
+  saved: 'Estimado guardado: {{tonnes}}',
+  delete: 'Eliminar estimado',
+  deleteTitle: '¿Eliminar este estimado?',
+  deleteMessage: 'El avance de cosecha usará el último estimado que quede de ese ciclo, si lo hay.',
+  deleted: 'Estimado eliminado',
+  samples: {
+    instructions: 'Cuenta los tallos molibles en un metro de surco y pesa uno típico. Varios puntos se promedian.',
+    stalksPerM: 'Tallos por metro',
+    stalkWeightKg: 'Peso del tallo',
+    point: 'Punto {{number}}',
+    count: 'Puntos de muestreo',
+    add: 'Agregar punto de muestreo',
+    remove: 'Quitar el punto {{number}}',
+  },
+  result: {
+    tPerHa: 'Rendimiento (TCH)',
+    tonnes: 'Todo el tablón',
+    basis: 'Para {{area}}, con surcos a {{spacing}}',
+    mean: 'Promedio de {{pointCount}} puntos: {{stalks}} tallos de {{weight}}',
+    againstLastCut: '{{difference}} frente a las {{yield}} del último corte',
+    unusual: 'Es un rendimiento inusual. Revisa que el conteo sea de un metro y el peso de un tallo.',
+  },
+  earlier: {
+    title: 'Estimados anteriores',
+    unit: 'En t/ha.',
+    legend: 'En t/ha. Las barras grises son de ciclos anteriores.',
+    lastCut: 'Rendimiento real del último corte: {{yield}}',
+    thisCrop: 'este ciclo',
+    pastCrop: 'ciclo anterior',
+  },
+};

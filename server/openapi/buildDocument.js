@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { describeAccountPaths } from '../accounts/openapi.js';
 import { describeCalendarPaths } from '../calendar/openapi.js';
+import { describeHarvestPaths } from '../harvest/openapi.js';
 import { describeServicePaths, errorSchema } from '../http/openapi.js';
 import { describeImportPaths } from '../imports/openapi.js';
 import { describePhotoPaths } from '../photos/openapi.js';
@@ -19,6 +20,7 @@ const PATH_DESCRIBERS = [
   describeSyncPaths,
   describeRecordPaths,
   describePhotoPaths,
+  describeHarvestPaths,
   describeCalendarPaths,
   describePushPaths,
   describeWeatherPaths,

@@ -61,6 +61,7 @@ export function createFormat(language, t) {
     formatWeekday: createDateFormatter({ weekday: 'short' }),
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatMonth: createDateFormatter({ month: 'short', year: 'numeric' }),
+    formatShortMonth: createDateFormatter({ month: 'short' }),
     formatDateTime: createInstantFormatter({ ...FULL_DATE, ...CLOCK_TIME }),
     formatTime: createInstantFormatter(CLOCK_TIME),
     formatDayOffset,

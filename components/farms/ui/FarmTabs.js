@@ -10,6 +10,7 @@ import { MissingRecordScreen } from './MissingRecordScreen.js';
 const FARM_TABS = [
   { name: 'plots', icon: 'map' },
   { name: 'tasks', icon: 'clipboard-check' },
+  { name: 'harvest', icon: 'truck' },
   { name: 'weather', icon: 'cloud' },
   { name: 'alerts', icon: 'bell' },
 ];

@@ -8,6 +8,7 @@ import { useToday } from '../../../services/time/hooks.js';
 import { useStatusColor } from '../../farms/hooks/useStatusLayer.js';
 import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { FieldMiniMap } from '../../map/index.js';
+import { RatoonChart } from '../../seasons/ui/RatoonChart.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { ActionMenu, ChipGroup, goBack, HeroStats, Screen, Section } from '../../ui/index.js';
 import { HISTORY_ENTRY_TYPES } from '../historyEntryTypes.js';
@@ -76,6 +77,7 @@ function FieldDetail({ field }) {
       <FieldMiniMap field={field} color={getStatusColor(field)} />
       <StageTimeline field={field} today={today} />
       <FieldFacts field={field} today={today} />
+      <RatoonChart field={field} />
       <Section title={t('history.title')}>
         <ChipGroup
           scroll

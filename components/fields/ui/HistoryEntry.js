@@ -2,22 +2,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
-import { useSyncState } from '../../../services/records/hooks.js';
 import { useStyles } from '../../../services/theme/index.js';
+import { SyncBadge } from '../../sync/ui/SyncBadge.js';
 import { Badge, Card, Column, Icon, IconTile, Row, Text } from '../../ui/index.js';
 import { HISTORY_ENTRY_TYPES } from '../historyEntryTypes.js';
 
 const MARKER_SIZE = 36;
-const SYNC_BADGES = {
-  local: { tone: 'warning', icon: 'cloud-upload-outline' },
-  failed: { tone: 'danger', icon: 'cloud-alert' },
-};
 
 export function HistoryEntry({ entry: { typeName, record, date, isFirstOfDay }, today, findRecord }) {
   const { t } = useTranslation('fields');
   const format = useFormat();
   const styles = useStyles(createStyles);
-  const syncState = useSyncState(typeName, record.id);
   const { icon, tone, describe, getHref } = HISTORY_ENTRY_TYPES[typeName];
   const { title, details, badge } = describe(record, { t, format, today, findRecord });
 
@@ -44,9 +39,7 @@ export function HistoryEntry({ entry: { typeName, record, date, isFirstOfDay }, 
             <Text variant="caption" color="muted" numberOfLines={3}>
               {details.filter(Boolean).join(' · ')}
             </Text>
-            {syncState !== 'synced' && (
-              <Badge {...SYNC_BADGES[syncState]} label={t(`history.syncState.${syncState}`)} />
-            )}
+            <SyncBadge typeName={typeName} id={record.id} />
           </Column>
           {getHref && <Icon name="chevron-right" color="muted" />}
         </Card>

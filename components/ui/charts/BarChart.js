@@ -5,7 +5,7 @@ import { AxisLabels, ChartFrame, ChartText, estimateTextWidth } from './ChartFra
 
 const MAX_BAR_WIDTH = 44;
 
-/** `data` is `[{label, value, tone}]`; `threshold` is `{value, label}`. `title` and `unit` go into the accessible summary. */
+/** `data` is `[{label, value, tone}]`; `threshold` is `{value, label, tone}`. `title` and `unit` go into the accessible summary. */
 export function BarChart({ title, data, unit = '', threshold, height }) {
   const { colors } = useTheme();
   const { formatNumber, formatQuantity } = useFormat();

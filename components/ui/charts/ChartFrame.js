@@ -78,7 +78,7 @@ export function ChartFrame({ summary, values, threshold, legend = [], height = 2
   const bottom = height - MARGIN.bottom;
   const scaleY = createScale([ticks[0], ticks.at(-1)], [bottom, MARGIN.top]);
   const getLineProps = (value) => ({ x1: left, x2: right, y1: scaleY(value), y2: scaleY(value) });
-  const thresholdColor = colors.tones.danger.fill;
+  const thresholdColor = colors.tones[threshold?.tone ?? 'danger'].fill;
   const legendEntries = threshold?.label ? [...legend, { label: threshold.label, color: thresholdColor }] : legend;
 
   return (

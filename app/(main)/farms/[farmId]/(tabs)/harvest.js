@@ -1,0 +1,5 @@
+import { HarvestTab } from '../../../../../components/harvest/ui/HarvestTab.js';
+
+export default function HarvestRoute() {
+  return <HarvestTab />;
+}

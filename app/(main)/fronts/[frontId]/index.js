@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { FrontScreen } from '../../../../components/harvest/ui/FrontScreen.js';
+
+export default function FrontRoute() {
+  const { frontId, view } = useLocalSearchParams();
+  return <FrontScreen frontId={frontId} view={view} />;
+}

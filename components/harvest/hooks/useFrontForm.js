@@ -1,0 +1,41 @@
+import { frontFormSchema } from '@zafral/domain/harvest/fronts.js';
+import { createRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
+import { useCandidateFields } from '../../fieldPicker/hooks/useCandidateFields.js';
+import { useDraftForm } from '../../forms/index.js';
+import { useToast } from '../../ui/index.js';
+
+/** Edits `front`, or creates one that starts with `fieldIds`. `sharedFieldCount` of its fields are in another open front. */
+export function useFrontForm({ farmId, front, fieldIds = [], draftKey, onSaved }) {
+  const { t } = useTranslation('harvest');
+  const store = useRecordStore();
+  const showToast = useToast();
+  const frontCount = useRecords('harvestFront', { farmId }).length;
+
+  const form = useDraftForm({
+    draftKey,
+    schema: frontFormSchema,
+    record: front,
+    defaultValues: {
+      name: front?.name ?? t('front.defaultName', { number: frontCount + 1 }),
+      fieldIds: front?.fieldIds ?? fieldIds,
+    },
+    onSubmit: (values, { openedRecord }) =>
+      store.save([
+        front
+          ? updateRecord('harvestFront', openedRecord, values)
+          : createRecord('harvestFront', { ...values, farmId }),
+      ]),
+    onSaved([savedFront]) {
+      showToast(t('front.saved'));
+      onSaved(savedFront);
+    },
+  });
+
+  const fields = useCandidateFields({ farmId, fieldIds: useWatch({ control: form.control, name: 'fieldIds' }) });
+  const isShared = ({ summary }) => summary.openFronts.some(({ frontId }) => frontId !== front?.id);
+  const isSaving = form.isSubmitting || form.formState.isSubmitSuccessful;
+  return { form, fields, sharedFieldCount: isSaving ? 0 : fields.filter(isShared).length };
+}

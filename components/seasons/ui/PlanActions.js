@@ -1,0 +1,71 @@
+import { sumExpectedTonnes } from '@zafral/domain/harvest/cuttingPlan.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../services/i18n/index.js';
+import { FormDateInput } from '../../forms/index.js';
+import { useFrontForm } from '../../harvest/hooks/useFrontForm.js';
+import { FrontInputs } from '../../harvest/ui/FrontInputs.js';
+import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { Button, IconButton, Row, Text } from '../../ui/index.js';
+import { useCutDateForm } from '../hooks/useCutDateForm.js';
+
+function CutDateSheet({ entries, today, onSaved, onClose }) {
+  const { t } = useTranslation('harvest');
+  const form = useCutDateForm({ entries, today, onSaved });
+  return (
+    <FormSheet form={form} title={t('plan.dateTitle', { count: entries.length })} onClose={onClose}>
+      <FormDateInput name="plannedCutDate" label={t('plan.date')} hint={t('plan.dateHint')} optional />
+    </FormSheet>
+  );
+}
+
+function FrontSheet({ entries, onSaved, onClose }) {
+  const { t } = useTranslation('harvest');
+  const { farmId } = entries[0].field;
+  const { form, sharedFieldCount } = useFrontForm({
+    farmId,
+    fieldIds: entries.map(({ field }) => field.id),
+    onSaved({ id }) {
+      onSaved();
+      router.push(`/fronts/${id}`);
+    },
+  });
+  return (
+    <FormSheet form={form} title={t('front.new')} onClose={onClose}>
+      <FrontInputs farmId={farmId} sharedFieldCount={sharedFieldCount} />
+    </FormSheet>
+  );
+}
+
+/** The footer of the cutting plan while `entries` are selected. */
+export function PlanActions({ entries, today, onClear }) {
+  const { t } = useTranslation('harvest');
+  const { formatTonnes } = useFormat();
+  const [sheetName, setSheetName] = useState(null);
+  const sheetProps = { entries, onSaved: onClear, onClose: () => setSheetName(null) };
+  return (
+    <>
+      <Row gap={0}>
+        <IconButton icon="close" label={t('plan.clearSelection')} onPress={onClear} />
+        <Text aria-live="polite" variant="bodyStrong" style={styles.summary}>
+          {`${t('fieldCount', { count: entries.length })} · ${formatTonnes(sumExpectedTonnes(entries), { maxDecimals: 0 })}`}
+        </Text>
+      </Row>
+      <Row wrap>
+        <Button
+          variant="secondary"
+          label={t('plan.setDate')}
+          onPress={() => setSheetName('date')}
+          style={styles.button}
+        />
+        <Button label={t('plan.makeFront')} onPress={() => setSheetName('front')} style={styles.button} />
+      </Row>
+      {sheetName === 'date' && <CutDateSheet {...sheetProps} today={today} />}
+      {sheetName === 'front' && <FrontSheet {...sheetProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1 }, button: { flexGrow: 1 } });
