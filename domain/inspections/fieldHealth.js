@@ -1,13 +1,18 @@
 import { countDaysBetween, getLocalDate } from '../dates.js';
 import { getCycleStartDate } from '../fields/cropCycle.js';
 
-export function deriveFieldHealth({ summary, plantingDate, timeZone }, lastCutDate) {
-  const { lastInspection, lastCandelilla, lastWaterStress, lastIrrigation } = summary;
+/** The summary of the latest candelilla sample since the cycle began, or null. */
+export function findCycleCandelilla({ summary: { lastCandelilla }, plantingDate, lastCutDate, timeZone }) {
   const cycleStartDate = getCycleStartDate({ plantingDate, lastCutDate }) ?? '';
+  return lastCandelilla && getLocalDate(lastCandelilla.at, timeZone) >= cycleStartDate ? lastCandelilla : null;
+}
+
+export function deriveFieldHealth({ summary, plantingDate, timeZone }, lastCutDate) {
+  const { lastInspection, lastWaterStress, lastIrrigation } = summary;
   const needsWater = lastWaterStress && lastWaterStress.at > (lastIrrigation?.at ?? '');
   return {
     lastInspectionAt: lastInspection?.at ?? null,
-    pestHigh: Boolean(lastCandelilla?.isHigh) && getLocalDate(lastCandelilla.at, timeZone) >= cycleStartDate,
+    pestHigh: Boolean(findCycleCandelilla({ summary, plantingDate, lastCutDate, timeZone })?.isHigh),
     irrigationPriority: needsWater ? lastWaterStress.priority : null,
   };
 }

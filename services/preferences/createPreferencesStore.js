@@ -13,14 +13,23 @@ export function createPreferencesStore({ storage }) {
       (set) => ({
         chosenLanguage: null,
         themePreference: 'system',
+        mapLayerName: 'status',
+        showsMapPoints: false,
         setLanguage: (chosenLanguage) => set({ chosenLanguage }),
         setThemePreference: (themePreference) => set({ themePreference }),
+        setMapLayerName: (mapLayerName) => set({ mapLayerName }),
+        setShowsMapPoints: (showsMapPoints) => set({ showsMapPoints }),
       }),
       {
         name: 'preferences',
         version: 1,
         storage: createJSONStorage(() => storage),
-        partialize: ({ chosenLanguage, themePreference }) => ({ chosenLanguage, themePreference }),
+        partialize: ({ chosenLanguage, themePreference, mapLayerName, showsMapPoints }) => ({
+          chosenLanguage,
+          themePreference,
+          mapLayerName,
+          showsMapPoints,
+        }),
         skipHydration: true,
         onRehydrateStorage: () => (_state, error) => {
           if (error) console.warn('Failed to read the stored preferences.', error);

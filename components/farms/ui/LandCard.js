@@ -3,7 +3,7 @@ import { useToday } from '../../../services/time/hooks.js';
 import { BoundarySketch } from '../../map/index.js';
 import { Card, Column, Icon, Row, Text } from '../../ui/index.js';
 import { useLandSummary } from '../hooks/useLandSummary.js';
-import { useStatusColor } from '../hooks/useStatusLayer.js';
+import { useStatusColor } from '../hooks/useStatusColor.js';
 
 const MIN_REGULAR_WIDTH = 360;
 

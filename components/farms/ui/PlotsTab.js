@@ -5,23 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecords } from '../../../services/records/hooks.js';
-import { useToday } from '../../../services/time/hooks.js';
-import { FarmMap } from '../../map/index.js';
+import { LayeredMap } from '../../layers/index.js';
 import { Button, EmptyState, Section, TwoPane, useIsDesktop } from '../../ui/index.js';
 import { useFarm } from '../hooks/useFarm.js';
 import { useLandSummary } from '../hooks/useLandSummary.js';
-import { useStatusLayer } from '../hooks/useStatusLayer.js';
 import { FarmTabScreen } from './FarmTabScreen.js';
 import { IrrigationList } from './IrrigationList.js';
 import { PlotCard } from './PlotCard.js';
-
-const openField = (field) => router.push(`/fields/${field.id}`);
-
-function StatusMap({ farm, fields, style }) {
-  const layer = useStatusLayer(fields, useToday(farm.timeZone));
-  const center = useMemo(() => [farm.centerLng, farm.centerLat], [farm.centerLat, farm.centerLng]);
-  return <FarmMap {...layer} fields={fields} center={center} onFieldPress={openField} style={style} />;
-}
 
 export function PlotsTab() {
   const { t } = useTranslation('farms');
@@ -45,7 +35,7 @@ export function PlotsTab() {
   };
 
   return (
-    <TwoPane asideLabel={t('map')} aside={<StatusMap farm={farm} fields={fields} style={styles.desktopMap} />}>
+    <TwoPane asideLabel={t('map')} aside={<LayeredMap farm={farm} fields={fields} style={styles.desktopMap} />}>
       <FarmTabScreen
         tab="plots"
         subtitle={summary}
@@ -67,7 +57,7 @@ export function PlotsTab() {
           footer: canCreate && hasPlots && fields.length === 0 && <Button variant="secondary" {...importAction} />,
         }}
       >
-        {!isDesktop && <StatusMap farm={farm} fields={fields} style={fields.length > 0 && styles.phoneMap} />}
+        {!isDesktop && <LayeredMap farm={farm} fields={fields} />}
         <IrrigationList fields={fields} />
         {hasPlots && <Section title={t('tabs.plots')} />}
       </FarmTabScreen>
@@ -76,6 +66,5 @@ export function PlotsTab() {
 }
 
 const styles = StyleSheet.create({
-  phoneMap: { height: 360 },
   desktopMap: { flex: 1, borderWidth: 0, borderRadius: 0 },
 });

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { useStatusColor } from '../../farms/hooks/useStatusLayer.js';
+import { useStatusColor } from '../../farms/hooks/useStatusColor.js';
 import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { CandelillaTrend } from '../../layers/index.js';
 import { FieldMiniMap } from '../../map/index.js';
 import { RatoonChart } from '../../seasons/ui/RatoonChart.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
@@ -78,6 +79,7 @@ function FieldDetail({ field }) {
       <StageTimeline field={field} today={today} />
       <FieldFacts field={field} today={today} />
       <RatoonChart field={field} />
+      <CandelillaTrend field={field} today={today} />
       <Section title={t('history.title')}>
         <ChipGroup
           scroll

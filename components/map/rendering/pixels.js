@@ -28,6 +28,11 @@ export function buildCirclesPath(pixels, radius) {
   return pixels.map(([x, y]) => `M${formatPixel(x - radius, y)}${arcs}`).join('');
 }
 
+/** Returns one SVG path with a square of side `size` centred on each of `pixels`. */
+export function buildSquaresPath(pixels, size) {
+  return pixels.map(([x, y]) => `M${formatPixel(x - size / 2, y - size / 2)}h${size}v${size}h${-size}Z`).join('');
+}
+
 /** Returns the index of the member of `pixels` that is nearest to `pixel` and within `radiusPx` of it, or -1. */
 export function findNearestPixelIndex(pixels, pixel, radiusPx) {
   let nearest = { index: -1, distance: radiusPx };

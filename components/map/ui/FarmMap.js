@@ -8,28 +8,28 @@ import { useMapLocation } from '../hooks/useMapLocation.js';
 import { computeFieldsBox, findFieldAtPixel } from '../rendering/fieldShapes.js';
 import { createWorldBox } from '../rendering/mercator.js';
 import { findNearestPixelIndex } from '../rendering/pixels.js';
-import { FieldLayer } from './FieldLayer.js';
-import { GridLayer } from './GridLayer.js';
+import { FarmLayers } from './FarmLayers.js';
 import { InteractiveMap } from './InteractiveMap.js';
 import { MapControls } from './MapControls.js';
 import { MapLegend } from './MapLegend.js';
-import { PointLayer, PositionLayer } from './markerLayers.js';
+import { PositionLayer } from './markerLayers.js';
 
 const EMPTY_FARM_RADIUS_M = 500;
 const LOCATED_METERS_PER_PIXEL = 4;
 const POINT_TAP_RADIUS_PX = 14;
 
 function FarmMapContent({
-  fields,
-  getFillColor,
   legend,
+  footer,
   onFieldPress,
-  center,
-  points,
   onPointPress,
   isFullScreen,
+  isCovered,
   onToggleFullScreen,
+  ...layerProps
 }) {
+  const { fields, center, points } = layerProps;
+  const styles = useStyles(createStyles);
   const { t } = useTranslation('map');
   const isDesktop = useIsDesktop();
   const fieldsBox = useMemo(() => computeFieldsBox(fields), [fields]);
@@ -59,6 +59,7 @@ function FarmMapContent({
         label={t('farmMap', { count: fields.length })}
         isInScrollView={!isFullScreen}
         onTap={handleTap}
+        style={!isFullScreen && styles.inlineMap}
         overlay={
           <MapControls
             cameraStore={cameraStore}
@@ -69,24 +70,26 @@ function FarmMapContent({
           />
         }
       >
-        <GridLayer origin={center} />
-        <FieldLayer fields={fields} getFillColor={getFillColor} />
-        {points && <PointLayer points={points} />}
+        {!isCovered && <FarmLayers {...layerProps} />}
         {location.fix && <PositionLayer fix={location.fix} />}
       </InteractiveMap>
       {legend?.length > 0 && <MapLegend entries={legend} />}
+      {footer}
     </>
   );
 }
 
 /**
- * The interactive map of `fields` on a card, with its legend. `style` sets its height, or `flex: 1`.
+ * The interactive map of `fields` on a card, with its legend. `style` may set its height, or `flex: 1`.
  *
  * @param {object} props
  * @param {Function} props.getFillColor `(field) => '#RRGGBB'`. Memoise it: a new function redraws every field.
  * @param {number[]} props.center The farm's [lng, lat]: the origin of the grid, and the view when `fields` is empty.
  * @param {object[]} [props.legend] The entries of MapLegend.
- * @param {object[]} [props.points] `{position, color}` markers; a tapped one is passed to `onPointPress`.
+ * @param {object} [props.footer] An element under the map, shown in full screen too.
+ * @param {object[]} [props.highlightedFields] The members of `fields` that keep their colour; the rest are muted.
+ * @param {object[]} [props.points] `{position, color, shape}` markers; a tapped one is passed to `onPointPress`.
+ * @param {Function} [props.onVisibleFieldsChange] Receives the fields in view after each redraw. Memoise it.
  */
 export function FarmMap({ style, ...contentProps }) {
   const { t } = useTranslation('map');
@@ -96,7 +99,7 @@ export function FarmMap({ style, ...contentProps }) {
   const exitFullScreen = () => setIsFullScreen(false);
   return (
     <View style={[styles.card, style]}>
-      <FarmMapContent {...contentProps} onToggleFullScreen={() => setIsFullScreen(true)} />
+      <FarmMapContent {...contentProps} isCovered={isFullScreen} onToggleFullScreen={() => setIsFullScreen(true)} />
       {isFullScreen && (
         <Modal
           statusBarTranslucent
@@ -123,5 +126,6 @@ const createStyles = ({ colors, radius }) => ({
     borderColor: colors.separator,
     backgroundColor: colors.card,
   },
+  inlineMap: { flexBasis: 280, flexShrink: 1 },
   fullScreen: { flex: 1, backgroundColor: colors.card },
 });

@@ -34,15 +34,16 @@ function CaneRows({ fields }) {
 }
 
 /** Draws `fields` as one path per colour. Without `getFillColor` they are muted, as the context of another field. */
-export const FieldLayer = memo(function FieldLayer({ fields, getFillColor, hasLabels = true }) {
+export const FieldLayer = memo(function FieldLayer({ fields, getFillColor, hasLabels = true, isEmphasized = false }) {
   const viewport = useDrawnViewport();
   const colors = useMapColors();
   const drawnFields = selectDrawnFields(fields, viewport);
   const getColor = getFillColor ?? (() => colors.neighborFill);
   const isDetailed = viewport.metersPerPixel <= MAX_DETAIL_METERS_PER_PIXEL;
+  const outlineColor = getFillColor ? colors.fieldOutline : colors.neighborOutline;
   const outline = {
-    stroke: getFillColor ? colors.fieldOutline : colors.neighborOutline,
-    strokeWidth: isDetailed ? 1 : 0.4,
+    stroke: isEmphasized ? colors.text : outlineColor,
+    strokeWidth: (isDetailed ? 1 : 0.4) * (isEmphasized ? 1.75 : 1),
     strokeLinejoin: 'round',
   };
 

@@ -5,24 +5,30 @@ import { useStyles } from '../../../services/theme/index.js';
 import { getMapColors } from '../../../styles/mapColors.js';
 import { Row, Text } from '../../ui/index.js';
 
-/** `entries` are `{key, label, color, areaHa?, isPoint?}`. */
+export function useFormatLegendArea() {
+  const { formatQuantity } = useFormat();
+  return (areaHa) => formatQuantity(areaHa, 'ha', { maxDecimals: areaHa < 10 ? 2 : 0 });
+}
+
+/** The sample of a fill or, with `shape` ('circle' or 'square'), of a point. */
+export function Swatch({ color, shape, style }) {
+  const styles = useStyles(createStyles);
+  return <View style={[styles.swatch, styles[shape], { backgroundColor: color }, style]} />;
+}
+
+/** `entries` are `{key, label, color, areaHa}`. */
 export function MapLegend({ entries }) {
   const { t } = useTranslation('map');
-  const { formatQuantity } = useFormat();
+  const formatArea = useFormatLegendArea();
   const styles = useStyles(createStyles);
   return (
     <View role="list" aria-label={t('legend')} style={styles.legend}>
-      {entries.map(({ key, label, color, areaHa, isPoint }) => (
+      {entries.map(({ key, label, color, areaHa }) => (
         <Row key={key} role="listitem" gap={6} style={styles.shrinkable}>
-          <View style={[styles.swatch, isPoint && styles.pointSwatch, { backgroundColor: color }]} />
+          <Swatch color={color} />
           <Text variant="small" style={styles.shrinkable}>
             {label}
-            {areaHa != null && (
-              <Text
-                variant="small"
-                color="muted"
-              >{` ${formatQuantity(areaHa, 'ha', { maxDecimals: areaHa < 10 ? 2 : 0 })}`}</Text>
-            )}
+            <Text variant="small" color="muted">{` ${formatArea(areaHa)}`}</Text>
           </Text>
         </Row>
       ))}
@@ -40,6 +46,7 @@ const createStyles = (theme) => ({
     paddingVertical: theme.spacing.md,
   },
   shrinkable: { flexShrink: 1 },
-  swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1, borderColor: getMapColors(theme).fieldOutline },
-  pointSwatch: { borderRadius: theme.radius.pill },
+  swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1, borderColor: getMapColors(theme).swatchOutline },
+  circle: { borderRadius: theme.radius.pill, borderWidth: 1.5, borderColor: getMapColors(theme).handle },
+  square: { borderRadius: 0, borderWidth: 1.5, borderColor: getMapColors(theme).handle },
 });

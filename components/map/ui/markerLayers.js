@@ -1,31 +1,42 @@
 import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useMapColors } from '../hooks/useMapColors.js';
-import { buildCirclesPath } from '../rendering/pixels.js';
+import { buildCirclesPath, buildSquaresPath } from '../rendering/pixels.js';
 import { useDrawnViewport } from './MapDrawing.js';
 
 const POINT_RADIUS_PX = 6;
+const PATH_BUILDERS = {
+  circle: (pixels) => buildCirclesPath(pixels, POINT_RADIUS_PX),
+  square: (pixels) => buildSquaresPath(pixels, 2 * POINT_RADIUS_PX - 1),
+};
 
-/** Draws `points` (`{position, color}`) as one path per colour, skipping those that would hide behind another. */
+/**
+ * Draws `points` (`{position, color, shape}`) as one path per style, skipping those that would hide behind another. The
+ * style of the first point is on top.
+ */
 export const PointLayer = memo(function PointLayer({ points }) {
   const viewport = useDrawnViewport();
   const colors = useMapColors();
-  const cellsByColor = new Map();
-  for (const { position, color } of points) {
+  const groups = new Map();
+  for (const { position, color, shape = 'circle' } of points) {
     const pixel = viewport.toPixel(position);
     if (!viewport.isPixelDrawn(pixel)) continue;
-    if (!cellsByColor.has(color)) cellsByColor.set(color, new Map());
-    cellsByColor.get(color).set(pixel.map((value) => Math.round(value / POINT_RADIUS_PX)).join(), pixel);
+    const key = shape + color;
+    if (!groups.has(key)) groups.set(key, { color, shape, cells: new Map() });
+    groups.get(key).cells.set(pixel.map((value) => Math.round(value / POINT_RADIUS_PX)).join(), pixel);
   }
-  return [...cellsByColor].map(([color, cells]) => (
-    <Path
-      key={color}
-      d={buildCirclesPath([...cells.values()], POINT_RADIUS_PX)}
-      fill={color}
-      stroke={colors.handle}
-      strokeWidth={1.5}
-    />
-  ));
+  return [...groups]
+    .reverse()
+    .map(([key, { color, shape, cells }]) => (
+      <Path
+        key={key}
+        testID={`map-points-${shape}`}
+        d={PATH_BUILDERS[shape]([...cells.values()])}
+        fill={color}
+        stroke={colors.handle}
+        strokeWidth={1.5}
+      />
+    ));
 });
 
 /** The user's GPS position inside its circle of accuracy. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { useStatusColor } from '../../farms/hooks/useStatusLayer.js';
+import { useStatusColor } from '../../farms/hooks/useStatusColor.js';
 import { useFieldMenu } from '../../fields/hooks/useFieldMenu.js';
 import { FieldBadges } from '../../fields/ui/FieldBadges.js';
 import { BoundarySketch } from '../../map/index.js';

@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+/** Returns `value`; while `isHeld`, the last value from before the hold. `value` must have a stable identity. */
+export function useHeldValue(value, isHeld) {
+  const [heldValue, setHeldValue] = useState(value);
+  if (!isHeld && heldValue !== value) setHeldValue(value);
+  return isHeld ? heldValue : value;
+}

@@ -1,0 +1,2 @@
+export { CandelillaTrend } from './ui/CandelillaTrend.js';
+export { LayeredMap } from './ui/LayeredMap.js';

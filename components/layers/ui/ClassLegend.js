@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStyles } from '../../../services/theme/index.js';
+import { Swatch, useFormatLegendArea } from '../../map/index.js';
+import { Text, Touchable } from '../../ui/index.js';
+import { getClassLabel } from '../layerAppearance.js';
+
+/** The classes of `layer` with their hectares. Pressing one highlights its fields. */
+export function ClassLegend({ layer }) {
+  const { t } = useTranslation('map');
+  const formatArea = useFormatLegendArea();
+  const styles = useStyles(createStyles);
+  return (
+    <View role="group" aria-label={t('legend')} style={styles.legend}>
+      {layer.classes.map((layerClass) => {
+        const isHighlighted = layerClass === layer.highlightedClass;
+        const label = getClassLabel(layer.name, layerClass, t);
+        const area = formatArea(layerClass.areaHa);
+        return (
+          <Touchable
+            key={layerClass.key}
+            role="checkbox"
+            aria-label={`${label}, ${area}`}
+            aria-checked={isHighlighted}
+            onPress={() => layer.toggleHighlight(layerClass.key)}
+            style={[styles.entry, isHighlighted && styles.highlighted]}
+          >
+            <Swatch color={layerClass.color} style={styles.swatch} />
+            <View style={styles.text}>
+              <Text variant="small">{label}</Text>
+              <Text variant="small" color="muted" style={styles.area}>
+                {area}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radius, sizes }) => ({
+  legend: { flexDirection: 'row', flexWrap: 'wrap' },
+  entry: {
+    minWidth: 112,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 7,
+    paddingRight: 4,
+    borderWidth: 1,
+    borderColor: colors.card,
+    borderRadius: radius.input,
+  },
+  highlighted: { borderColor: colors.primary, backgroundColor: colors.tones.success.soft },
+  swatch: { width: 12, height: 30 },
+  text: { flexShrink: 1 },
+  area: { fontWeight: '400' },
+});
