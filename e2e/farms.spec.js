@@ -37,7 +37,10 @@ test('a technician browses from Home to a field, and Back works after a reload',
   const page = await openApp({ role: 'technician' });
   await getButton(page, /^Farm 1/).click();
   await expect(getButton(page, /^Field 1.*High/)).toBeVisible();
-  await expect(getButton(page, /Add plot|Edit farm/)).toBeHidden();
+  await getButton(page, 'More actions').click();
+  await expect(getButton(page, 'Import mill tickets')).toBeVisible();
+  await expect(getButton(page, /Add plot|Edit farm|Import fields/)).toBeHidden();
+  await getButton(page, 'Close').click();
   await getButton(page, /^Plot 1/).click();
   await getButton(page, /^Field 1.*CP72-2086.*Inspected 3 days ago.*Tillering.*Pest high/).click();
   await expect(page).toHaveTitle('Field 1 · Zafral');

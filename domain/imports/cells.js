@@ -69,5 +69,6 @@ export function splitUnit(cell) {
 /** Returns NaN for text that is no number. Without `decimalSeparator`, `range` decides as in a number input. */
 export function parseNumberCell(cell, decimalSeparator, range) {
   if (typeof cell === 'number') return cell;
+  if (/^\d([.,]\d+)?e[+-]?\d\d?$/i.test(cell)) return Number(cell.replace(',', '.'));
   return parseNumberInput(cell, decimalSeparator ? { locale: decimalSeparator === ',' ? 'es' : 'en' } : range) ?? NaN;
 }

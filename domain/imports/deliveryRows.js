@@ -43,24 +43,20 @@ function findColumnUnits({ columnMapping, weightUnit }) {
 }
 
 function inferFormats(rows, options, columnUnits) {
-  const listAmounts = (isSelected) =>
-    WEIGHT_PROPERTIES.flatMap((property) =>
-      listCells(rows, options.defaultValues, [property])
-        .map(splitUnit)
-        .filter(({ unit = columnUnits[property] }) => isSelected(unit))
-        .map(({ amount }) => amount),
-    );
+  const amountsByUnit = { unknown: [], t: [] };
+  for (const property of WEIGHT_PROPERTIES) {
+    for (const cell of listCells(rows, options.defaultValues, property)) {
+      const { amount, unit = columnUnits[property] ?? 'unknown' } = splitUnit(cell);
+      amountsByUnit[unit]?.push(amount);
+    }
+  }
   const resolveOption = (name, inferOption) => (options[name] ? { value: options[name] } : inferOption());
-  const weightUnit = resolveOption('weightUnit', () => {
-    const amounts = listAmounts((unit) => !unit);
-    return amounts.length > 0 ? inferWeightUnit(amounts, options.decimalSeparator) : {};
-  });
   return {
-    dateOrder: resolveOption('dateOrder', () => inferDateOrder(listCells(rows, options.defaultValues, ['date']))),
-    decimalSeparator: resolveOption('decimalSeparator', () =>
-      inferDecimalSeparator(listAmounts((unit = weightUnit.value) => unit === 't')),
+    dateOrder: resolveOption('dateOrder', () => inferDateOrder(listCells(rows, options.defaultValues, 'date'))),
+    decimalSeparator: resolveOption('decimalSeparator', () => inferDecimalSeparator(amountsByUnit.t)),
+    weightUnit: resolveOption('weightUnit', () =>
+      amountsByUnit.unknown.length > 0 ? inferWeightUnit(amountsByUnit.unknown, options.decimalSeparator) : {},
     ),
-    weightUnit,
   };
 }
 

@@ -7,7 +7,8 @@ import { createDetail } from './details.js';
 import { MAX_COLUMN_COUNT } from './table.js';
 
 const toArray = (value) => (Array.isArray(value) ? value : []);
-const isPosition = (position) => Number.isFinite(position?.[0]) && Number.isFinite(position[1]);
+const isCoordinate = (value) => Number.isFinite(typeof value === 'string' && value.trim() ? Number(value) : value);
+const isPosition = (position) => Array.isArray(position) && isCoordinate(position[0]) && isCoordinate(position[1]);
 const isGeographic = ([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
 const isClosedLine = (line) =>
   toArray(line).length > 3 && line.every(isPosition) && arePositionsEqual(line[0], line.at(-1));
@@ -38,7 +39,7 @@ function readPolygons(geometry, projectPosition) {
   if (sourcePolygons.length === 0) return refuse('no_polygon', 'The feature has no polygon or closed line');
   if (!sourcePolygons.flat(2).every(isPosition)) return refuse('invalid_coordinates', 'A coordinate is not a number');
   const polygons = sourcePolygons.map((rings) =>
-    rings.map((ring) => normalizeRing(ring.map(([x, y]) => projectPosition([x, y])))),
+    rings.map((ring) => normalizeRing(ring.map(([x, y]) => projectPosition([Number(x), Number(y)])))),
   );
   if (polygons.flat(2).every(isGeographic)) return { polygons };
   return refuse('projected_coordinates', 'The coordinates are not longitudes and latitudes');

@@ -1,10 +1,10 @@
 import { roundTo } from '../numbers.js';
-import { normalizeName } from '../text.js';
 import { parseDateCell, parseNumberCell, splitUnit } from './cells.js';
 import { FIELD_COLUMNS, findUnit } from './columns.js';
 import { createQuestionError } from './details.js';
 import { toFieldGeometry } from './features.js';
 import { inferDateOrder } from './inferOptions.js';
+import { getNameKey } from './landIndex.js';
 import {
   askColumn,
   CODE_PARSER,
@@ -43,7 +43,7 @@ function mergeParts(rows) {
   const rowsByKey = new Map();
   for (const row of rows) {
     const { plot = '', name } = row.values;
-    const key = row.polygons ? JSON.stringify([plot, name].map(normalizeName)) : row.index;
+    const key = row.polygons ? JSON.stringify([plot, name].map(getNameKey)) : row.index;
     const firstPart = rowsByKey.get(key);
     if (!firstPart) {
       rowsByKey.set(key, row);
@@ -65,7 +65,7 @@ export function readFieldRows(table, givenOptions, fileStem) {
   const tableRows = mapRows(table, columnMapping, ROW_LAYOUT);
   const dateOrder = givenOptions.dateOrder
     ? { value: givenOptions.dateOrder }
-    : inferDateOrder(listCells(tableRows, givenOptions.defaultValues, DATE_PROPERTIES));
+    : inferDateOrder(DATE_PROPERTIES.flatMap((property) => listCells(tableRows, givenOptions.defaultValues, property)));
   const isNameMissing = !table.hasGeometry && !columnMapping.name && !givenOptions.defaultValues.name;
   const questions = [isNameMissing && askColumn('name', table.columnNames, 'is required'), dateOrder.question];
   if (questions.some(Boolean)) throw createQuestionError(questions.filter(Boolean));

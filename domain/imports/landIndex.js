@@ -1,22 +1,25 @@
 import { normalizeName } from '../text.js';
 import { createDetail } from './details.js';
 
+/** A cell can hold a no-break space, a tab or a line break where the name has a space. */
+export const getNameKey = (name) => normalizeName(name).replace(/\s+/g, ' ');
+
 /** Looks up the `plots` and `fields` of one farm by name. */
 export function createLandIndex({ plots, fields }) {
   const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
   const fieldsByName = new Map();
   for (const field of fields) {
-    const key = normalizeName(field.name);
+    const key = getNameKey(field.name);
     if (!fieldsByName.has(key)) fieldsByName.set(key, []);
-    fieldsByName.get(key).push({ field, plotKey: normalizeName(plotsById.get(field.plotId).name) });
+    fieldsByName.get(key).push({ field, plotKey: getNameKey(plotsById.get(field.plotId).name) });
   }
   return {
     getPlotName: (field) => plotsById.get(field.plotId).name,
 
     /** Lists the fields called `name`, in every plot unless `plotName` is given. */
     findFields(name, plotName) {
-      const plotKey = plotName && normalizeName(plotName);
-      const entries = fieldsByName.get(normalizeName(name)) ?? [];
+      const plotKey = plotName && getNameKey(plotName);
+      const entries = fieldsByName.get(getNameKey(name)) ?? [];
       return entries.filter((entry) => !plotKey || entry.plotKey === plotKey).map(({ field }) => field);
     },
   };

@@ -65,11 +65,11 @@ export function mapRows({ columnNames, rows, hasGeometry }, mapping, { keyProper
   return mappedRows;
 }
 
-/** Lists the cells of `properties` that hold a value, those of `defaultValues` included. */
-export const listCells = (rows, defaultValues, properties) =>
-  properties
-    .flatMap((property) => [...rows.map(({ cells }) => cells[property] ?? ''), normalizeCell(defaultValues[property])])
-    .filter((cell) => !isMissingValue(cell));
+/** Lists the cells of `property` that hold a value, its default included. */
+export function listCells(rows, defaultValues, property) {
+  const cells = rows.map((row) => row.cells[property] ?? '');
+  return cells.concat(normalizeCell(defaultValues[property])).filter((cell) => !isMissingValue(cell));
+}
 
 export const CODE_PARSER = {
   isText: true,

@@ -35,6 +35,18 @@ export function listDeliveryWarnings({ row }, { netKg }) {
   ].filter(Boolean);
 }
 
+/** `toInstant`, with one zone lookup for each day on which the clocks do not change. */
+function createInstantConverter(timeZone) {
+  const offsetsByDate = new Map();
+  const getOffset = (date, time) => Date.parse(toInstant(date, time, timeZone)) - Date.parse(`${date}T${time}Z`);
+  return (date, time) => {
+    if (!offsetsByDate.has(date)) offsetsByDate.set(date, [getOffset(date, '00:00'), getOffset(date, '23:59')]);
+    const [startOffset, endOffset] = offsetsByDate.get(date);
+    if (startOffset !== endOffset) return toInstant(date, time, timeZone);
+    return new Date(Date.parse(`${date}T${time}Z`) + startOffset).toISOString();
+  };
+}
+
 /** By field id, its newest open front, else its newest. */
 function indexDefaultFronts(fronts) {
   const sortedFronts = [...fronts].sort(
@@ -66,9 +78,10 @@ export function createDeliveryPlanner({ farm, plots, fields, fronts, frontId: gi
   const land = createLandIndex({ plots, fields });
   const frontIdsByField = indexDefaultFronts(fronts.filter(({ id }) => !givenFrontId || id === givenFrontId));
   const rowNumbersByTicket = new Map();
+  const toFarmInstant = createInstantConverter(farm.timeZone);
 
   function resolveDate({ date, time = DEFAULT_TIME, offset }) {
-    if (!offset) return { day: date, date: toInstant(date, time, farm.timeZone) };
+    if (!offset) return { day: date, date: toFarmInstant(date, time) };
     const instant = `${date}T${time}${offset}`;
     return { day: getLocalDate(instant, farm.timeZone), date: instant };
   }

@@ -5,9 +5,8 @@ import { isFarFromFarm } from '../geometry/distance.js';
 import { getOuterRings, getRings } from '../geometry/rings.js';
 import { createRecord, pickWritableValues, updateRecord } from '../mutations/changes.js';
 import { catchRuleError } from '../mutations/parseMutation.js';
-import { normalizeName } from '../text.js';
 import { createDetail, rejectRow } from './details.js';
-import { createLandIndex, describeFieldMismatch } from './landIndex.js';
+import { createLandIndex, describeFieldMismatch, getNameKey } from './landIndex.js';
 import { DEFAULT_ROW_SPACING_M } from './options.js';
 
 const sortVertices = (geometry) =>
@@ -56,15 +55,15 @@ function planUpdate(row, stored, { values, geometry, defaultValues }) {
  */
 export function createFieldPlanner({ farm, plots, fields, fileStem, defaultValues, generateId }) {
   const land = createLandIndex({ plots, fields });
-  const plotsByName = new Map(plots.map((plot) => [normalizeName(plot.name), plot]));
+  const plotsByName = new Map(plots.map((plot) => [getNameKey(plot.name), plot]));
   const rowNumbersByField = new Map();
 
   function resolvePlot(name) {
-    if (!plotsByName.has(normalizeName(name))) {
+    if (!plotsByName.has(getNameKey(name))) {
       const values = { id: generateId(), farmId: farm.id, name };
-      plotsByName.set(normalizeName(name), { ...values, change: createRecord('plot', values) });
+      plotsByName.set(getNameKey(name), { ...values, change: createRecord('plot', values) });
     }
-    return plotsByName.get(normalizeName(name));
+    return plotsByName.get(getNameKey(name));
   }
 
   function findMatches(name, plotName) {
@@ -83,7 +82,7 @@ export function createFieldPlanner({ farm, plots, fields, fileStem, defaultValue
       return rejectRow(row, describeFieldMismatch(matches, 'name', name));
 
     const plot = resolvePlot(stored ? land.getPlotName(stored) : (plotName ?? fileStem));
-    const fieldKey = `${plot.id}/${normalizeName(name)}`;
+    const fieldKey = `${plot.id}/${getNameKey(name)}`;
     const rowNumber = rowNumbersByField.get(fieldKey);
     if (rowNumber) {
       return rejectRow(

@@ -1,5 +1,6 @@
 // Turns a grid, `[{rowNumber, cells}]` without its empty rows, into a table: `{columnNames, rows}`.
 import { normalizeName } from '../text.js';
+import { isMissingValue } from './cells.js';
 import { findUnit, matchColumns } from './columns.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 40;
@@ -41,9 +42,10 @@ function mergeSubheader(header, nextRow, headerHints) {
   const isUnit = (cell) => /^\W*\w+\W*$/.test(cell) && findUnit(cell);
   const cells = Array.from({ length: Math.max(header.cells.length, nextRow.cells.length) }, (_cell, index) => {
     const [upperCell = '', lowerCell = ''] = [header.cells[index], nextRow.cells[index]];
-    return isUnit(lowerCell) ? `${upperCell} ${lowerCell}`.trim() : lowerCell || upperCell;
+    if (isMissingValue(lowerCell)) return upperCell;
+    return isUnit(lowerCell) ? `${upperCell} ${lowerCell}`.trim() : lowerCell;
   });
-  const hasOnlyUnits = nextRow.cells[0] === '' && nextRow.cells.every((cell) => cell === '' || isUnit(cell));
+  const hasOnlyUnits = nextRow.cells.every((cell, index) => isMissingValue(cell) || (index > 0 && isUnit(cell)));
   const hasMoreHeaders = countKnownHeaders({ cells }, headerHints) > countKnownHeaders(header, headerHints);
   return hasOnlyUnits || hasMoreHeaders ? cells : null;
 }

@@ -22,7 +22,7 @@ export default {
   },
   empty: {
     title: 'No plots yet',
-    ownerMessage: 'A plot groups neighbouring fields. Import them from a map file, or add a plot and draw them.',
+    ownerMessage: 'Import your fields from a map file, or add a plot and draw them.',
     memberMessage: 'They appear here when an owner adds them.',
   },
   plot: {

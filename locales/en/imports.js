@@ -15,7 +15,7 @@ export default {
   rejectedText: 'Correct these rows and import the file again. Nothing will be duplicated.',
   fields: {
     title: 'Import fields',
-    headline: 'Bring in your fields without redrawing them',
+    headline: 'No need to redraw your fields',
     map: {
       title: 'A map of the fields',
       text: 'From the mill, Google Earth or a GPS: KML, KMZ, zipped shapefile, GeoJSON or GPX.',
@@ -39,7 +39,7 @@ export default {
   },
   deliveries: {
     title: 'Import mill tickets',
-    headline: 'Bring in the mill’s tickets without retyping them',
+    headline: 'No need to retype tickets',
     report: {
       title: 'The weighbridge report',
       text: 'Excel or CSV, with the ticket, field, date and weight of each truck.',

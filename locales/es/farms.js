@@ -22,7 +22,7 @@ export default {
   },
   empty: {
     title: 'Aún no hay lotes',
-    ownerMessage: 'Un lote agrupa tablones vecinos. Impórtalos de un plano, o agrega un lote y dibújalos.',
+    ownerMessage: 'Importa tus tablones de un plano, o agrega un lote y dibújalos.',
     memberMessage: 'Aparecerán aquí cuando un propietario los agregue.',
   },
   plot: {

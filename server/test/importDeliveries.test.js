@@ -115,6 +115,20 @@ test('each invalid row has its reason, and stops no other', async () => {
   assert.equal((await listRecords('/deliveries')).length, 2);
 });
 
+test('times are right on both sides of a daylight-saving change', async () => {
+  const { importFile, client, farm } = await createHarvestFarm();
+  await client.patch(`/farms/${farm.id}`).send({ timeZone: 'America/New_York' }).expect(200);
+  const dates = ['2024-03-09 12:00', '2024-03-10 01:00', '2024-03-10 12:00', '2024-03-11 12:00'];
+  const { rows } = await importFile(
+    'deliveries',
+    createTickets(...dates.map((date, index) => `${index};A;${date};;;9000`)),
+  );
+  assert.deepEqual(
+    rows.map(({ record }) => record.date.slice(8, 13)),
+    ['09T17', '10T06', '10T16', '11T16'],
+  );
+});
+
 test('frontId must be a front of the farm that holds the field', async () => {
   const { importFile, sendFile, ids } = await createHarvestFarm();
   const content = createTickets('1;B;2024-03-04;;;20000');

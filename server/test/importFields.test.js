@@ -80,10 +80,10 @@ test('a second import updates, ignores winding, and lets no default replace a st
   const { importFile, listRecords } = await createImportFarm(server);
   await importFile(
     'fields',
-    createMap({ name: 'Río', variety: 'A', spacing: 1.8 }, { name: 'B', variety: 'A' }, { name: 'C' }),
+    createMap({ name: 'Río 2', variety: 'A', spacing: 1.8 }, { name: 'B', variety: 'A' }, { name: 'C' }),
   );
   const content = createGeoJson([
-    createFeature({ name: ' RI\u0301O' }, createSquare(0).reverse()),
+    createFeature({ name: ' RI\u0301O\u00a02' }, createSquare(0).reverse()),
     createFeature({ name: 'b' }, createSquare(9, { side: 0.002 })),
     createFeature({ name: 'c' }, createSquare(2)),
   ]);

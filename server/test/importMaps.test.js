@@ -37,6 +37,12 @@ const createShapefile = (stem, encoding) =>
 const MAP_FORMS = {
   GeoJSON: createGeoJson([FEATURE]),
   'a lone GeoJSON feature with a BOM': `\ufeff${JSON.stringify(FEATURE)}`,
+  'GeoJSON with coordinates as text': createGeoJson([
+    createFeature(
+      { name: NAME },
+      RING.map((position) => position.map(String)),
+    ),
+  ]),
   'GeoJSON in UTF-16': iconv.encode(createGeoJson([FEATURE]), 'utf-16'),
   KML,
   'KML in Windows-1252 after a blank line': iconv.encode(`\n${KML}`, 'windows-1252'),
@@ -120,7 +126,7 @@ const REFUSED_FILES = [
   ['an unknown .prj', createZip({ 'a.shp': createShp([UTM_RING]), 'a.prj': 'local grid' }), 'unknown_projection'],
   ['a lone .shp', createShp([RING]), 'shapefile_not_zipped'],
   ['a PDF', '%PDF-1.7\n', 'unsupported_file'],
-  ['a PNG', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'unsupported_file'],
+  ['a PNG', Buffer.from('89504e470d0a1a0a0000000d49484452000000010000000108', 'hex'), 'unsupported_file'],
   ['a zip of other files', createZip({ 'notes.docx': 'text' }), 'unsupported_file'],
   ['JSON that is not GeoJSON', '{"name": 1}', 'unsupported_file'],
   ['truncated KML', KML.slice(0, -30), 'file_unreadable'],

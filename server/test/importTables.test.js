@@ -56,6 +56,8 @@ const REGISTER_FORMS = {
     ROWS[1],
     ['', 'TOTAL', '', '', '1'],
   ]),
+  'a row of units': joinRows([HEADER, ['-', '-', '-', '-', '', 'm'], ...ROWS]),
+  'NUL padding and an exponent': CSV.replace('007', '007\0\0').replace('1,5', '1,50E+00'),
   'codes that are quoted for Excel': CSV.replace('007', '"=""007"""'),
   'spacing in centimetres': CSV.replace('surcos', 'surcos (cm)').replace('1,5', '150').replace('1,75', '175'),
   'a directory inside a zip': createZip({ 'zafra/maestro.csv': CSV, '__MACOSX/zafra/._maestro.csv': '\0' }),

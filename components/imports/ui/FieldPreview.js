@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useTheme } from '../../../services/theme/index.js';
+import { useFormatDistance } from '../../fieldPicker/index.js';
 import { FarmMap } from '../../map/index.js';
 import { Card, StatTiles, SwitchRow, TwoPane, useIsDesktop } from '../../ui/index.js';
 import { useFieldPreview } from '../hooks/useFieldPreview.js';
@@ -31,7 +32,8 @@ function PreviewMap({ fields, center, style }) {
 
 export function FieldPreview({ flow, isCenterAccepted, onCenterChoice }) {
   const { t } = useTranslation('imports');
-  const { formatNumber, formatDistance } = useFormat();
+  const { formatNumber } = useFormat();
+  const formatDistance = useFormatDistance();
   const isDesktop = useIsDesktop();
   const describeRow = useFieldDescriber();
   const { fields, rows, suggestedCenter, moveCenter } = useFieldPreview(flow.farm, flow.preview, isCenterAccepted);

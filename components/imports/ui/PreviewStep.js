@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Banner, Button, ChipGroup } from '../../ui/index.js';
+import { Banner, Button, ChipGroup, Column, Text } from '../../ui/index.js';
 import { OutcomeRow } from './OutcomeRow.js';
 import { StepScreen } from './StepScreen.js';
 
@@ -27,6 +27,9 @@ export function PreviewStep({ flow, rows, describeRow, onImported, children }) {
     .filter(([, group]) => group.length > 0)
     .map(([value, group]) => ({ value, label: `${t(`filters.${value}`)} · ${formatNumber(group.length)}` }));
   const writeCount = groups.create.length + groups.update.length;
+  const summary = ACTION_ORDER.filter((action) => groups[action].length > 0)
+    .map((action) => `${t(`filters.${action}`)}: ${formatNumber(groups[action].length)}`)
+    .join(' · ');
   const hasRejections = groups.rejected.length > 0;
 
   return (
@@ -41,11 +44,16 @@ export function PreviewStep({ flow, rows, describeRow, onImported, children }) {
       }}
       footer={
         writeCount > 0 ? (
-          <Button
-            icon="check"
-            label={t(`${flow.kind}.confirm`, { count: writeCount })}
-            onPress={() => flow.confirmImport(onImported)}
-          />
+          <Column>
+            <Text variant="caption" color={hasRejections ? 'warning' : 'muted'} align="center">
+              {summary}
+            </Text>
+            <Button
+              icon="check"
+              label={t(`${flow.kind}.confirm`, { count: writeCount })}
+              onPress={() => flow.confirmImport(onImported)}
+            />
+          </Column>
         ) : (
           <Button variant="secondary" label={t('chooseAnother')} onPress={flow.pickFile} />
         )

@@ -8,7 +8,8 @@ import { decodeText } from './text.js';
 
 const SIGNATURES = { zip: /^504b0[35]/, xls: /^d0cf11e0/, shp: /^0000270a/ };
 const TEXT_EXTENSIONS = ['.kml', '.gpx', '.geojson', '.json', '.csv', '.tsv'];
-const BINARY_CONTENT = /^%PDF|[^\P{Cc}\s\x1a\x7f-\x9f]/u;
+// Old systems pad text with NUL and end it with Ctrl-Z. Any other ASCII control character marks a binary file.
+const BINARY_CONTENT = /^%PDF|[^\P{Cc}\s\0\x1a\x7f-\x9f]/u;
 
 async function readText(bytes, context) {
   const text = decodeText(bytes);
