@@ -5,6 +5,7 @@ import express from 'express';
 import { createAccountRouter, createAuthRouter } from './accounts/routes.js';
 import { createCalendarRouter } from './calendar/routes.js';
 import { createHarvestRouter } from './harvest/routes.js';
+import { createExportRouter } from './exports/routes.js';
 import { createAuthenticator } from './http/authenticate.js';
 import { handleError } from './http/handleError.js';
 import { HttpError } from './http/HttpError.js';
@@ -65,6 +66,7 @@ export function createApp(dependencies) {
   app.use(createWeatherRouter(dependencies));
   app.use(createCalendarRouter(dependencies));
   app.use(createHarvestRouter(dependencies));
+  app.use(createExportRouter(dependencies));
   app.use(createRecordRouter(dependencies));
 
   app.use(() => {

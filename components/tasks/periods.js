@@ -23,3 +23,9 @@ export function getPeriodRange({ period, from, to }, today) {
   );
   return { from: firstDate, to: lastDate };
 }
+
+/** Describes a range that has at least one end. `t` may be bound to any namespace. */
+export function formatDateRange({ from, to }, { t, formatDate }) {
+  if (from && to) return `${formatDate(from)} – ${formatDate(to)}`;
+  return t(from ? 'tasks:period.since' : 'tasks:period.until', { date: formatDate(from ?? to) });
+}

@@ -136,6 +136,16 @@ function createFakeTokenStore() {
   };
 }
 
+/** Every file, text and PDF is appended to `sharing.sharedItems`. */
+function createFakeSharingServices() {
+  const sharedItems = [];
+  const recordItem = async (item) => sharedItems.push(item);
+  return {
+    sharing: { sharedItems, saveFile: recordItem, shareText: recordItem, copyText: null },
+    printing: { createPdf: recordItem, readDataUri: async (uri) => `data:image/jpeg;base64,${btoa(uri)}` },
+  };
+}
+
 /** An in-memory device with the interface of services/device/createDevice.js. `overrides` replace whole services. */
 export function createFakeDevice({ clock = { now: () => Date.now() }, ...overrides } = {}) {
   return {
@@ -152,6 +162,7 @@ export function createFakeDevice({ clock = { now: () => Date.now() }, ...overrid
     camera: createFakeCamera(),
     documentPicker: createFakeDocumentPicker(),
     files: createFakeFiles(clock),
+    ...createFakeSharingServices(),
     ...overrides,
   };
 }

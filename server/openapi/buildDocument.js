@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { describeAccountPaths } from '../accounts/openapi.js';
 import { describeCalendarPaths } from '../calendar/openapi.js';
 import { describeHarvestPaths } from '../harvest/openapi.js';
+import { describeExportPaths } from '../exports/openapi.js';
 import { describeServicePaths, errorSchema } from '../http/openapi.js';
 import { describeImportPaths } from '../imports/openapi.js';
 import { describePhotoPaths } from '../photos/openapi.js';
@@ -25,6 +26,7 @@ const PATH_DESCRIBERS = [
   describePushPaths,
   describeWeatherPaths,
   describeImportPaths,
+  describeExportPaths,
 ];
 
 /** Returns the OpenAPI 3.1 document, generated from the zod schemas that the routes validate with. */

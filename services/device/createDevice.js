@@ -20,6 +20,10 @@ import { documentPicker } from './documentPicker.js';
  * - `notifications`: `platform`; `getPermission()`, which can also be 'unsupported'; `requestPermission()`;
  *   `show({id, title, body, href})`; `dismissAll()`; `subscribeToTaps(listener(href))` (sync), which returns `unsubscribe`.
  * - `backgroundTask`: `register()` and `unregister()` the periodic sync of a closed app.
+ * - `sharing`: `saveFile({fileName, mediaType, bytes})` opens the share sheet, or downloads in the browser.
+ *   `shareText(text)` is null where there is no share sheet, and `copyText(text)` is null on the phone.
+ * - `printing`: `createPdf({html, fileStem})` opens the share sheet, or the browser's print dialog. `readDataUri(uri)`
+ *   reads a photo of `files` for that `html`.
  * - `files` holds JPEG files under relative keys such as `<memberId>/photos/<photoId>.jpg`: `save(key, bytes)`,
  *   `getUri(key)` (null when absent; pass it to the sync `releaseUri` after use), `getUploadPart(key)` (a FormData
  *   value, null when absent), `remove(key)`, `list(directory)` (`[{key, byteCount, savedAt}]`), `removeDirectory(directory)`.

@@ -5,6 +5,7 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 /** Keeps downloaded photos on the device, oldest out first, so that a photo seen once opens offline. */
 export function createPhotoCache({ files, httpClient, store, memberId }) {
   const directory = `${memberId}/cache`;
+  const getCacheKey = (photoId, size) => `${directory}/${photoId}_${size}.jpg`;
   const getPhotoId = (key) => key.slice(directory.length + 1).split('_')[0];
 
   async function evictOldest() {
@@ -27,13 +28,17 @@ export function createPhotoCache({ files, httpClient, store, memberId }) {
     return files.getUri(key);
   }
 
+  /** Like `loadUri`, but resolves to null where that would download. */
+  async function findUri({ id, fileKey }, size) {
+    const queuedUri = fileKey ? await files.getUri(fileKey) : null;
+    return queuedUri ?? files.getUri(getCacheKey(id, size));
+  }
+
   return {
     /** Resolves to a URI of `photo` at `size` ('thumbnail' or 'full'), which the caller passes to `files.releaseUri`. */
-    async loadUri({ id, fileKey }, size) {
-      const key = `${directory}/${id}_${size}.jpg`;
-      const queuedUri = fileKey ? await files.getUri(fileKey) : null;
-      return queuedUri ?? (await files.getUri(key)) ?? downloadPhoto(id, size, key);
-    },
+    loadUri: async (photo, size) =>
+      (await findUri(photo, size)) ?? downloadPhoto(photo.id, size, getCacheKey(photo.id, size)),
+    findUri,
 
     /** Removes the copies of photos that have been deleted, on this device or another. */
     async removeDeletedPhotos() {

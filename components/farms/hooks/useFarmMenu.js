@@ -13,8 +13,10 @@ export function useFarmMenu(farm) {
     onPress: () => router.push(`/farms/${farm.id}/${route}`),
   });
   return [
+    createLink(t('reports:summary.title'), 'message-text-outline', 'summary'),
     canEdit && createLink(t('editFarm'), 'pencil-outline', 'edit'),
     canImportFields && createLink(t('imports:fields.title'), 'map-plus', 'import'),
     createLink(t('imports:deliveries.title'), 'file-upload-outline', 'import-tickets'),
+    createLink(t('reports:export.title'), 'tray-arrow-down', 'export'),
   ];
 }

@@ -30,11 +30,11 @@ function buildEntries(outcomes, typeNames, timeZone) {
 
 /**
  * The history of `field`, newest first, limited to `typeName` unless that is null. It starts with one period;
- * `loadEarlier` adds another, and the shown entries stay while that loads.
+ * `loadEarlier` adds another, and the shown entries stay while that loads. With `isWhole` it has every period at once.
  */
-export function useFieldHistory({ id: fieldId, timeZone }, today, typeName) {
+export function useFieldHistory({ id: fieldId, timeZone }, today, typeName, { isWhole = false } = {}) {
   const store = useRecordStore();
-  const [range, setRange] = useState({ from: addDaysToDate(today, -PERIOD_DAYS) });
+  const [range, setRange] = useState(isWhole ? {} : { from: addDaysToDate(today, -PERIOD_DAYS) });
   const [loaded, setLoaded] = useState(null);
 
   useEffect(() => {

@@ -12,6 +12,11 @@ export function useFieldMenu(field, onDeleted) {
     icon: 'pencil-outline',
     onPress: () => router.push(`/fields/${field.id}/edit`),
   };
+  const reportAction = {
+    label: t('reports:field.action'),
+    icon: 'file-document-outline',
+    onPress: () => router.push(`/fields/${field.id}/report`),
+  };
   const deleteAction = useDeleteLand('field', field, onDeleted);
-  return [canEdit && editAction, deleteAction].filter(Boolean);
+  return [canEdit && editAction, reportAction, deleteAction].filter(Boolean);
 }

@@ -6,6 +6,7 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { spacing } from '../../../styles/tokens.js';
 import { Badge, Banner, Column, Row, Text } from '../../ui/index.js';
 import { SEVERITY_TONES } from '../appearance.js';
+import { describeCandelilla, describeWaterStress } from '../readings.js';
 import { CandelillaResult } from './CandelillaResult.js';
 import { SectionCard } from './SectionCard.js';
 import { WaterPriority } from './WaterPriority.js';
@@ -27,14 +28,7 @@ function ReadingList({ section, readings }) {
 
 function CandelillaCard({ sample }) {
   const { t } = useTranslation('vocabulary');
-  const { formatNumber } = useFormat();
-  const readings = {
-    stemsSampled: formatNumber(sample.stemsSampled),
-    stemsWithSpittle: formatNumber(sample.stemsWithSpittle),
-    nymphs: formatNumber(sample.nymphs),
-    adultsPerTrap: sample.adultsPerTrap !== null && formatNumber(sample.adultsPerTrap),
-    damageGrade: `${sample.damageGrade} · ${t(`damageGrade.${sample.damageGrade}`)}`,
-  };
+  const readings = describeCandelilla(sample, { t, format: useFormat() });
   return (
     <SectionCard section="candelilla">
       <CandelillaResult sample={sample} />
@@ -45,11 +39,7 @@ function CandelillaCard({ sample }) {
 
 function WaterStressCard({ reading }) {
   const { t } = useTranslation('vocabulary');
-  const readings = {
-    leafRolling: `${reading.leafRolling} · ${t(`leafRolling.${reading.leafRolling}`)}`,
-    soilMoisture: t(`soilMoisture.${reading.soilMoisture}`),
-    wiltingHour: reading.wiltingHour,
-  };
+  const readings = describeWaterStress(reading, { t });
   return (
     <SectionCard section="waterStress">
       <WaterPriority reading={reading} />

@@ -8,6 +8,7 @@ import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { useFormatDistance } from '../../fieldPicker/index.js';
 import { useDeleteRecord } from '../../forms/index.js';
 import { PhotoGrid } from '../../photos/ui/PhotoGrid.js';
+import { InspectionReportButton } from '../../reports/ui/InspectionReportButton.js';
 import { Badge, Banner, IconButton, ListGroup, ListRow, Row, Screen, Text, goBack } from '../../ui/index.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionFindings } from './InspectionFindings.js';
@@ -96,6 +97,7 @@ export function InspectionScreen({ inspectionId }) {
       subtitle={`${field.name} · ${formatDateTime(inspection.at, field.timeZone)}`}
       actions={<InspectionActions inspection={inspection} />}
       backHref={`/fields/${field.id}`}
+      footer={<InspectionReportButton inspection={inspection} field={field} photos={photos} />}
     >
       {syncState === 'failed' && (
         <Banner

@@ -5,10 +5,10 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { FormDateInput, useDraftForm } from '../../forms/index.js';
 import { FormSheet } from '../../shell/ui/FormSheet.js';
 import { ChipGroup, Divider } from '../../ui/index.js';
-import { getPeriodRange } from '../periods.js';
+import { formatDateRange, getPeriodRange } from '../periods.js';
 import { FilterChip } from './FilterChip.js';
 
-function PeriodSheet({ name, periods, value, today, onChange, onClose }) {
+export function PeriodSheet({ name, periods, value, today, onChange, onClose }) {
   const { t } = useTranslation('tasks');
   function selectPeriod(period, range = { from: null, to: null }) {
     onChange({ period, ...range });
@@ -41,17 +41,11 @@ export function PeriodFilter({ name, value, ...sheetProps }) {
   const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
 
-  function formatPeriod({ period, from, to }) {
-    if (period !== 'custom') return t(`period.${period}`);
-    if (from && to) return `${formatDate(from)} – ${formatDate(to)}`;
-    return t(from ? 'period.since' : 'period.until', { date: formatDate(from ?? to) });
-  }
-
   return (
     <>
       <FilterChip
         name={name}
-        valueLabel={formatPeriod(value)}
+        valueLabel={value.period === 'custom' ? formatDateRange(value, { t, formatDate }) : t(`period.${value.period}`)}
         isActive={value.period !== 'any'}
         onPress={() => setIsOpen(true)}
       />

@@ -4,6 +4,8 @@ import { createFiles } from './files.js';
 import { createLocation } from './location.js';
 import { network } from './network.js';
 import { notifications } from './notifications.js';
+import { printing } from './printing.js';
+import { createSharing } from './sharing.js';
 import { tokenStore } from './tokenStore.js';
 
 export function createBrowserServices() {
@@ -21,5 +23,7 @@ export function createBrowserServices() {
     location: createLocation(),
     camera,
     files: createFiles(),
+    printing,
+    sharing: createSharing(),
   };
 }

@@ -6,6 +6,8 @@ import { files } from './files.js';
 import { location } from './location.js';
 import { createNetwork } from './network.js';
 import { createNotifications } from './notifications.js';
+import { printing } from './printing.js';
+import { sharing } from './sharing.js';
 import { tokenStore } from './tokenStore.js';
 
 export function createPhoneServices() {
@@ -19,5 +21,7 @@ export function createPhoneServices() {
     location,
     camera,
     files,
+    printing,
+    sharing,
   };
 }

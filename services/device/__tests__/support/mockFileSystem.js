@@ -1,6 +1,6 @@
 // The part of expo-file-system that the phone services use. Like the native module, it throws for a missing entry.
 export const bytesByUri = new Map();
-export const Paths = { document: 'file:///container-1/Documents' };
+export const Paths = { document: 'file:///container-1/Documents', cache: 'file:///container-1/Caches' };
 
 export class File {
   constructor(...segments) {
@@ -24,6 +24,11 @@ export class File {
     bytesByUri.set(this.uri, bytes);
   }
 
+  move(destination) {
+    destination.write(bytesByUri.get(this.uri));
+    this.delete();
+  }
+
   async bytes() {
     return bytesByUri.get(this.uri);
   }
@@ -40,6 +45,10 @@ export class Directory {
 
   get exists() {
     return this.list().length > 0;
+  }
+
+  create() {
+    if (this.exists) throw new Error(`"${this.uri}" already exists`);
   }
 
   list() {
