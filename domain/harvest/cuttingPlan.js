@@ -60,7 +60,7 @@ export function planCuts(entries, plannedCutDate) {
   if (earlyEntry) {
     const message = `plannedCutDate must be over ${MAX_CUT_GAP_DAYS} days into the cycle of field ${earlyEntry.field.id}`;
     const params = { name: earlyEntry.field.name, dayCount: MAX_CUT_GAP_DAYS };
-    throw createRuleError('cut_too_early', 'plannedCutDate', message, params);
+    throw createRuleError('field_too_young', 'plannedCutDate', message, params);
   }
   return entries.flatMap(({ field, plan }) => buildPlanChanges(field.id, plan, { plannedCutDate }));
 }

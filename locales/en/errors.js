@@ -88,6 +88,7 @@ export default {
   hours_overlap: 'Another log already covers {{startHours, number}}–{{endHours, number}} h.',
   different_farm: 'This field is on another farm.',
   front_without_fields: 'Choose at least one field.',
+  field_too_young: 'Too early for {{name}}: its cane must be more than {{dayCount}} days old.',
   replant_too_early: 'The new planting must come after the present planting and its last cut.',
   front_closed: 'This front is closed. Reopen it to add deliveries.',
   field_not_in_front: 'This field is not in the front. Add it to the front first.',

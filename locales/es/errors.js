@@ -89,6 +89,7 @@ export default {
   hours_overlap: 'Otro registro ya cubre {{startHours, number}}–{{endHours, number}} h.',
   different_farm: 'Este tablón es de otra finca.',
   front_without_fields: 'Elige al menos un tablón.',
+  field_too_young: 'Es muy pronto para {{name}}: su caña debe tener más de {{dayCount}} días.',
   replant_too_early: 'La nueva siembra debe ser posterior a la siembra actual y a su último corte.',
   front_closed: 'Este frente está cerrado. Reábrelo para agregar entregas.',
   field_not_in_front: 'Este tablón no está en el frente. Agrégalo primero.',
