@@ -5,6 +5,7 @@ import { createRuleError } from '../errors.js';
 import { getFieldAgeDays, getFieldStage } from '../fields/cropCycle.js';
 import { MAX_CUT_GAP_DAYS } from '../fields/cuts.js';
 import { getNextCutDate, getPlannedCutDate } from '../fields/nextCut.js';
+import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { compareNames, compareValues } from '../text.js';
 import { findCurrentEstimate } from '../yield/cycleEstimates.js';
@@ -18,27 +19,30 @@ function getExpectation(field) {
   return { basis: 'lastCut', expectedTonnes: toTonnes((lastCut.netKg * field.areaHa) / lastCut.areaHa) };
 }
 
+const buildEntry = memoizeByRecord((field, plan, today) => {
+  if (['fallow', 'harvested'].includes(getFieldStage(field, today))) return null;
+  const cutDate = getNextCutDate(field, plan);
+  return {
+    id: field.id,
+    field,
+    plan,
+    ageDays: getFieldAgeDays(field, today),
+    cutDate,
+    isPlanned: cutDate === plan?.plannedCutDate,
+    month: getLaterDate(cutDate, today).slice(0, 7),
+    ...getExpectation(field),
+  };
+});
+
 /**
- * Lists the standing `fields`, oldest cane first, as `{field, plan, ageDays, cutDate, isPlanned, month, basis,
+ * Lists the standing `fields`, oldest cane first, as `{id, field, plan, ageDays, cutDate, isPlanned, month, basis,
  * expectedTonnes}`. `month` is that of `cutDate`, or the present one when that date has passed.
  */
 export function listCuttingPlan(fields, plans, today) {
   const plansByFieldId = new Map(plans.map((plan) => [plan.fieldId, plan]));
   return fields
-    .filter((field) => !['fallow', 'harvested'].includes(getFieldStage(field, today)))
-    .map((field) => {
-      const plan = plansByFieldId.get(field.id) ?? null;
-      const cutDate = getNextCutDate(field, plan);
-      return {
-        field,
-        plan,
-        ageDays: getFieldAgeDays(field, today),
-        cutDate,
-        isPlanned: cutDate === plan?.plannedCutDate,
-        month: getLaterDate(cutDate, today).slice(0, 7),
-        ...getExpectation(field),
-      };
-    })
+    .map((field) => buildEntry(field, plansByFieldId.get(field.id) ?? null, today))
+    .filter(Boolean)
     .sort((first, second) => second.ageDays - first.ageDays || compareNames(first.field.name, second.field.name));
 }
 

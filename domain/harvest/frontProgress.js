@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.js';
 import { countDaysBetween } from '../dates.js';
 import { listAllCuts, MAX_CUT_GAP_DAYS } from '../fields/cuts.js';
+import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { compareValues } from '../text.js';
 import { findCurrentEstimate, findCutEstimate } from '../yield/cycleEstimates.js';
@@ -20,7 +21,7 @@ function buildUncutCycle(field, cuts, date) {
   return { plantingDate, previousCutDate, netKg: sumNetKg(days) };
 }
 
-function measureField(field, front, today) {
+const measureField = memoizeByRecord((field, front, today) => {
   const lastDay = field.summary.deliveryDays.findLast((day) => day.frontId === front.id);
   if (!lastDay || (front.status === 'open' && countDaysBetween(lastDay.date, today) > MAX_CUT_GAP_DAYS)) {
     return { field, netKg: 0, estimate: findCurrentEstimate(field), lastDeliveryDate: null };
@@ -30,7 +31,7 @@ function measureField(field, front, today) {
     cuts.find(({ deliveryDays }) => deliveryDays.includes(lastDay)) ?? buildUncutCycle(field, cuts, lastDay.date);
   const estimate = findCutEstimate(field, cut, lastDay.date);
   return { field, netKg: cut.netKg, estimate, lastDeliveryDate: lastDay.date };
-}
+});
 
 function sumProgress(measures) {
   const totalKg = sumNetKg(measures);

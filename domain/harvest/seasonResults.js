@@ -2,6 +2,7 @@ import { groupBy } from '../collections.js';
 import { countDaysBetween } from '../dates.js';
 import { HARVESTED_STAGE_DAYS } from '../fields/cropCycle.js';
 import { listAllCuts } from '../fields/cuts.js';
+import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { normalizeName } from '../text.js';
 import { findCutEstimate } from '../yield/cycleEstimates.js';
@@ -54,14 +55,15 @@ function buildCutResult(field, cut, today) {
   };
 }
 
+const listAllCutResults = memoizeByRecord((field, today) =>
+  listAllCuts(field)
+    .filter((cut) => cut.hasDeliveries)
+    .map((cut) => buildCutResult(field, cut, today)),
+);
+
 /** Lists, in date order, the result of each delivered cut of `field` that began from `from` to `to` (both optional). */
-export function listCutResults(field, { from, to, today }) {
-  const isInRange = ({ startDate }) => (!from || startDate >= from) && (!to || startDate <= to);
-  if (!field.cuts.some(isInRange)) return [];
-  return listAllCuts(field)
-    .filter((cut) => cut.hasDeliveries && isInRange(cut))
-    .map((cut) => buildCutResult(field, cut, today));
-}
+export const listCutResults = (field, { from, to, today }) =>
+  listAllCutResults(field, today).filter(({ startDate }) => (!from || startDate >= from) && (!to || startDate <= to));
 
 /** `tonnes` covers all `results`. The area and the yields, which are weighted by area, cover the finished cuts. */
 export function sumCutResults(results) {

@@ -167,7 +167,6 @@ export default {
     planned: 'Planned for {{date}}',
     unplanned: '12 months on {{date}}',
     inFront: 'In a front',
-    clearSelection: 'Clear the selection',
     setDate: 'Set cut date',
     makeFront: 'Make a front',
     dateTitle_one: 'Cut date of {{count, number}} field',

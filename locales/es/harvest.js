@@ -169,7 +169,6 @@ export default {
     planned: 'Programado: {{date}}',
     unplanned: '12 meses el {{date}}',
     inFront: 'En un frente',
-    clearSelection: 'Quitar la selección',
     setDate: 'Fijar fecha',
     makeFront: 'Crear frente',
     dateTitle_one: 'Fecha de corte de {{count, number}} tablón',

@@ -73,14 +73,14 @@ function PlanFilters({ farmId, months, month, plotId }) {
 function CuttingPlan({ farm, month, plotId }) {
   const { t } = useTranslation('harvest');
   const today = useToday(farm.timeZone);
-  const plan = useCuttingPlan({ farmId: farm.id, today, month, plotId });
-  const { hasStandingCane, entries, months, selectedIds, selectedEntries } = plan;
+  const { hasStandingCane, entries, months, selection } = useCuttingPlan({ farmId: farm.id, today, month, plotId });
+  const hasSelection = selection.selectedItems.length > 0;
   const clearFilters = {
     label: t('common:actions.showAll'),
     onPress: () => router.setParams({ month: undefined, plotId: undefined }),
   };
-  const selectAllButton = selectedEntries.length < entries.length && (
-    <Button compact variant="ghost" label={t('common:select.selectAll')} onPress={plan.selectAll} />
+  const selectAllButton = selection.canSelect && !selection.isAllSelected && (
+    <Button compact variant="ghost" label={t('common:select.selectAll')} onPress={selection.toggleAll} />
   );
 
   return (
@@ -88,19 +88,19 @@ function CuttingPlan({ farm, month, plotId }) {
       title={t('plan.title')}
       subtitle={farm.name}
       backHref={`/farms/${farm.id}/harvest`}
-      footer={
-        selectedEntries.length > 0 && (
-          <PlanActions entries={selectedEntries} today={today} onClear={plan.clearSelection} />
-        )
-      }
+      footer={hasSelection && <PlanActions selection={selection} today={today} />}
       list={{
         data: entries,
         gap: spacing.sm,
         initialNumToRender: 5,
         windowSize: 3,
-        keyExtractor: ({ field }) => field.id,
         renderItem: ({ item }) => (
-          <PlanRow entry={item} today={today} isSelected={selectedIds.has(item.field.id)} onToggle={plan.toggleField} />
+          <PlanRow
+            entry={item}
+            today={today}
+            isSelected={Boolean(selection.selectedIds?.has(item.id))}
+            onToggle={selection.toggleItem}
+          />
         ),
         empty: (
           <EmptyList

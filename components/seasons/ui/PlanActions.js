@@ -8,7 +8,7 @@ import { FormDateInput } from '../../forms/index.js';
 import { useFrontForm } from '../../harvest/hooks/useFrontForm.js';
 import { FrontInputs } from '../../harvest/ui/FrontInputs.js';
 import { FormSheet } from '../../shell/ui/FormSheet.js';
-import { Button, IconButton, Row, Text } from '../../ui/index.js';
+import { Button, Row, SelectionBar } from '../../ui/index.js';
 import { useCutDateForm } from '../hooks/useCutDateForm.js';
 
 function CutDateSheet({ entries, today, onSaved, onClose }) {
@@ -39,20 +39,17 @@ function FrontSheet({ entries, onSaved, onClose }) {
   );
 }
 
-/** The footer of the cutting plan while `entries` are selected. */
-export function PlanActions({ entries, today, onClear }) {
+/** The footer of the cutting plan while `selection` (see useSelection) has entries. */
+export function PlanActions({ selection, today }) {
   const { t } = useTranslation('harvest');
   const { formatTonnes } = useFormat();
   const [sheetName, setSheetName] = useState(null);
-  const sheetProps = { entries, onSaved: onClear, onClose: () => setSheetName(null) };
+  const entries = selection.selectedItems;
+  const tonnes = formatTonnes(sumExpectedTonnes(entries), { maxDecimals: 0 });
+  const sheetProps = { entries, onSaved: selection.stopSelecting, onClose: () => setSheetName(null) };
   return (
     <>
-      <Row gap={0}>
-        <IconButton icon="close" label={t('plan.clearSelection')} onPress={onClear} />
-        <Text aria-live="polite" variant="bodyStrong" style={styles.summary}>
-          {`${t('fieldCount', { count: entries.length })} · ${formatTonnes(sumExpectedTonnes(entries), { maxDecimals: 0 })}`}
-        </Text>
-      </Row>
+      <SelectionBar selection={selection} countLabel={`${t('fieldCount', { count: entries.length })} · ${tonnes}`} />
       <Row wrap>
         <Button
           variant="secondary"
@@ -68,4 +65,4 @@ export function PlanActions({ entries, today, onClear }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
