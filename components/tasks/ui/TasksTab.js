@@ -6,7 +6,7 @@ import { useToday } from '../../../services/time/hooks.js';
 import { sizes, spacing } from '../../../styles/tokens.js';
 import { useFarm } from '../../farms/hooks/useFarm.js';
 import { FarmTabScreen } from '../../farms/ui/FarmTabScreen.js';
-import { Button, Column, EmptyState, ErrorState, Row, Skeleton, Text } from '../../ui/index.js';
+import { Button, Column, EmptyState, ErrorState, IconButton, Row, Skeleton, Text } from '../../ui/index.js';
 import { useTaskList } from '../hooks/useTaskList.js';
 import { useTaskSelection } from '../hooks/useTaskSelection.js';
 import { readTaskFilters } from '../taskFilters.js';
@@ -66,6 +66,15 @@ export function TasksTab({ searchParams }) {
   return (
     <FarmTabScreen
       tab="tasks"
+      actions={
+        hasFields && (
+          <IconButton
+            icon="calendar-week"
+            label={t('list.week')}
+            onPress={() => router.push(`/farms/${farmId}/week`)}
+          />
+        )
+      }
       floatingAction={
         hasFields &&
         !isSelecting && { label: t('form.newTitle'), onPress: () => router.push(`/tasks/new?farmId=${farmId}`) }
