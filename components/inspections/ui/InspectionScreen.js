@@ -74,7 +74,7 @@ function InspectionOrigin({ inspection, field }) {
   );
 }
 
-export function InspectionScreen({ inspectionId }) {
+export function InspectionScreen({ inspectionId, photoId }) {
   const { t } = useTranslation('inspections');
   const { formatDateTime } = useFormat();
   const { inspection, field, photos, isLoading, error } = useInspection(inspectionId);
@@ -109,7 +109,7 @@ export function InspectionScreen({ inspectionId }) {
       <InspectionFindings inspection={inspection} />
       {photos.length > 0 && (
         <SectionCard section="photos">
-          <PhotoGrid photos={photos} timeZone={field.timeZone} />
+          <PhotoGrid photos={photos} initialPhotoId={photoId} timeZone={field.timeZone} />
         </SectionCard>
       )}
       {inspection.notes ? (

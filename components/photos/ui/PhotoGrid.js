@@ -23,10 +23,11 @@ function RetryButton({ photoId }) {
   return <Button compact variant="secondary" icon="refresh" label={t('photos.retry')} onPress={retryUpload} />;
 }
 
-/** Saved photos with their captions and upload states. */
-export function PhotoGrid({ photos, timeZone }) {
+/** Saved photos with their captions and upload states. The viewer starts open on `initialPhotoId`, if given. */
+export function PhotoGrid({ photos, initialPhotoId, timeZone }) {
   const { t } = useTranslation('inspections');
-  const [openIndex, setOpenIndex] = useState(null);
+  const initialIndex = photos.findIndex(({ id }) => id === initialPhotoId);
+  const [openIndex, setOpenIndex] = useState(initialIndex === -1 ? null : initialIndex);
   return (
     <Row wrap gap="md" align="flex-start" justify="space-between">
       {photos.map((photo, index) => {

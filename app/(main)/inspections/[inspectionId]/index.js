@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { InspectionScreen } from '../../../../components/inspections/ui/InspectionScreen.js';
 
 export default function InspectionRoute() {
-  const { inspectionId } = useLocalSearchParams();
-  return <InspectionScreen inspectionId={inspectionId} />;
+  const { inspectionId, photoId } = useLocalSearchParams();
+  return <InspectionScreen inspectionId={inspectionId} photoId={photoId} />;
 }
