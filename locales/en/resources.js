@@ -108,7 +108,8 @@ export default {
     kindHint: 'Such as tractor, harvester or loader.',
     hourMeterHint: 'What it reads now. From the first log on, the logs keep it up to date.',
     noLogs: 'No hours logged yet. The first log starts the chart of hours per week.',
-    noUsage: 'No hours in this period. The latest reading is from {{date}}.',
+    noUsage: 'No hours in this period. Log hours, or choose other dates.',
+    lastReading: 'Latest reading',
   },
   implement: {
     title: 'Implements',

@@ -27,7 +27,7 @@ export default {
     haPerHour: 'Rendimiento',
     fuelL: 'Combustible',
     fuelLPerHour: 'Consumo por hora',
-    fuelLPerHa: 'Consumo por hectárea',
+    fuelLPerHa: 'Consumo por ha',
   },
   catalog: {
     name: 'Nombre',
@@ -109,7 +109,8 @@ export default {
     kindHint: 'Por ejemplo: tractor, cosechadora o alzadora.',
     hourMeterHint: 'Lo que marca ahora. Desde el primer registro, se actualiza con los registros.',
     noLogs: 'Aún no hay horas registradas. Con el primer registro empieza el gráfico de horas por semana.',
-    noUsage: 'Sin horas en este período. La última lectura es del {{date}}.',
+    noUsage: 'Sin horas en este período. Registra horas, o elige otras fechas.',
+    lastReading: 'Última lectura',
   },
   implement: {
     title: 'Implementos',

@@ -40,14 +40,15 @@ export function useEditWorkerForm({ worker, onClose }) {
     },
   });
 
-  function requestDeletion() {
+  async function requestDeletion() {
     // iOS presents one modal at a time, so the sheet closes before the confirmation opens.
     onClose();
-    return confirmDeletion('worker', worker.id, {
+    const isDeleted = await confirmDeletion('worker', worker.id, {
       title: t('catalog.deleteTitle', { name: worker.name }),
       message: t('worker.deleteMessage'),
       successMessage: t('worker.deleted'),
     });
+    if (isDeleted) await form.discardDraft();
   }
 
   return { form, requestDeletion };

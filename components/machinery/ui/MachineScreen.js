@@ -2,7 +2,7 @@ import { sortLogsNewestFirst } from '@zafral/domain/machinery/machineUse.js';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecordQuery, useRecords } from '../../../services/records/hooks.js';
+import { useRecord, useRecordQuery } from '../../../services/records/hooks.js';
 import { useFormat } from '../../../services/i18n/index.js';
 import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
@@ -23,15 +23,15 @@ function MachinePage({ machine }) {
   const where = { machineId: machine.id };
   const { records, isLoading, error } = useRecordQuery('machineLog', { where, from, to });
   const logs = useMemo(() => sortLogsNewestFirst(records), [records]);
-  const openTaskCount = useRecords('task', where).length;
   const { lastLog } = machine.summary;
+  const lastLogStats = lastLog ? [{ label: t('machine.lastReading'), value: formatDate(lastLog.date) }] : [];
 
   return (
     <ResourcePage
       typeName="machine"
       record={machine}
       subtitle={machine.kind}
-      stats={buildStats({ hourMeter: machine.hourMeter, openTaskCount })}
+      stats={[...buildStats({ hourMeter: machine.hourMeter }), ...lastLogStats]}
       list={{ data: logs, renderItem: ({ item }) => <LogRow log={item} /> }}
       floatingAction={
         !machine.isArchived && {
@@ -46,7 +46,7 @@ function MachinePage({ machine }) {
         period={period}
         isLoading={isLoading}
         error={error}
-        emptyMessage={lastLog ? t('machine.noUsage', { date: formatDate(lastLog.date) }) : t('machine.noLogs')}
+        emptyMessage={t(lastLog ? 'machine.noUsage' : 'machine.noLogs')}
       />
       {logs.length > 0 && <Section title={t('log.title')} />}
     </ResourcePage>
