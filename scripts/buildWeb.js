@@ -65,6 +65,7 @@ async function writeServiceWorker() {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
     navigateFallback: 'index.html',
+    importScripts: ['notification-click.js'],
     swDest: path.join(OUTPUT_DIRECTORY, 'sw.js'),
     cleanupOutdatedCaches: true,
     clientsClaim: true,
