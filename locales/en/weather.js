@@ -25,7 +25,7 @@ export default {
   },
   atRisk: { title: 'Applications to review', description: 'They are due on a rainy or windy day.' },
   note: {
-    readings: 'Rain {{rain}} · Wind {{wind}}',
+    readings: 'Rain\u00A0{{rain}} · Wind\u00A0{{wind}}',
     rain: 'Rain is forecast for {{date}}',
     wind: 'Wind is forecast for {{date}}',
     rain_and_wind: 'Rain and wind are forecast for {{date}}',

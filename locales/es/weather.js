@@ -26,7 +26,7 @@ export default {
   },
   atRisk: { title: 'Aplicaciones por revisar', description: 'Están programadas para un día de lluvia o viento.' },
   note: {
-    readings: 'Lluvia {{rain}} · Viento {{wind}}',
+    readings: 'Lluvia\u00A0{{rain}} · Viento\u00A0{{wind}}',
     rain: 'Se espera lluvia el {{date}}',
     wind: 'Se espera viento el {{date}}',
     rain_and_wind: 'Se esperan lluvia y viento el {{date}}',

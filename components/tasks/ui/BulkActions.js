@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { sizes } from '../../../styles/tokens.js';
 import { FormDateInput, FormSegmentedControl, FormSelect, FormStepper } from '../../forms/index.js';
 import { FormSheet } from '../../shell/ui/FormSheet.js';
-import { Button, Icon, IconButton, Row, Text, Touchable } from '../../ui/index.js';
+import { Icon, Row, SelectionBar, Text, Touchable } from '../../ui/index.js';
 import { MAX_POSTPONED_DAYS, UNCHANGED, useAssignForm, useRescheduleForm } from '../hooks/useBulkForms.js';
 import { useCancelTasks } from '../hooks/useCancelTasks.js';
 import { useCatalogOptions, useMemberOptions } from '../hooks/useOptions.js';
@@ -50,8 +50,9 @@ function AssignSheet({ tasks, onSaved, onClose }) {
   );
 }
 
-/** The footer of the task list while `selection` (see useTaskSelection) is active. */
-export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, toggleAll, stopSelecting }, today }) {
+/** The footer of the task list while `selection` (see useSelection) is active. */
+export function BulkActions({ selection, today }) {
+  const { selectedItems: tasks, stopSelecting } = selection;
   const { t } = useTranslation('tasks');
   const cancelTasks = useCancelTasks();
   const [sheetName, setSheetName] = useState(null);
@@ -70,18 +71,7 @@ export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, 
 
   return (
     <>
-      <Row wrap gap={0}>
-        <IconButton icon="close" label={t('list.stopSelecting')} onPress={stopSelecting} />
-        <Text aria-live="polite" variant="bodyStrong" style={styles.grow}>
-          {t('list.selectedCount', { count: tasks.length })}
-        </Text>
-        <Button
-          compact
-          variant="ghost"
-          label={t(isAllSelected ? 'list.selectNone' : 'list.selectAll')}
-          onPress={toggleAll}
-        />
-      </Row>
+      <SelectionBar selection={selection} countLabel={t('list.selectedCount', { count: tasks.length })} />
       <Row gap={0} align="stretch">
         {actions.map(({ labelKey, icon, color = 'success', onPress }) => (
           <Touchable
@@ -105,6 +95,5 @@ export function BulkActions({ selection: { selectedTasks: tasks, isAllSelected, 
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
   action: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
 });

@@ -1,4 +1,6 @@
+import { isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
@@ -6,9 +8,18 @@ import { useToday } from '../../../services/time/hooks.js';
 import { sizes, spacing } from '../../../styles/tokens.js';
 import { useFarm } from '../../farms/hooks/useFarm.js';
 import { FarmTabScreen } from '../../farms/ui/FarmTabScreen.js';
-import { Button, Column, EmptyState, ErrorState, IconButton, Row, Skeleton, Text } from '../../ui/index.js';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Row,
+  Skeleton,
+  Text,
+  useSelection,
+} from '../../ui/index.js';
 import { useTaskList } from '../hooks/useTaskList.js';
-import { useTaskSelection } from '../hooks/useTaskSelection.js';
 import { readTaskFilters } from '../taskFilters.js';
 import { BulkActions } from './BulkActions.js';
 import { TaskFilterBar } from './TaskFilterBar.js';
@@ -53,14 +64,14 @@ export function TasksTab({ searchParams }) {
   const hasFields = useRecords('field', { farmId }).length > 0;
   const { filters, isFiltered, setFilters, clearFilters } = readTaskFilters(searchParams);
   const list = useTaskList(farmId, filters, today);
-  const selection = useTaskSelection(list.tasks);
-  const { isSelecting, selectedIds, toggleTask } = selection;
+  const selection = useSelection(useMemo(() => list.tasks.filter(isTaskOpen), [list.tasks]));
+  const { isSelecting, selectedIds, toggleItem } = selection;
 
   const renderRow = ({ item, index }) =>
     item.groupName ? (
       <TaskGroupHeading groupName={item.groupName} taskCount={item.taskCount} isFirst={index === 0} />
     ) : (
-      <TaskListRow task={item} isSelecting={isSelecting} isSelected={selectedIds?.has(item.id)} onToggle={toggleTask} />
+      <TaskListRow task={item} isSelecting={isSelecting} isSelected={selectedIds?.has(item.id)} onToggle={toggleItem} />
     );
 
   return (
