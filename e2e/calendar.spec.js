@@ -1,5 +1,6 @@
 import { getWeekRange } from '@zafral/domain/calendar/week.js';
 import { addDaysToDate, getLocalDate } from '@zafral/domain/dates.js';
+import { createFormat } from '../services/i18n/createFormat.js';
 import { buildFieldValues, buildTaskValues } from '../test/support/farmFixtures.js';
 import { expect, getScreen, goOffline, goOnline, loadPath, test } from './support/index.js';
 
@@ -14,8 +15,7 @@ const TEMPLATE = {
 };
 
 const getDate = (dayOffset) => addDaysToDate(getLocalDate(Date.now(), 'UTC'), dayOffset);
-const formatDay = (dayOffset) =>
-  new Date(getDate(dayOffset)).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' });
+const formatDay = (dayOffset) => createFormat('en').formatLongDate(getDate(dayOffset));
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRadio = (page, name) => page.getByRole('radio', { name });
 
@@ -47,7 +47,7 @@ test('after a new planting date, the accepted task keeps its date and suggestion
   await expect(page.getByText('Choose a date more than 120 days after planting or the last cut.')).toBeVisible();
   await page.getByLabel('Planned cut date', { exact: true }).fill(getDate(342));
   await getButton(page, 'Save').click();
-  await expect(getButton(page, new RegExp(`^Accept: Nitrogen, .* ${formatDay(45)}$`))).toBeVisible();
+  await expect(getButton(page, `Accept: Nitrogen, ${formatDay(45)}`)).toBeVisible();
   await getButton(page, /^Accept: First irrigation/).click();
   await expect(getButton(page, /^First irrigation.*Accepted/)).toBeVisible();
 
@@ -57,10 +57,10 @@ test('after a new planting date, the accepted task keeps its date and suggestion
   await page.getByLabel('Planting date').fill(getDate(20));
   await getButton(page, /^Save/).click();
   await getButton(page, 'Plan calendar').click();
-  await expect(getButton(page, new RegExp(`^Accept: Nitrogen, .* ${formatDay(65)}$`))).toBeVisible();
-  await expect(getButton(page, new RegExp(`^Accept: Ripener, .* ${formatDay(300)}$`))).toBeVisible();
+  await expect(getButton(page, `Accept: Nitrogen, ${formatDay(65)}`)).toBeVisible();
+  await expect(getButton(page, `Accept: Ripener, ${formatDay(300)}`)).toBeVisible();
   await expect(getButton(page, /^Accept: First irrigation/)).toBeHidden();
-  await getButton(page, new RegExp(`^First irrigation.* ${formatDay(1)}.*Accepted`)).click();
+  await getButton(page, new RegExp(`^First irrigation.*${formatDay(1)}.*Accepted`)).click();
   await expect(page).toHaveURL(/\/tasks\//);
   await expect.poll(() => listTasks(api)).toEqual([['First irrigation', getDate(1)]]);
 });
@@ -119,7 +119,7 @@ test('offline, an owner edits the example, applies it to the farm and accepts a 
   await expect(page.getByText('Must be at most 60.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Days' }).fill('5');
   await getButton(page, 'Done').click();
-  await getButton(page, 'Add an activity: Before harvest').click();
+  await getButton(page, 'Add activity: Before harvest').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Grade the roads');
   await page.getByRole('textbox', { name: 'Days' }).fill('10');
   await getButton(page, 'Done').click();

@@ -114,7 +114,7 @@ export default {
   },
   activity: {
     sheetTitle: 'Activity',
-    add: 'Add an activity: {{section}}',
+    add: 'Add activity',
     remove: 'Remove {{title}}',
     title: 'Title',
     taskType: 'Task type',

@@ -97,8 +97,8 @@ export default {
     deleted: 'Plan eliminado',
   },
   sections: {
-    planting: { title: 'Plantilla', description: 'Se cuenta desde la siembra' },
-    cut: { title: 'Soca', description: 'Se cuenta desde el último corte' },
+    planting: { title: 'Caña plantilla', description: 'Se cuenta desde la siembra' },
+    cut: { title: 'Caña soca', description: 'Se cuenta desde el último corte' },
     next_cut: { title: 'Antes de la cosecha', description: 'Se cuenta desde el próximo corte' },
   },
   offsets: {
@@ -119,7 +119,7 @@ export default {
   },
   activity: {
     sheetTitle: 'Actividad',
-    add: 'Agregar una actividad: {{section}}',
+    add: 'Agregar actividad',
     remove: 'Quitar {{title}}',
     title: 'Título',
     taskType: 'Tipo de labor',

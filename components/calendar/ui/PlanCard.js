@@ -17,9 +17,9 @@ export function PlanCard({ field, plan, template, onPress }) {
         subtitle={t('plan.change')}
         onPress={onPress}
       />
-      <Row wrap gap="md" justify="space-between" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
+      <Row wrap gap="md" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
         {Object.entries(getAnchorDates(field, plan)).map(([anchor, date]) => (
-          <Column accessible key={anchor} gap={0}>
+          <Column accessible key={anchor} gap={0} style={{ flexGrow: 1 }}>
             <Text variant="caption" color="muted">
               {t(`vocabulary:anchor.${anchor}`)}
             </Text>

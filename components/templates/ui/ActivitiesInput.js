@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
 import { bindInput } from '../../forms/index.js';
-import { Banner, Column, IconButton } from '../../ui/index.js';
+import { Banner, Button, Column, IconButton } from '../../ui/index.js';
 import { ActivitySections } from './ActivitySections.js';
 import { ActivitySheet } from './ActivitySheet.js';
 
@@ -23,11 +23,12 @@ function ActivitiesInput({ value: items, onChange, error }) {
       {error ? <Banner tone="danger" message={error} /> : null}
       <ActivitySections
         items={items}
-        renderAction={(anchor) => (
-          <IconButton
-            variant="tonal"
+        renderLastRow={(anchor) => (
+          <Button
+            variant="ghost"
             icon="plus"
-            label={t('activity.add', { section: t(`sections.${anchor}.title`) })}
+            label={t('activity.add')}
+            aria-label={`${t('activity.add')}: ${t(`sections.${anchor}.title`)}`}
             onPress={() => addItem(anchor)}
           />
         )}

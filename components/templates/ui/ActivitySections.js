@@ -11,9 +11,9 @@ function describeOffset({ anchor, offsetDays }, t) {
 
 /**
  * A template's `items` by anchor, in date order. An editor passes `getRowProps(item, title)`, and
- * `renderAction(anchor)`, which also keeps the sections without items.
+ * `renderLastRow(anchor)`, which also keeps the sections without items.
  */
-export function ActivitySections({ items, getRowProps, renderAction }) {
+export function ActivitySections({ items, getRowProps, renderLastRow }) {
   const { t } = useTranslation('calendar');
 
   function renderRow(item) {
@@ -33,15 +33,13 @@ export function ActivitySections({ items, getRowProps, renderAction }) {
     const anchorItems = items
       .filter((item) => item.anchor === anchor)
       .sort((first, second) => first.offsetDays - second.offsetDays);
-    if (anchorItems.length === 0 && !renderAction) return null;
+    if (anchorItems.length === 0 && !renderLastRow) return null;
     return (
-      <Section
-        key={anchor}
-        title={t(`sections.${anchor}.title`)}
-        description={t(`sections.${anchor}.description`)}
-        action={renderAction?.(anchor)}
-      >
-        {anchorItems.length > 0 && <ListGroup>{anchorItems.map(renderRow)}</ListGroup>}
+      <Section key={anchor} title={t(`sections.${anchor}.title`)} description={t(`sections.${anchor}.description`)}>
+        <ListGroup>
+          {anchorItems.map(renderRow)}
+          {renderLastRow?.(anchor)}
+        </ListGroup>
       </Section>
     );
   });

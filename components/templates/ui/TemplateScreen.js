@@ -47,6 +47,7 @@ function TemplateDetail({ template }) {
 
   return (
     <Screen
+      hero
       title={name}
       subtitle={summary}
       backHref="/templates"
