@@ -45,9 +45,9 @@ const renderCuts = (cuts, { t, format }) =>
       'text',
       ({ variety, ratoon }) => joinDetails([variety, ratoon !== null && formatRatoon(ratoon, format.language)]),
     ],
-    ['estimate', 'number', (cut) => format.formatTonnes(cut.estimateTonnes)],
-    ['delivered', 'number', (cut) => format.formatTonnes(cut.tonnes)],
-    ['yield', 'number', (cut) => markup`<b>${format.formatQuantity(cut.tPerHa, 't/ha')}</b>`],
+    ['estimate', 'number', (cut) => format.formatTonnes(cut.estimateTonnes, { decimals: 2 })],
+    ['delivered', 'number', (cut) => format.formatTonnes(cut.tonnes, { decimals: 2 })],
+    ['yield', 'number', (cut) => markup`<b>${format.formatQuantity(cut.tPerHa, 't/ha', { decimals: 2 })}</b>`],
   ]);
 
 function renderInputs(inputTotals, { t, format, findRecord }) {

@@ -32,7 +32,8 @@ export function renderMap(field, { height, position }, { t, format, getRecords }
   const farmFields = getRecords('field', { farmId: field.farmId });
   const neighbors = selectDrawnFields(farmFields, viewport).filter(({ id }) => id !== field.id);
   const buildPath = (fields) => buildFieldPaths(fields, viewport, () => null, TOLERANCE_PX)[0]?.[1];
-  const labels = layOutFieldLabels([field, ...neighbors], viewport)
+  // The marker would cover the field's own label.
+  const labels = layOutFieldLabels(position ? neighbors : [field, ...neighbors], viewport)
     .filter(({ pixel: [x, y], width }) => Math.abs(x - WIDTH / 2) < (WIDTH - width) / 2 && y > 10 && y < height - 10)
     .map(({ text, pixel: [x, y] }) => markup`<text x="${x}" y="${y + 4}">${text}</text>`);
   const marker = position && viewport.toPixel(position);

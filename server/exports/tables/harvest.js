@@ -1,5 +1,6 @@
 import { listCutResults } from '@zafral/domain/harvest/seasonResults.js';
 import { DELIVERY_COLUMNS } from '@zafral/domain/imports/columns.js';
+import { roundTo } from '@zafral/domain/numbers.js';
 import { compareNames, compareValues } from '@zafral/domain/text.js';
 
 import {
@@ -31,8 +32,8 @@ export const yieldEstimateTable = {
   columns: [
     DATE_COLUMN,
     ...LAND_COLUMNS,
-    defineNumber({ en: 'Stalks per metre', es: 'Tallos por metro' }, 'stalksPerM'),
-    defineNumber({ en: 'Stalk weight (kg)', es: 'Peso del tallo (kg)' }, 'stalkWeightKg'),
+    defineDecimal({ en: 'Stalks per metre', es: 'Tallos por metro' }, 'stalksPerM'),
+    defineNumber({ en: 'Stalk weight (kg)', es: 'Peso del tallo (kg)' }, (row) => roundTo(row.stalkWeightKg, 3)),
     defineNumber({ en: 'Samples', es: 'Muestras' }, ({ samples }) => samples.length || null),
     ROW_SPACING_COLUMN,
     AREA_COLUMN,
