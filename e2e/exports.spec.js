@@ -109,8 +109,24 @@ test("offline, an inspection, the field's history and the day's summary hold the
   const text = await page.evaluate(() => navigator.clipboard.readText());
   await expect(getScreen(page).getByText(text)).toBeVisible();
   expect(text.replaceAll('\u00a0', ' ').split('\n\n').slice(1)).toEqual([
-    'WORK · 1.00 ha\n• Field 12 (Norte): Fertilisation, 1.00 ha',
-    'HARVEST · 40 t, 2 deliveries\n• Field 12 (Norte): 40 t, 2 deliveries',
+    'WORK · 1.00 ha\n• Field 12 (Norte): Fertilisation · 1.00 ha',
+    'HARVEST · 40 t · 2 deliveries\n• Field 12 (Norte): 40 t · 2 deliveries',
     `INSPECTIONS · 1\n• Field 12 (Norte): ${MARKUP}`,
   ]);
+});
+
+test("an uploaded photo that was never opened is still in its author's offline report", async ({ field, openApp }) => {
+  const page = await openApp({ role: 'technician', path: getFormPath(field) });
+  await choosePhotos(page, 'Camera', await createPhotoFile());
+  await expect(getInput(page, 'Photo 1 caption')).toBeVisible();
+  const [upload] = await Promise.all([page.waitForResponse('**/photos'), saveInspection(page)]);
+  await upload.finished();
+
+  await goOffline(page);
+  await page
+    .getByRole('button', { name: /^Inspection/ })
+    .last()
+    .click();
+  await expect(getScreen(page).getByText('Uploaded')).toBeVisible();
+  await expectImage(await createReport(page), 800);
 });

@@ -64,6 +64,10 @@ function createFakeFiles(clock) {
     async save(key, bytes) {
       entries.set(key, { key, bytes, byteCount: bytes.byteLength, savedAt: clock.now() });
     },
+    async move(key, targetKey) {
+      entries.set(targetKey, { ...entries.get(key), key: targetKey });
+      entries.delete(key);
+    },
     getUri: async (key) => (entries.has(key) ? `file:///${key}` : null),
     releaseUri() {},
     getUploadPart: async (key) =>

@@ -1,7 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import querystring from 'node:querystring';
-import { pipeline } from 'node:stream/promises';
 
 import { parseWithSchema } from '@zafral/domain/errors.js';
 import { MAX_FILE_MEGABYTES } from '@zafral/domain/imports/limits.js';
@@ -12,6 +11,7 @@ import pLimit from 'p-limit';
 
 import { HttpError } from '../http/HttpError.js';
 import { createUploadParser } from '../http/parseUpload.js';
+import { streamResponse } from '../http/streamResponse.js';
 import { requireRecord } from '../records/requireRecord.js';
 import { runImport } from './runImport.js';
 
@@ -63,15 +63,7 @@ export function createImportRouter(dependencies) {
 
   for (const [kind, typeName] of Object.entries(RECORD_TYPES_BY_KIND)) {
     router.post(`/farms/:id/imports/${kind}`, createGuard(typeName), parseUpload, async (request, response) => {
-      const disconnection = new AbortController();
-      response.once('close', () => disconnection.abort());
-      if (response.closed) disconnection.abort();
-      try {
-        await pipeline(await importUpload(kind, request, disconnection.signal), response.type('json'));
-      } catch (error) {
-        // A client that has disconnected needs no reply, and is no failure of the server.
-        if (error.name !== 'AbortError' && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-      }
+      await streamResponse(response.type('json'), (signal) => importUpload(kind, request, signal));
     });
   }
   return router;

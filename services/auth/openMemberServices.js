@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { createRecordStore } from '../../db/createRecordStore.js';
+import { createPhotoCache } from '../photos/createPhotoCache.js';
 import { createSyncEngine } from '../sync/createSyncEngine.js';
 import { createForecastCache } from '../weather/createForecastCache.js';
 
@@ -9,7 +10,8 @@ export async function openMemberServices({ device, member, httpClient }) {
   const store = createRecordStore({ storage, member, clock, generateId });
   await store.open();
 
-  const syncEngine = createSyncEngine({ store, httpClient, clock, files });
+  const { keepUploadedFile } = createPhotoCache({ files, httpClient, store, memberId: member.id });
+  const syncEngine = createSyncEngine({ store, httpClient, clock, files, onPhotoUploaded: keepUploadedFile });
   const unsubscribeFromNetwork = network.subscribe((isConnected) => syncEngine.setConnected(isConnected));
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') syncEngine.syncNow();

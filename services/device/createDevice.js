@@ -26,7 +26,8 @@ import { documentPicker } from './documentPicker.js';
  *   reads a photo of `files` for that `html`.
  * - `files` holds JPEG files under relative keys such as `<memberId>/photos/<photoId>.jpg`: `save(key, bytes)`,
  *   `getUri(key)` (null when absent; pass it to the sync `releaseUri` after use), `getUploadPart(key)` (a FormData
- *   value, null when absent), `remove(key)`, `list(directory)` (`[{key, byteCount, savedAt}]`), `removeDirectory(directory)`.
+ *   value, null when absent), `move(key, targetKey)`, `remove(key)`, `list(directory)` (`[{key, byteCount, savedAt}]`),
+ *   `removeDirectory(directory)`.
  */
 export function createDevice() {
   return {

@@ -31,7 +31,7 @@ export function createPhotoCache({ files, httpClient, store, memberId }) {
   /** Like `loadUri`, but resolves to null where that would download. */
   async function findUri({ id, fileKey }, size) {
     const queuedUri = fileKey ? await files.getUri(fileKey) : null;
-    return queuedUri ?? files.getUri(getCacheKey(id, size));
+    return queuedUri ?? (await files.getUri(getCacheKey(id, size))) ?? files.getUri(getCacheKey(id, 'full'));
   }
 
   return {
@@ -39,6 +39,12 @@ export function createPhotoCache({ files, httpClient, store, memberId }) {
     loadUri: async (photo, size) =>
       (await findUri(photo, size)) ?? downloadPhoto(photo.id, size, getCacheKey(photo.id, size)),
     findUri,
+
+    /** Moves the file of an uploaded photo from the queue into the cache, so that its author still has it offline. */
+    async keepUploadedFile({ id, fileKey }) {
+      await files.move(fileKey, getCacheKey(id, 'full'));
+      await evictOldest();
+    },
 
     /** Removes the copies of photos that have been deleted, on this device or another. */
     async removeDeletedPhotos() {

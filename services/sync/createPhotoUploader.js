@@ -10,7 +10,7 @@ const isPermanentFailure = ({ status, code }) =>
   PERMANENT_FAILURE_STATUSES.includes(status) || code === MISSING_FILE_CODE;
 
 /** Uploads the queued photos whose inspection is confirmed, and removes the files that the queue no longer needs. */
-export function createPhotoUploader({ store, httpClient, files, clock }) {
+export function createPhotoUploader({ store, httpClient, files, clock, onPhotoUploaded }) {
   const attemptsByEntryId = new Map();
   const getDueTime = (entry) => attemptsByEntryId.get(entry.id)?.dueTime ?? 0;
 
@@ -57,6 +57,7 @@ export function createPhotoUploader({ store, httpClient, files, clock }) {
     }
     await store.sync.confirmUpload(photo);
     attemptsByEntryId.delete(entry.id);
+    await onPhotoUploaded?.({ id: photo.id, fileKey: entry.fileKey });
   }
 
   return {

@@ -11,11 +11,11 @@ const SYNC_INTERVAL_MS = 60_000;
  * Keeps `store` and the server in step, with one request in flight. After `start()` it runs on every save and at an
  * interval; `syncNow()` works without `start()`. `state` is a zustand store of `{isOnline, isSyncing, error}`.
  */
-export function createSyncEngine({ store, httpClient, clock, files, compress = gzipText }) {
+export function createSyncEngine({ store, httpClient, clock, files, onPhotoUploaded, compress = gzipText }) {
   const state = createStore(() => ({ isOnline: true, isSyncing: false, error: null }));
   const onReply = () => state.setState({ isOnline: true, error: null });
   const exchangeRecords = createRecordExchange({ store, httpClient, compress, clock, onReply });
-  const photoUploader = createPhotoUploader({ store, httpClient, files, clock });
+  const photoUploader = createPhotoUploader({ store, httpClient, files, clock, onPhotoUploaded });
 
   let unsubscribeFromStore = null;
   let timer = null;

@@ -66,9 +66,9 @@ test("the day's summary covers the farm's day, in the user's language", async ()
   const text = await shareFrom(<DaySummaryScreen farmId={ids.farm} />, 'Compartir', options);
   expect(text.replaceAll('\u00a0', ' ').split('\n\n')).toEqual([
     'Farm 0\nResumen del 10 mar 2024',
-    'LABORES · 1,50 ha\n• Field 0 (Plot 0): Task 0, 1,50 ha, Crew 0',
-    'MONITOREOS · 1\n• Field 0 (Plot 0): PLAGA ALTA, Candelilla 24%, Diatraea, a b',
-    `ESTIMADOS · 27\n${'• Field 0 (Plot 0): 1049,28 t, 96 t/ha\n'.repeat(25)}• y 2 más`,
+    'LABORES · 1,50 ha\n• Field 0 (Plot 0): Task 0 · 1,50 ha · Crew 0',
+    'MONITOREOS · 1\n• Field 0 (Plot 0): PLAGA ALTA · Candelilla 24% · Diatraea · a b',
+    `ESTIMADOS · 27\n${'• Field 0 (Plot 0): 1049,28 t · 96 t/ha\n'.repeat(25)}• y 2 más`,
     'MÁQUINAS · 8 h\n• Tractor 0: 8 h',
   ]);
 });

@@ -4,11 +4,12 @@ import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
 import { getTaskTitle } from '../../tasks/index.js';
 import { getFieldTitle } from './getFieldTitle.js';
+import { joinDetails } from './layout.js';
 
 // Keeps the text short enough for a chat message. A heading's total still covers every line.
 export const MAX_SECTION_LINE_COUNT = 25;
 
-const formatLine = (subject, details) => `${subject}: ${details.filter(Boolean).join(', ')}`;
+const formatLine = (subject, details) => `${subject}: ${joinDetails(details)}`;
 
 function formatFieldLine(fieldId, details, { t, findRecord }) {
   const field = findRecord('field', fieldId);
@@ -42,7 +43,7 @@ function describeDeliveries({ deliveries }, context) {
     t('reports:deliveryCount', { count: sumBy(rows, ({ count }) => count) }),
   ];
   return {
-    heading: t('reports:summary.harvest', { total: listTotals(deliveries).join(', ') }),
+    heading: t('reports:summary.harvest', { total: joinDetails(listTotals(deliveries)) }),
     lines: deliveries.map((row) => formatFieldLine(row.fieldId, listTotals([row]), context)),
   };
 }

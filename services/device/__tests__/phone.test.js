@@ -23,6 +23,14 @@ const BYTES = new Uint8Array([1, 2, 3]);
 beforeEach(() => bytesByUri.clear());
 
 describe('files', () => {
+  test('a moved file is found under its new key only', async () => {
+    await files.save('member/photos/a.jpg', BYTES);
+    await files.save('member/cache/b.jpg', BYTES);
+    await files.move('member/photos/a.jpg', 'member/cache/a.jpg');
+    expect(await files.list('member/photos')).toEqual([]);
+    expect(await files.list('member/cache')).toHaveLength(2);
+  });
+
   test('a pending photo is found after an iOS update moves the directory', async () => {
     await files.save('member/photos/a.jpg', BYTES);
     moveDocumentDirectory('file:///container-2/Documents');

@@ -23,11 +23,18 @@ export function createFiles() {
     return delMany(entryKeys, store);
   }
 
+  function saveFile(key, bytes) {
+    const metadata = { key, byteCount: bytes.byteLength, savedAt: Date.now() };
+    const entries = { [getBytesKey(key)]: bytes, [getMetadataKey(key)]: metadata };
+    return setMany(Object.entries(entries), store);
+  }
+
   return {
-    save(key, bytes) {
-      const metadata = { key, byteCount: bytes.byteLength, savedAt: Date.now() };
-      const entries = { [getBytesKey(key)]: bytes, [getMetadataKey(key)]: metadata };
-      return setMany(Object.entries(entries), store);
+    save: saveFile,
+    async move(key, targetKey) {
+      const bytes = await get(getBytesKey(key), store);
+      await removeFiles([key]);
+      await saveFile(targetKey, bytes);
     },
     async getUri(key) {
       const file = await readFile(key);

@@ -22,6 +22,12 @@ export const files = {
     }
   },
 
+  async move(key, targetKey) {
+    getDirectory(targetKey.slice(0, targetKey.lastIndexOf('/'))).create({ intermediates: true, idempotent: true });
+    deleteIfExists(getFile(targetKey));
+    getFile(key).move(getFile(targetKey));
+  },
+
   async getUri(key) {
     const file = getFile(key);
     return file.exists ? file.uri : null;

@@ -47,8 +47,8 @@ export class Directory {
     return this.list().length > 0;
   }
 
-  create() {
-    if (this.exists) throw new Error(`"${this.uri}" already exists`);
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error(`"${this.uri}" already exists`);
   }
 
   list() {
