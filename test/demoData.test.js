@@ -5,6 +5,10 @@ import { isMonitoringOverdue } from '@zafral/domain/alerts/alertCauses.js';
 import { getLocalDate } from '@zafral/domain/dates.js';
 import { getFieldStage, getFieldStatus } from '@zafral/domain/fields/cropCycle.js';
 import { isPositionInField } from '@zafral/domain/geometry/containment.js';
+import { computeFrontProgress } from '@zafral/domain/harvest/frontProgress.js';
+import { listReplantReasons } from '@zafral/domain/harvest/replanting.js';
+import { findLastCutResult } from '@zafral/domain/harvest/seasonResults.js';
+import { listSeasons } from '@zafral/domain/harvest/seasons.js';
 import { stampMutations } from '@zafral/domain/mutations/changes.js';
 import { evaluateMutations } from '@zafral/domain/mutations/evaluateMutations.js';
 import { FIELD_STAGES, FIELD_STATUSES, TASK_STATUSES, TASK_TYPES } from '@zafral/domain/records/enums.js';
@@ -56,6 +60,17 @@ test('demo fields do not overlap, and include holes and second parts', async () 
   }
   assert.ok(fields.some(({ innerRings }) => innerRings.length > 0));
   assert.ok(fields.some(({ additionalOuterRings }) => additionalOuterRings.length > 0));
+});
+
+test('the demo farm has three seasons, a field past its estimate and fields to replant', async () => {
+  const today = getLocalDate(NOW, DEMO_TIME_ZONE);
+  const listRecords = await applyDemoData({ now: NOW });
+  const front = listRecords('harvestFront').find(({ status }) => status === 'open');
+  const fields = listRecords('field').filter(({ farmId }) => farmId === front.farmId);
+  const frontFields = fields.filter(({ id }) => front.fieldIds.includes(id));
+  assert.equal(listSeasons(fields).length, 3);
+  assert.ok(computeFrontProgress(front, frontFields, today).fields.some(({ progressPct }) => progressPct > 100));
+  assert.ok(fields.some((field) => listReplantReasons(field, findLastCutResult(field, today), null).length > 0));
 });
 
 for (const [size, instant] of [

@@ -6,11 +6,13 @@ import { CUT_DURATION_DAYS } from './land.js';
 const TRUCK_COUNT = 7;
 const WEIGHBRIDGE_STEP_KG = 20;
 const ESTIMATE_DAYS_BEFORE_CUT = [90, 30];
+// Fields take these in turn, so that every front has one that passes its estimate.
+const ESTIMATE_BIASES = [1.06, 0.88, 1.02, 1.08, 0.97];
 
 const roundToScaleStep = (weightKg) => Math.round(weightKg / WEIGHBRIDGE_STEP_KG) * WEIGHBRIDGE_STEP_KG;
 
-function createEstimate(field, cut, day, { random, getDate }) {
-  const tPerHa = cut.tPerHa * random.nextFloat(0.93, 1.12);
+function createEstimate(field, meanTPerHa, day, { random, getDate }) {
+  const tPerHa = meanTPerHa * random.nextFloat(0.97, 1.03);
   const samples = Array.from({ length: 3 }, () => {
     const stalksPerM = random.nextDecimal(10, 14, 1);
     const unitYield = computeYield({ stalksPerM, stalkWeightKg: 1, rowSpacingM: field.values.rowSpacingM, areaHa: 1 });
@@ -21,12 +23,14 @@ function createEstimate(field, cut, day, { random, getDate }) {
 
 /** Returns one estimate before each cut of a past season, and up to two before this season's. */
 export function generateEstimates(fields, context) {
-  return fields.flatMap((field) =>
+  return fields.flatMap((field, index) =>
     field.cuts.flatMap((cut) =>
       ESTIMATE_DAYS_BEFORE_CUT.slice(cut === field.cuts.at(-1) ? 0 : 1)
         .map((dayCount) => cut.startDay - dayCount)
         .filter((day) => day < 0)
-        .map((day) => createEstimate(field, cut, day, context)),
+        .map((day) =>
+          createEstimate(field, cut.tPerHa * ESTIMATE_BIASES[index % ESTIMATE_BIASES.length], day, context),
+        ),
     ),
   );
 }

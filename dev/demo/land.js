@@ -27,27 +27,33 @@ const T_PER_HA_BY_VARIETY = {
   RB845210: 112,
 };
 const YIELD_RETAINED_PER_RATOON = 0.93;
+// A further loss each season, which makes a field a replant candidate.
+const YIELD_RETAINED_WHEN_DECLINING = 0.86;
 
 /** Returns the cuts of the two past seasons and of this one, which can lie ahead. */
-function planCuts({ startDay, baselineRatoon, variety, random }) {
+function planCuts({ startDay, baselineRatoon, variety, isDeclining, random }) {
   const plantCaneTPerHa = T_PER_HA_BY_VARIETY[variety] * random.nextFloat(0.82, 1.02);
   return [0, 1, 2].map((seasonIndex) => {
     const seasonStartDay = startDay - (2 - seasonIndex) * YEAR_DAYS;
+    const declineFactor = isDeclining ? YIELD_RETAINED_WHEN_DECLINING ** seasonIndex : 1;
     return {
       seasonIndex,
       startDay: seasonStartDay,
       endDay: seasonStartDay + CUT_DURATION_DAYS - 1,
       tPerHa:
-        plantCaneTPerHa * YIELD_RETAINED_PER_RATOON ** (baselineRatoon + seasonIndex) * random.nextFloat(0.95, 1.05),
+        plantCaneTPerHa *
+        declineFactor *
+        YIELD_RETAINED_PER_RATOON ** (baselineRatoon + seasonIndex) *
+        random.nextFloat(0.95, 1.05),
     };
   });
 }
 
-function planCrop({ startDay, isReplanted }, { random, getDate }) {
+function planCrop({ startDay, isReplanted, isDeclining }, { random, getDate }) {
   const pickVariety = () => random.pickItem(Object.keys(T_PER_HA_BY_VARIETY));
   const variety = pickVariety();
   const baselineRatoon = isReplanted ? 3 : random.pickItem([0, 0, 0, 1, 1, 2, 3]);
-  const cuts = planCuts({ startDay, baselineRatoon, variety, random });
+  const cuts = planCuts({ startDay, baselineRatoon, variety, isDeclining, random });
   const lastCutDay = Math.min(0, cuts.findLast((cut) => cut.startDay <= 0).endDay);
   const firstPlanting = {
     variety,
@@ -76,7 +82,8 @@ function planPlot({ farmId, plotIndex, fieldLayouts }, context) {
     // Cutting moves on every two days, and the plot's middle field is half cut on `cutDay`.
     const startDay = cutDay + 2 * (index - Math.floor(fieldLayouts.length / 2)) - 1;
     const isReplanted = cutDay < -70 && index === 1;
-    const { cuts, cycleStartDay, plantings } = planCrop({ startDay, isReplanted }, context);
+    const isDeclining = cutDay < -70 && index === 2;
+    const { cuts, cycleStartDay, plantings } = planCrop({ startDay, isReplanted, isDeclining }, context);
     const areaHa = computeAreaHa(geometry);
     const values = {
       id: random.nextUuid(),

@@ -193,7 +193,7 @@ export default {
     perMonth: 'Per month',
     harvestedArea: '{{area}} harvested',
     againstEstimates: '{{difference}} against estimates',
-    againstEstimate: '{{difference}} on the estimated {{estimate}}',
+    againstEstimate: '{{difference}} against estimate ({{estimate}})',
     estimated: 'Estimated at {{estimate}}',
     monthlyYield: '{{value}}\u00A0t/ha a month',
     view: 'Results by',
@@ -203,6 +203,7 @@ export default {
       variety: 'Variety',
       ratoon: 'Ratoon',
     },
+    noCandidates: 'No standing ratoon is far enough behind to suggest replanting.',
     ratoonChart: 'Yield by ratoon',
     groups: {
       replant: 'Consider replanting',

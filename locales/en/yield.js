@@ -22,7 +22,7 @@ export default {
     tonnes: 'Whole field',
     basis: 'For {{area}}, with rows {{spacing}} apart',
     mean: 'Mean of {{pointCount}} points: {{stalks}} stalks of {{weight}}',
-    againstLastCut: '{{difference}} on the last cut’s {{yield}}',
+    againstLastCut: '{{difference}} against the last cut’s {{yield}}',
     unusual: 'An unusual yield. Check that the count is for one metre and the weight for one stalk.',
   },
   earlier: {

@@ -206,6 +206,7 @@ export default {
       variety: 'Variedad',
       ratoon: 'Soca',
     },
+    noCandidates: 'Ninguna soca en pie está tan rezagada como para sugerir renovarla.',
     ratoonChart: 'Rendimiento por soca',
     groups: {
       replant: 'Candidatos a renovar',

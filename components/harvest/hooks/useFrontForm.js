@@ -12,14 +12,17 @@ export function useFrontForm({ farmId, front, fieldIds = [], draftKey, onSaved }
   const { t } = useTranslation('harvest');
   const store = useRecordStore();
   const showToast = useToast();
-  const frontCount = useRecords('harvestFront', { farmId }).length;
+  const openNames = useRecords('harvestFront', { farmId, status: 'open' }).map(({ name }) => name);
+  const defaultName = Array.from({ length: openNames.length + 1 }, (_item, index) =>
+    t('front.defaultName', { number: index + 1 }),
+  ).find((name) => !openNames.includes(name));
 
   const form = useDraftForm({
     draftKey,
     schema: frontFormSchema,
     record: front,
     defaultValues: {
-      name: front?.name ?? t('front.defaultName', { number: frontCount + 1 }),
+      name: front?.name ?? defaultName,
       fieldIds: front?.fieldIds ?? fieldIds,
     },
     onSubmit: (values, { openedRecord }) =>

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { Column, Icon, ProgressBar, Row, Text } from '../../ui/index.js';
 
+const getPrecision = (tonnes) => ({ maxDecimals: tonnes < 100 ? 1 : 0 });
+
 /** The tonnes and bar of `progress` (see computeFrontProgress) for the field, plot or front called `name`. */
 export function HarvestProgress({ name, progress, barHeight }) {
   const { t } = useTranslation('harvest');
@@ -21,8 +23,8 @@ export function HarvestProgress({ name, progress, barHeight }) {
       <Row gap="xs">
         <Text variant="caption" color="muted" style={{ flex: 1 }}>
           {t('progress.tonnes', {
-            delivered: formatNumber(netTonnes, { maxDecimals: 1 }),
-            estimated: formatTonnes(estimateTonnes, { maxDecimals: estimateTonnes < 100 ? 1 : 0 }),
+            delivered: formatNumber(netTonnes, getPrecision(netTonnes)),
+            estimated: formatTonnes(estimateTonnes, getPrecision(estimateTonnes)),
           })}
         </Text>
         {isOver && <Icon name="alert" size={16} color="warning" />}

@@ -14,7 +14,7 @@ export const PlanRow = memo(function PlanRow({ entry, today, isSelected, onToggl
   const { formatAgeMonths, formatRatoon } = useCropFormat();
   const { field, ageDays, cutDate, isPlanned, basis, expectedTonnes } = entry;
   const plot = useRecord('plot', field.plotId);
-  const details = [plot?.name, field.variety, formatRatoon(field.ratoon), formatHectares(field.areaHa)];
+  const details = [formatAgeMonths(ageDays), formatRatoon(field.ratoon)];
   const plannedTone = isPlanned ? 'info' : 'neutral';
 
   return (
@@ -24,9 +24,10 @@ export const PlanRow = memo(function PlanRow({ entry, today, isSelected, onToggl
         <Column flex gap="sm">
           <Row align="flex-start">
             <Column flex gap={2}>
-              <Text variant="bodyStrong">{`${field.name} · ${formatAgeMonths(ageDays)}`}</Text>
+              <Text variant="bodyStrong">{[field.name, plot?.name].filter(Boolean).join(' · ')}</Text>
+              <Text variant="label">{details.join(' · ')}</Text>
               <Text variant="caption" color="muted">
-                {details.filter(Boolean).join(' · ')}
+                {[field.variety, formatHectares(field.areaHa)].filter(Boolean).join(' · ')}
               </Text>
             </Column>
             <RowFigure value={formatTonnes(expectedTonnes, { maxDecimals: 0 })} caption={t(`plan.basis.${basis}`)} />

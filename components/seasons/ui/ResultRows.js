@@ -10,7 +10,7 @@ import { useCropFormat } from '../hooks/useCropFormat.js';
 import { RowFigure } from './RowFigure.js';
 
 /** The figures of a cut or of a total. Its bar is its yield, on a scale that ends at `highestTPerHa`. */
-function ResultRow({ title, details, result, highestTPerHa, tone = 'success', badges = [], onPress }) {
+function ResultRow({ title, detailLines, result, highestTPerHa, tone = 'success', badges = [], onPress }) {
   const { t } = useTranslation('harvest');
   const { formatNumber, formatTonnes } = useFormat();
   const { formatDifference, formatYield } = useCropFormat();
@@ -31,7 +31,7 @@ function ResultRow({ title, details, result, highestTPerHa, tone = 'success', ba
         <Column flex gap={2}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="muted">
-            {details.filter(Boolean).join(' · ')}
+            {detailLines.map((details) => details.filter(Boolean).join(' · ')).join('\n')}
           </Text>
         </Column>
         <RowFigure value={formatYield(tPerHa)} caption={formatTonnes(tonnes, { maxDecimals: 0 })} />
@@ -79,12 +79,9 @@ export function CutRow({ row: { result, field, reasons, group, heading }, highes
       )}
       <ResultRow
         title={[field.name, plot?.name].filter(Boolean).join(' · ')}
-        details={[
-          result.variety,
-          result.ratoon !== null && formatRatoon(result.ratoon),
-          formatHectares(result.areaHa),
-          formatDate(result.startDate),
-          result.ageDays && formatAgeMonths(result.ageDays),
+        detailLines={[
+          [result.variety, result.ratoon !== null && formatRatoon(result.ratoon), formatHectares(result.areaHa)],
+          [formatDate(result.startDate), result.ageDays && formatAgeMonths(result.ageDays)],
         ]}
         result={result}
         highestTPerHa={highestTPerHa}
@@ -107,7 +104,7 @@ export function TotalRow({ result, property, highestTPerHa }) {
   return (
     <ResultRow
       title={property === 'ratoon' ? formatRatoon(value) : (plot?.name ?? (value || t('fields:facts.notRecorded')))}
-      details={[t('season.cutCount', { count: cutCount }), areaHa > 0 && formatHectares(areaHa)]}
+      detailLines={[[t('season.cutCount', { count: cutCount }), areaHa > 0 && formatHectares(areaHa)]]}
       result={result}
       highestTPerHa={highestTPerHa}
       badges={inProgressCount > 0 ? [inProgressBadge] : []}

@@ -10,7 +10,7 @@ import { EmptyList } from '../../harvest/ui/EmptyList.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { SelectFilter } from '../../tasks/ui/FilterChip.js';
 import { PeriodFilter } from '../../tasks/ui/PeriodFilter.js';
-import { BarChart, HeroStats, Row, Screen, SegmentedControl, Text } from '../../ui/index.js';
+import { Banner, BarChart, HeroStats, Row, Screen, SegmentedControl, Text } from '../../ui/index.js';
 import { useCropFormat } from '../hooks/useCropFormat.js';
 import { SEASON_PERIODS, SEASON_VIEWS, useSeason } from '../hooks/useSeason.js';
 import { CutRow, TotalRow } from './ResultRows.js';
@@ -128,6 +128,9 @@ function SeasonResults({ farm, searchParams }) {
           value={view}
           onChange={(value) => router.setParams({ view: value })}
         />
+      )}
+      {season === seasons[0] && rows[0]?.group === 'finished' && (
+        <Banner tone="success" message={t('season.noCandidates')} />
       )}
       {view === 'ratoon' && total.tPerHa !== null && <RatoonTotalsChart rows={rows} total={total} />}
     </Screen>

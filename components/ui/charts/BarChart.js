@@ -4,6 +4,7 @@ import { useTheme } from '../../../services/theme/index.js';
 import { AxisLabels, ChartFrame, ChartText, estimateTextWidth } from './ChartFrame.js';
 
 const MAX_BAR_WIDTH = 44;
+const VALUE_LABEL_HEIGHT = 17;
 
 /** `data` is `[{label, value, tone}]`; `threshold` is `{value, label, tone}`. `title` and `unit` go into the accessible summary. */
 export function BarChart({ title, data, unit = '', threshold, height }) {
@@ -20,6 +21,9 @@ export function BarChart({ title, data, unit = '', threshold, height }) {
       <>
         {data.map(({ value, tone }, index) => {
           const top = plot.scaleY(Math.max(0, value));
+          // A label that the threshold line would cross moves above the line.
+          const thresholdGap = threshold ? top - plot.scaleY(threshold.value) : 0;
+          const labelBottom = thresholdGap > 0 && thresholdGap < VALUE_LABEL_HEIGHT ? top - thresholdGap : top;
           return (
             <G key={index}>
               <Rect
@@ -31,7 +35,7 @@ export function BarChart({ title, data, unit = '', threshold, height }) {
                 fill={tone ? colors.tones[tone].fill : colors.primary}
               />
               {hasValueLabels && value ? (
-                <ChartText x={getCenter(index)} y={top - 5} fill={colors.text} fontWeight="600">
+                <ChartText x={getCenter(index)} y={labelBottom - 5} fill={colors.text} fontWeight="600">
                   {valueTexts[index]}
                 </ChartText>
               ) : null}
