@@ -7,7 +7,7 @@ const WORKER_URL = new URL('./worker.js', import.meta.url);
 const WORKER_LIMITS = { heapMegabytes: 320, timeoutSeconds: 60 };
 
 /**
- * Runs `parseFile` on `request.filePath` in a worker with bounded memory and time.
+ * Runs `parseFile` on `request.filePath` in a worker with a bounded heap and time.
  *
  * The worker is a process: when a thread passes its `resourceLimits` inside one call, such as `JSON.parse`, V8 aborts
  * the whole server.
@@ -34,6 +34,6 @@ export async function parseInWorker(request, { signal, ...limits } = {}) {
   if (outcome.summary) return { ...outcome.summary, rows };
   if (outcome.refusal) throw new RuleError(outcome.refusal);
   if (!exitSignal) throw new Error(`The import worker failed: ${outcome.failure ?? `exit code ${exitCode}`}`);
-  const message = `Parsing a file is limited to ${heapMegabytes} MB of memory and ${timeoutSeconds} seconds`;
+  const message = `Parsing a file is limited to ${heapMegabytes} MB of heap and ${timeoutSeconds} seconds`;
   throw createRuleError('file_too_complex', 'file', message);
 }

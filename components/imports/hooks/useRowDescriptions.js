@@ -19,7 +19,7 @@ function createDescriber(t, formatters, titleProperty, subtitleProperties) {
         .join(' · '),
       changes: changedProperties.map((property) => ({
         label: t(`properties.${formatters[property][0]}`),
-        from: formatValue(previous, property) ?? '—',
+        from: formatValue(previous, property),
         to: formatValue(record, property) ?? '—',
       })),
     };

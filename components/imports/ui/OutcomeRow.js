@@ -57,7 +57,7 @@ export function OutcomeRow({ row, describeRow }) {
         ) : null}
         {changes.map(({ label: changeLabel, from, to }) => (
           <Text key={changeLabel} variant="caption">
-            {`${changeLabel}: ${from} → `}
+            {from ? `${changeLabel}: ${from} → ` : `${changeLabel}: `}
             <Text variant="label">{to}</Text>
           </Text>
         ))}
