@@ -3,11 +3,11 @@ import en from '../locales/en/index.js';
 import { LAYER_COLORS } from '../styles/mapColors.js';
 import { buildFieldValues } from '../test/support/farmFixtures.js';
 import { expect, goOffline, test } from './support/index.js';
+import { getLegendEntries, selectLayer } from './support/map.js';
 import { createPhotoFile, expectImage } from './support/photos.js';
 
 const getPastInstant = (dayCount) => new Date(Date.now() - dayCount * 86_400_000).toISOString();
 const getPastDate = (dayCount) => getPastInstant(dayCount).slice(0, 10);
-const getLegendEntries = (scope) => scope.getByRole('group', { name: 'Map legend' }).getByRole('checkbox');
 const getFills = (scope, color) => scope.getByTestId('map-drawing').locator(`path[fill="${color}"]`);
 
 /** Two fields of 1.21 ha, side by side, in the stages tillering and maturation. */
@@ -18,14 +18,6 @@ async function createLand(api) {
   const boundary = field.boundary.map(([lng, lat]) => [lng + 0.001, lat]);
   await api.post('/fields', buildFieldValues(plot, { name: 'Field 2', boundary, plantingDate: getPastDate(300) }));
   return { field, path: `/farms/${farm.id}/plots` };
-}
-
-async function selectLayer(page, title) {
-  await page
-    .getByRole('button', { name: /^Map layer:/ })
-    .last()
-    .click();
-  await page.getByRole('radio', { name: title, exact: true }).click();
 }
 
 async function tapShape(page, shape) {

@@ -14,9 +14,14 @@ import {
   findFieldAtPixel,
   selectDrawnFields,
 } from '../components/map/rendering/fieldShapes.js';
-import { LABEL_HEIGHT, layOutFieldLabels } from '../components/map/rendering/labels.js';
+import {
+  createLabel,
+  LABEL_HEIGHT,
+  layOutFieldLabels,
+  removeCoveredLabels,
+} from '../components/map/rendering/labels.js';
 import { createWorldBox } from '../components/map/rendering/mercator.js';
-import { createPixelBox, doBoxesOverlap } from '../components/map/rendering/pixels.js';
+import { createPixelBox, doBoxesOverlap, removeOverlappingPixels } from '../components/map/rendering/pixels.js';
 import { buildSketchPaths } from '../components/map/rendering/sketch.js';
 import { createTileSource } from '../components/map/tiles/createTileSource.js';
 import { listDrawnTiles } from '../components/map/tiles/tileGrid.js';
@@ -142,4 +147,23 @@ test('editing or removing one ring preserves the others', () => {
     hole,
   ]);
   assert.deepEqual(removeRing(geometry, 'boundary'), { boundary: part, additionalOuterRings: [], innerRings: [hole] });
+});
+
+test('no two drawn points overlap, and each omitted point is behind a drawn one', () => {
+  const coordinate = fc.integer({ min: -40, max: 40 });
+  const isNear = (first, second) => Math.hypot(first[0] - second[0], first[1] - second[1]) < 12;
+  fc.assert(
+    fc.property(fc.array(fc.tuple(coordinate, coordinate), { minLength: 30 }), (pixels) => {
+      const keptPixels = removeOverlappingPixels(pixels, 12);
+      const countNear = (pixel) => keptPixels.filter((other) => isNear(pixel, other)).length;
+      assert.ok(keptPixels.every((pixel) => countNear(pixel) === 1));
+      assert.ok(pixels.every((pixel) => countNear(pixel) >= 1));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a name under a point is left out', () => {
+  const labels = [createLabel('Field 1', [0, 0]), createLabel('Field 2', [0, 20])];
+  assert.deepEqual(removeCoveredLabels(labels, [[20, 2]], 6), [labels[1]]);
 });

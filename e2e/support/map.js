@@ -32,3 +32,16 @@ export async function getMap(page) {
     },
   };
 }
+
+export const getLegendEntries = (page) => page.getByRole('group', { name: 'Map legend' }).getByRole('checkbox');
+
+export const openLayerSheet = (page) =>
+  page
+    .getByRole('button', { name: /^Map layer:/ })
+    .last()
+    .click();
+
+export async function selectLayer(page, title) {
+  await openLayerSheet(page);
+  await page.getByRole('radio', { name: title, exact: true }).click();
+}

@@ -29,6 +29,15 @@ export function removeCollidingLabels(labels) {
   });
 }
 
+/** Keeps the `labels` that no marker of `radiusPx` at one of `pixels` would cover. */
+export function removeCoveredLabels(labels, pixels, radiusPx) {
+  const boxes = pixels.map((pixel) => createPixelBox(pixel, 2 * radiusPx, 2 * radiusPx));
+  return labels.filter((label) => {
+    const labelBox = createPixelBox(label.pixel, label.width - LABEL_PADDING, LABEL_FONT_SIZE);
+    return !boxes.some((box) => doBoxesOverlap(labelBox, box));
+  });
+}
+
 /** Returns a label, with its `field`, for each field that is large enough on screen; the nearest to the centre first. */
 export function layOutFieldLabels(fields, viewport) {
   const labels = [];

@@ -33,6 +33,19 @@ export function buildSquaresPath(pixels, size) {
   return pixels.map(([x, y]) => `M${formatPixel(x - size / 2, y - size / 2)}h${size}v${size}h${-size}Z`).join('');
 }
 
+/** Keeps each of `pixels`, in order, that is at least `minDistancePx` from every pixel kept before it. */
+export function removeOverlappingPixels(pixels, minDistancePx) {
+  const keptByColumn = new Map();
+  return pixels.filter((pixel) => {
+    const column = Math.floor(pixel[0] / minDistancePx);
+    const isNear = (other) =>
+      Math.abs(other[1] - pixel[1]) < minDistancePx && computePlanarDistance(other, pixel) < minDistancePx;
+    if ([column, column - 1, column + 1].some((key) => keptByColumn.get(key)?.some(isNear))) return false;
+    keptByColumn.set(column, [...(keptByColumn.get(column) ?? []), pixel]);
+    return true;
+  });
+}
+
 /** Returns the index of the member of `pixels` that is nearest to `pixel` and within `radiusPx` of it, or -1. */
 export function findNearestPixelIndex(pixels, pixel, radiusPx) {
   let nearest = { index: -1, distance: radiusPx };

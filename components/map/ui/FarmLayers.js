@@ -25,6 +25,7 @@ export function FarmLayers({ fields, getFillColor, highlightedFields, center, po
       <FieldLayer
         fields={highlightedFields ?? fields}
         getFillColor={getFillColor}
+        points={points}
         isEmphasized={Boolean(mutedFields)}
       />
       {points && <PointLayer points={points} />}

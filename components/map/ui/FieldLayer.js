@@ -3,9 +3,10 @@ import { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { pickLabelColor } from '../../../styles/mapColors.js';
 import { useMapColors } from '../hooks/useMapColors.js';
 import { buildFieldPaths, getRowAngle, selectDrawnFields } from '../rendering/fieldShapes.js';
-import { layOutFieldLabels } from '../rendering/labels.js';
+import { layOutFieldLabels, removeCoveredLabels } from '../rendering/labels.js';
 import { useDrawnViewport } from './MapDrawing.js';
-import { MapLabel } from './MapLabel.js';
+import { OutlinedLabel } from './MapLabel.js';
+import { POINT_RADIUS_PX } from './markerLayers.js';
 
 const ROW_PITCH_PX = 6;
 const MAX_DETAIL_METERS_PER_PIXEL = 12;
@@ -33,8 +34,30 @@ function CaneRows({ fields }) {
   ));
 }
 
-/** Draws `fields` as one path per colour. Without `getFillColor` they are muted, as the context of another field. */
-export const FieldLayer = memo(function FieldLayer({ fields, getFillColor, hasLabels = true, isEmphasized = false }) {
+function FieldLabels({ fields, getColor, points = [] }) {
+  const viewport = useDrawnViewport();
+  const labels = layOutFieldLabels(fields, viewport);
+  if (labels.length === 0) return null;
+  const pixels = points.map(({ position }) => viewport.toPixel(position)).filter(viewport.isPixelDrawn);
+  return removeCoveredLabels(labels, pixels, POINT_RADIUS_PX).map((label) => {
+    const fillColor = getColor(label.field);
+    return (
+      <OutlinedLabel key={label.field.id} label={label} color={pickLabelColor(fillColor)} outlineColor={fillColor} />
+    );
+  });
+}
+
+/**
+ * Draws `fields` as one path per colour. Without `getFillColor` they are muted, as the context of another field. A name
+ * that one of `points` would cover is left out.
+ */
+export const FieldLayer = memo(function FieldLayer({
+  fields,
+  getFillColor,
+  points,
+  hasLabels = true,
+  isEmphasized = false,
+}) {
   const viewport = useDrawnViewport();
   const colors = useMapColors();
   const drawnFields = selectDrawnFields(fields, viewport);
@@ -55,18 +78,7 @@ export const FieldLayer = memo(function FieldLayer({ fields, getFillColor, hasLa
       {getFillColor && isDetailed && drawnFields.length <= MAX_TEXTURED_FIELD_COUNT && (
         <CaneRows fields={drawnFields} />
       )}
-      {hasLabels &&
-        layOutFieldLabels(drawnFields, viewport).map((label) => {
-          const fillColor = getColor(label.field);
-          return (
-            <MapLabel
-              key={label.field.id}
-              label={label}
-              color={pickLabelColor(fillColor)}
-              backgroundColor={fillColor}
-            />
-          );
-        })}
+      {hasLabels && <FieldLabels fields={drawnFields} getColor={getColor} points={points} />}
     </>
   );
 });

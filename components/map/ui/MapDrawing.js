@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
+import { useCameraStyle } from '../hooks/useCameraStyle.js';
 import { useMapColors } from '../hooks/useMapColors.js';
 import { computeLayerTransform, createViewport, OVERSCAN } from '../rendering/camera.js';
 
@@ -10,11 +11,16 @@ const ViewportContext = createContext(null);
 /** Returns the viewport that a layer inside MapDrawing draws for. */
 export const useDrawnViewport = () => useContext(ViewportContext);
 
-/** The only part of the drawing that renders on each frame of a gesture. */
+/** Moves the drawing with the camera between redraws. */
 function CameraTransform({ cameraStore, drawnCamera, overscan, children }) {
-  const camera = useStore(cameraStore, (state) => state.camera);
-  const transform = computeLayerTransform(drawnCamera, camera);
-  return <View style={[styles.layer, { left: -overscan, top: -overscan, transform }]}>{children}</View>;
+  const viewRef = useCameraStyle(cameraStore, ({ camera }) => ({
+    transform: computeLayerTransform(drawnCamera, camera),
+  }));
+  return (
+    <View ref={viewRef} collapsable={false} style={[styles.layer, { left: -overscan, top: -overscan }]}>
+      {children}
+    </View>
+  );
 }
 
 /** Fills its parent with one SVG, in view pixels, whose `children` are the map's layers. */

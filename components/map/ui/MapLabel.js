@@ -6,36 +6,45 @@ import { LABEL_FONT_SIZE, LABEL_HEIGHT } from '../rendering/labels.js';
 const FONT_FAMILY = Platform.select({ web: BROWSER_FONT_FAMILY });
 const BASELINE_OFFSET = LABEL_FONT_SIZE * 0.35;
 
-export function MapLabel({
-  label: {
-    text,
-    pixel: [x, y],
-    width,
-  },
-  color,
-  backgroundColor,
-}) {
+function LabelText({ label: { text, pixel }, ...paintProps }) {
+  return (
+    <Text
+      x={pixel[0]}
+      y={pixel[1] + BASELINE_OFFSET}
+      textAnchor="middle"
+      fontFamily={FONT_FAMILY}
+      fontSize={LABEL_FONT_SIZE}
+      fontWeight="700"
+      {...paintProps}
+    >
+      {text}
+    </Text>
+  );
+}
+
+export function MapLabel({ label, color, backgroundColor }) {
+  const { pixel, width } = label;
   return (
     <>
       <Rect
-        x={x - width / 2}
-        y={y - LABEL_HEIGHT / 2}
+        x={pixel[0] - width / 2}
+        y={pixel[1] - LABEL_HEIGHT / 2}
         width={width}
         height={LABEL_HEIGHT}
         rx={LABEL_HEIGHT / 2}
         fill={backgroundColor}
       />
-      <Text
-        x={x}
-        y={y + BASELINE_OFFSET}
-        textAnchor="middle"
-        fontFamily={FONT_FAMILY}
-        fontSize={LABEL_FONT_SIZE}
-        fontWeight="700"
-        fill={color}
-      >
-        {text}
-      </Text>
+      <LabelText label={label} fill={color} />
+    </>
+  );
+}
+
+/** A label with no background, which would paint one field's colour over its neighbours. */
+export function OutlinedLabel({ label, color, outlineColor }) {
+  return (
+    <>
+      <LabelText label={label} fill={outlineColor} stroke={outlineColor} strokeWidth={4} strokeLinejoin="round" />
+      <LabelText label={label} fill={color} />
     </>
   );
 }

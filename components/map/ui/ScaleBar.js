@@ -1,26 +1,34 @@
+import { roundTo } from '@zafral/domain/numbers.js';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useStyles } from '../../../services/theme/index.js';
 import { getMapColors } from '../../../styles/mapColors.js';
 import { Text } from '../../ui/index.js';
+import { useCameraStyle } from '../hooks/useCameraStyle.js';
 import { createViewport } from '../rendering/camera.js';
 import { computeGridSpacingM } from '../rendering/grid.js';
 
-// Rounded, so that the small change of scale with latitude does not render the bar on each frame of a pan.
-const selectMetersPerPixel = ({ camera, size }) =>
-  size && Number(createViewport(camera, size).metersPerPixel.toPrecision(3));
+const selectMetersPerPixel = ({ camera, size }) => createViewport(camera, size).metersPerPixel;
+
+function Bar({ cameraStore, lengthM }) {
+  const styles = useStyles(createStyles);
+  // Rounded, so that the small change of scale with latitude does not lay the bar out on each frame of a pan.
+  const viewRef = useCameraStyle(cameraStore, (state) => ({
+    width: roundTo(lengthM / selectMetersPerPixel(state), 1),
+  }));
+  return <View ref={viewRef} testID="map-scale-bar" style={styles.bar} />;
+}
 
 /** A bar as long as one cell of the grid. */
 export function ScaleBar({ cameraStore }) {
   const styles = useStyles(createStyles);
   const { formatQuantity } = useFormat();
-  const metersPerPixel = useStore(cameraStore, selectMetersPerPixel);
-  if (!metersPerPixel) return null;
-  const lengthM = computeGridSpacingM(metersPerPixel);
+  const lengthM = useStore(cameraStore, (state) => state.size && computeGridSpacingM(selectMetersPerPixel(state)));
+  if (!lengthM) return null;
   return (
     <View testID="map-scale" style={styles.panel}>
-      <View testID="map-scale-bar" style={[styles.bar, { width: lengthM / metersPerPixel }]} />
+      <Bar cameraStore={cameraStore} lengthM={lengthM} />
       <Text variant="small" maxFontSizeMultiplier={1.4}>
         {lengthM < 1000 ? formatQuantity(lengthM, 'm') : formatQuantity(lengthM / 1000, 'km')}
       </Text>

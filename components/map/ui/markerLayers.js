@@ -1,13 +1,15 @@
+import { groupBy } from '@zafral/domain/collections.js';
 import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useMapColors } from '../hooks/useMapColors.js';
-import { buildCirclesPath, buildSquaresPath } from '../rendering/pixels.js';
+import { buildCirclesPath, buildSquaresPath, removeOverlappingPixels } from '../rendering/pixels.js';
 import { useDrawnViewport } from './MapDrawing.js';
 
-const POINT_RADIUS_PX = 6;
+export const POINT_RADIUS_PX = 6;
 const PATH_BUILDERS = {
   circle: (pixels) => buildCirclesPath(pixels, POINT_RADIUS_PX),
-  square: (pixels) => buildSquaresPath(pixels, 2 * POINT_RADIUS_PX - 1),
+  // Large enough to show around a circle at the same position.
+  square: (pixels) => buildSquaresPath(pixels, 2.75 * POINT_RADIUS_PX),
 };
 
 /**
@@ -17,26 +19,15 @@ const PATH_BUILDERS = {
 export const PointLayer = memo(function PointLayer({ points }) {
   const viewport = useDrawnViewport();
   const colors = useMapColors();
-  const groups = new Map();
-  for (const { position, color, shape = 'circle' } of points) {
-    const pixel = viewport.toPixel(position);
-    if (!viewport.isPixelDrawn(pixel)) continue;
-    const key = shape + color;
-    if (!groups.has(key)) groups.set(key, { color, shape, cells: new Map() });
-    groups.get(key).cells.set(pixel.map((value) => Math.round(value / POINT_RADIUS_PX)).join(), pixel);
-  }
-  return [...groups]
-    .reverse()
-    .map(([key, { color, shape, cells }]) => (
-      <Path
-        key={key}
-        testID={`map-points-${shape}`}
-        d={PATH_BUILDERS[shape]([...cells.values()])}
-        fill={color}
-        stroke={colors.handle}
-        strokeWidth={1.5}
-      />
-    ));
+  const groups = groupBy(points, ({ color, shape }) => `${color} ${shape}`);
+  return [...groups].reverse().map(([key, group]) => {
+    const { color, shape = 'circle' } = group[0];
+    const pixels = group.map(({ position }) => viewport.toPixel(position)).filter(viewport.isPixelDrawn);
+    const path = PATH_BUILDERS[shape](removeOverlappingPixels(pixels, 2 * POINT_RADIUS_PX));
+    return (
+      <Path key={key} testID={`map-points-${shape}`} d={path} fill={color} stroke={colors.handle} strokeWidth={1.5} />
+    );
+  });
 });
 
 /** The user's GPS position inside its circle of accuracy. */
