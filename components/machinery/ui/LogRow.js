@@ -16,8 +16,6 @@ export function LogRow({ log }) {
       <RecordRow
         typeName="machineLog"
         record={log}
-        icon="timer-outline"
-        tone="neutral"
         title={joinDetails([
           formatQuantity(getLogHours(log), 'h'),
           haWorked !== null && formatHectares(haWorked),

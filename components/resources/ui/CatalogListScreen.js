@@ -50,6 +50,7 @@ export function CatalogListScreen({ typeName, RowComponent, getSearchText }) {
       list={{
         data: records,
         gap: spacing.sm,
+        windowSize: 3,
         renderItem: ({ item }) => <RowComponent record={item} />,
         empty: <EmptyCatalog typeName={typeName} query={query} addAction={addAction} />,
       }}
