@@ -54,6 +54,7 @@ test('after a new planting date, the accepted task keeps its date and suggestion
   await getButton(page, 'Back').click();
   await getButton(page, 'More actions').click();
   await getButton(page, 'Edit field').click();
+  await getRadio(page, 'Details').click();
   await page.getByLabel('Planting date').fill(getDate(20));
   await getButton(page, /^Save/).click();
   await getButton(page, 'Plan calendar').click();
@@ -184,4 +185,33 @@ test('a week accepts the suggestions of fields that it has not listed yet', asyn
   await getButton(page, 'Create 65 tasks').click();
   await expect(page.getByText('65 tasks · 0 suggestions')).toBeVisible();
   await expect(getButton(page, /^Accept/)).toBeHidden();
+});
+
+test('a field that moves to an edited copy of its template keeps its decisions', async ({ api, openApp }) => {
+  const { field } = await createLand(api, getDate(0));
+  const template = await api.post('/plan-templates', TEMPLATE);
+  const { items } = await api.post(`/fields/${field.id}/calendar`, { templateId: template.id });
+  await api.post(`/fields/${field.id}/calendar/${items[1].id}/accept`);
+  const page = await openApp({ path: `/templates/${template.id}` });
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Duplicate').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Edit template').click();
+  await getButton(page, /^Nitrogen/).click();
+  await page.getByRole('textbox', { name: 'Days' }).fill('50');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Apply to fields').click();
+  await getRadio(page, 'Fields').click();
+  await getButton(page, /^Fields/).click();
+  await page.getByRole('checkbox', { name: /^Field 11/ }).click();
+  await getButton(page, /^Done/).click();
+  await expect(page.getByText('1 field follows another template')).toBeVisible();
+  await getButton(page, 'Apply to 1 field').click();
+  await expect(getButton(page, `Accept: Nitrogen, ${formatDay(50)}`)).toBeVisible();
+  await expect(getButton(page, /^Accept: First irrigation/)).toBeHidden();
+  await getButton(page, /^Irrigated cane \(copy\)/).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Plan saved')).toBeVisible();
 });
