@@ -1,8 +1,9 @@
-import { parseWithSchema, RuleError } from '@zafral/domain/errors.js';
+import { createRuleError, parseWithSchema, RuleError } from '@zafral/domain/errors.js';
 import { createRecord, pickWritableValues, stampMutations } from '@zafral/domain/mutations/changes.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import { discardEntry, requeueEntry } from './queue/editQueue.js';
 import { createEntry, getEntryKey, getRecordKey, isCreate } from './queue/entries.js';
+import { losesValues } from './queue/settleEntries.js';
 import { toReplayMutation } from './view/buildView.js';
 import { createLayer } from './view/createLayer.js';
 import { ANCESTOR_PROPERTIES } from './view/createRecordReader.js';
@@ -10,10 +11,21 @@ import { ANCESTOR_PROPERTIES } from './view/createRecordReader.js';
 const pickScalars = (record) =>
   Object.fromEntries(Object.entries(record ?? {}).filter(([, value]) => typeof value !== 'object'));
 
+/** The create of a record that exists queues nothing, so it is refused unless that loses none of its values. */
+function findRefusal(mutation, result) {
+  if (result.status === 'rejected') return new RuleError(result.error);
+  if (result.status === 'applied') return null;
+  const record = parseWithSchema(getRecordType(mutation.recordType).schema, mutation.record);
+  if (!losesValues(createEntry({ ...mutation, record }), result)) return null;
+  return createRuleError('id_in_use', 'id', `The id ${mutation.recordId} is in use`);
+}
+
 /** The error has `changeIndex`, the position of the refused change in the save. */
-function throwFirstRejection({ results }) {
-  const changeIndex = results.findIndex(({ status }) => status === 'rejected');
-  if (changeIndex !== -1) throw Object.assign(new RuleError(results[changeIndex].error), { changeIndex });
+function throwFirstRefusal(mutations, { results }) {
+  for (const [changeIndex, mutation] of mutations.entries()) {
+    const error = findRefusal(mutation, results[changeIndex]);
+    if (error) throw Object.assign(error, { changeIndex });
+  }
 }
 
 /** Queues the values as they were applied, so that a default such as `plannedHa` is not computed again later. */
@@ -76,7 +88,7 @@ export async function saveChanges(replica, changes, { photos = [], resolvedEntry
 
   async function evaluateIntoLayer(mutations, source) {
     const evaluation = await replica.view.evaluate({ ...batch, mutations, source, extraLayers: [layer] });
-    throwFirstRejection(evaluation);
+    throwFirstRefusal(mutations, evaluation);
     layer.addEvaluation(evaluation);
     return evaluation;
   }

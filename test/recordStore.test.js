@@ -250,3 +250,12 @@ describe('storage', () => {
     await assert.rejects(device.restart(), { code: 'unsupported_store_format' });
   });
 });
+
+test('the create of a record that exists is refused, unless it repeats its values', async () => {
+  const device = await createOfflineDevice();
+  const { field } = await createLand(device);
+  const createPlan = (plannedCutDate) => device.createRecord('fieldPlan', { fieldId: field.id, plannedCutDate });
+  const plan = await createPlan('2026-02-01');
+  assert.deepEqual(await createPlan('2026-02-01'), plan);
+  await assert.rejects(createPlan('2026-03-01'), { code: 'id_in_use', changeIndex: 0 });
+});

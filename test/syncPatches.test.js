@@ -35,3 +35,13 @@ test('a field that changed since the cursor comes whole', async () => {
   assert.deepEqual([changes.field[0].name, patches], ['Renamed', {}]);
   await assertConverged(server, [technician, owner]);
 });
+
+test('the reply to an earlier request settles nothing', async () => {
+  const { technician, field, otherField } = await createSyncedTeam(server);
+  const earlierReply = await uploadInspection(technician, field);
+  server.clock.advanceTime(1000);
+  await technician.createRecord('inspection', buildInspectionValues(otherField));
+  const { error } = await technician.syncThrough(async () => ({ status: 200, data: earlierReply }));
+  assert.deepEqual([error?.code, technician.getStatus().pendingCount], ['unexpected_response', 1]);
+  await assertConverged(server, [technician]);
+});

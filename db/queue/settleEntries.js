@@ -5,7 +5,7 @@ import { findRecordEntries, requeueEntry } from './editQueue.js';
 import { createEntry, findMissingReference, getEntryKey, isCreate, isDelete, markRejected } from './entries.js';
 
 /** True when the values of a superseded mutation exist nowhere else. The loser of an edit gets a conflict record. */
-function losesValues(entry, { record, hasConflict }) {
+export function losesValues(entry, { record, hasConflict }) {
   if (isDelete(entry) || entry.isRecovery) return false;
   const { recordType, record: values } = entry.mutation;
   if (isCreate(entry) && getRecordType(recordType).isRedundantCreate?.(values, record)) return false;

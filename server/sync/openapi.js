@@ -19,6 +19,7 @@ export function describeSyncPaths() {
   const replySchema = z.object({
     results: z.array(z.union([resultSchema, z.object({ patch: patchSchema })])),
     patches: z.record(z.string(), z.array(patchSchema)).optional(),
+    sentAt: z.string().optional().describe("The request's, when it has acceptsPatches and mutations"),
     changes: z.object(Object.fromEntries(typeNames.map((name) => [name, z.array(referToSchema(name)).optional()]))),
     deletions: z.array(mutationSchema.pick({ recordType: true, recordId: true })),
     cursor: z.string().nullable(),

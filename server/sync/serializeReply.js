@@ -45,7 +45,7 @@ function formatResult({ mutationId, status, hasConflict, error, record }, mutati
 }
 
 /** Returns the JSON text of a reply of `synchronize`. Rows that the database serialised are copied without parsing. */
-export function serializeReply(reply, { mutations, acceptsPatches }, now) {
+export function serializeReply(reply, { mutations, acceptsPatches, sentAt }, now) {
   const { changes, patches } = mergeChanges(reply, mutations, acceptsPatches && reply.isDeviceCurrent, now);
   const changeLists = [];
   const deletions = [];
@@ -60,6 +60,8 @@ export function serializeReply(reply, { mutations, acceptsPatches }, now) {
 
   const results = reply.results.map((result, index) => formatResult(result, mutations[index], acceptsPatches, now));
   const { cursor, hasMore, resetRequired } = reply;
-  const otherProperties = { results, ...(acceptsPatches && { patches }), deletions, cursor, hasMore, resetRequired };
+  // A patch result has no mutationId, so `sentAt` ties the reply to its request.
+  const patchProperties = acceptsPatches && { patches, ...(results.length > 0 && { sentAt }) };
+  const otherProperties = { results, ...patchProperties, deletions, cursor, hasMore, resetRequired };
   return `{"changes":{${changeLists.join()}},${JSON.stringify(otherProperties).slice(1)}`;
 }

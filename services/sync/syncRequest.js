@@ -24,7 +24,9 @@ export function serializeBatch(mutations, maxCount) {
   return texts;
 }
 
-function isSyncReply(reply, { cursor, mutationTexts }) {
+function isSyncReply(reply, { cursor, sentAt, mutationTexts }) {
+  // Patches are matched to mutations by position, so those of another request would settle the wrong entries.
+  if (reply?.sentAt && reply.sentAt !== sentAt) return false;
   if (reply?.resetRequired) return cursor !== null;
   return typeof reply?.cursor === 'string' && reply.results?.length === mutationTexts.length;
 }
@@ -36,17 +38,13 @@ export function expandResult(result, mutation) {
   return { mutationId: mutation.mutationId, status: 'applied', hasConflict: false, error: null, record };
 }
 
-/** Posts one batch to `/sync`. A 200 that is not a sync reply, such as a captive portal's page, is an error. */
+/** Posts one batch to `/sync`. A 200 that is not the reply to it, such as a captive portal's page, is an error. */
 export async function postSync(
   { httpClient, compress, clock },
   { deviceId, cursor, mutations, mutationTexts, signal },
 ) {
-  const envelope = JSON.stringify({
-    deviceId,
-    sentAt: new Date(clock.now()).toISOString(),
-    cursor,
-    acceptsPatches: true,
-  });
+  const sentAt = new Date(clock.now()).toISOString();
+  const envelope = JSON.stringify({ deviceId, sentAt, cursor, acceptsPatches: true });
   const text = `${envelope.slice(0, -1)},"mutations":[${mutationTexts.join(',')}]}`;
   const isCompressed = text.length >= MIN_COMPRESSED_LENGTH;
   const body = isCompressed ? await compress(text) : text;
@@ -55,8 +53,12 @@ export async function postSync(
     timeout: BASE_TIMEOUT_MS + Math.round(body.length / SLOWEST_UPLOAD_BYTES_PER_MS),
     signal,
   });
-  if (!isSyncReply(reply, { cursor, mutationTexts })) {
-    throw new ApiError({ status, code: 'unexpected_response', message: 'The response body is not a sync reply' });
+  if (!isSyncReply(reply, { cursor, sentAt, mutationTexts })) {
+    throw new ApiError({
+      status,
+      code: 'unexpected_response',
+      message: 'The response body is not the reply to this request',
+    });
   }
   return { ...reply, results: reply.results?.map((result, index) => expandResult(result, mutations[index])) };
 }

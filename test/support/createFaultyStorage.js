@@ -4,11 +4,19 @@ import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage.js';
 export function createFaultyStorage(storage = createMemoryStorage()) {
   const usage = { readLength: 0, writtenLength: 0 };
   let remainingWriteCount = Infinity;
+  let commitsNextFailure = false;
+  let failureCount = 0;
   const sumLengths = (valuesByKey) => Object.values(valuesByKey).reduce((sum, value) => sum + (value?.length ?? 0), 0);
 
-  function consumeWrite() {
-    if (remainingWriteCount === 0) throw new Error('database or disk is full');
-    remainingWriteCount -= 1;
+  async function runWrite(write) {
+    if (remainingWriteCount > 0) {
+      remainingWriteCount -= 1;
+      return write();
+    }
+    failureCount += 1;
+    if (commitsNextFailure) await write();
+    commitsNextFailure = false;
+    throw new Error('database or disk is full');
   }
 
   return {
@@ -19,17 +27,16 @@ export function createFaultyStorage(storage = createMemoryStorage()) {
       return valuesByKey;
     },
     async setMany(valuesByKey) {
-      consumeWrite();
+      await runWrite(() => storage.setMany(valuesByKey));
       usage.writtenLength += sumLengths(valuesByKey);
-      await storage.setMany(valuesByKey);
     },
-    async removeMany(keys) {
-      consumeWrite();
-      await storage.removeMany(keys);
-    },
-    failWritesAfter(writeCount) {
+    removeMany: (keys) => runWrite(() => storage.removeMany(keys)),
+    /** With `commitsFirstFailure`, that write is stored although it throws, as when the app dies before it returns. */
+    failWritesAfter(writeCount, { commitsFirstFailure = false } = {}) {
       remainingWriteCount = writeCount;
+      commitsNextFailure = commitsFirstFailure;
     },
+    getFailureCount: () => failureCount,
     allowWrites() {
       remainingWriteCount = Infinity;
     },

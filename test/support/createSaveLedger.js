@@ -1,54 +1,86 @@
-import { isDeepStrictEqual } from 'node:util';
-import { gunzipSync } from 'node:zlib';
-import { pickWritableValues } from '@zafral/domain/mutations/changes.js';
+import assert from 'node:assert/strict';
 import { getEntryKey } from '../../db/queue/entries.js';
-import { expandResult } from '../../services/sync/syncRequest.js';
 
-const hasSameEffect = (first, second) =>
-  getEntryKey({ mutation: first }) === getEntryKey({ mutation: second }) &&
-  isDeepStrictEqual(first.record, second.record);
-
-function isAccountedFor(mutation, { status, hasConflict, record }) {
-  if (status !== 'superseded') return status === 'applied';
-  return hasConflict || (record && isDeepStrictEqual(pickWritableValues(mutation.recordType, record), mutation.record));
+/** Returns the status under which the sync screen lists `entry`, or null while it waits to be sent. */
+function getShownStatus({ rootIds }, entry) {
+  if (entry.status === 'superseded') return 'superseded';
+  return rootIds.has(entry.id) ? 'rejected' : null;
 }
 
-/** Tracks the last save of each record on `device`, to prove that it reached the server or is shown to the user. */
+/**
+ * Records every entry that passes through the queue of `device`, for `auditSaves`. A save has the `entry`
+ * as last seen, `isConfirmed` when a user's action reported it saved and, once it has left the queue, `removal`:
+ * `{isByUser, shownStatus, isReplaced}`.
+ */
 export function createSaveLedger(device) {
-  const unsettledByKey = new Map();
-  const listEntries = () => device.getStatus().queue.entries;
+  const saves = new Map();
+  const shownConflictIds = new Set();
+  let lastQueue = device.getStatus().queue;
+  let confirmedCount = 0;
+
+  function observeStore({ isByUser = false, isConfirmed = false } = {}) {
+    for (const { id } of device.store.getRecords('conflict', { authorId: device.session.member.id })) {
+      shownConflictIds.add(id);
+    }
+    const { queue } = device.getStatus();
+    if (queue === lastQueue) return;
+    const entryIds = new Set(queue.entries.map(({ id }) => id));
+    const newEntries = queue.entries.filter(({ id }) => !saves.has(id));
+
+    for (const [index, entry] of lastQueue.entries.entries()) {
+      if (entryIds.has(entry.id)) continue;
+      const laterEntries = [...lastQueue.entries.slice(index + 1), ...newEntries];
+      const isReplaced = laterEntries.some(({ mutation }) => mutation.recordId === entry.mutation.recordId);
+      saves.get(entry.id).removal = { isByUser, shownStatus: getShownStatus(lastQueue, entry), isReplaced };
+    }
+    for (const { id } of newEntries) saves.set(id, { isConfirmed, shownConflictIds });
+    for (const entry of queue.entries) {
+      assert.ok(!saves.get(entry.id).removal, `A settled entry of ${getEntryKey(entry)} is back in the queue`);
+      saves.get(entry.id).entry = entry;
+    }
+    if (isConfirmed) confirmedCount += newEntries.length;
+    lastQueue = queue;
+  }
+
+  /** Runs a user's action, which must not overlap a write of the sync engine. It may resolve to the saved record. */
+  async function trackAction(action) {
+    observeStore();
+    let isConfirmed = false;
+    try {
+      const record = await action();
+      isConfirmed = true;
+      const isQueued = !record || device.getStatus().queue.entries.some(({ id }) => id === record.version);
+      if (!isQueued) assert.fail(`A confirmed save queued nothing: ${JSON.stringify(record)}`);
+      return record;
+    } finally {
+      observeStore({ isByUser: true, isConfirmed });
+    }
+  }
 
   return {
-    /** Runs a user's action. What it removes from the queue is withdrawn; what it adds must be accounted for. */
-    async trackAction(action) {
-      const previousEntries = listEntries();
-      await action();
-      const subtractEntries = (entries, others) => entries.filter(({ id }) => !others.some((other) => other.id === id));
-      for (const entry of subtractEntries(previousEntries, listEntries())) unsettledByKey.delete(getEntryKey(entry));
-      for (const entry of subtractEntries(listEntries(), previousEntries))
-        unsettledByKey.set(getEntryKey(entry), entry.mutation);
+    trackAction,
+    getConfirmedCount: () => confirmedCount,
+
+    /** Returns the saves by mutation id. */
+    getSaves() {
+      observeStore();
+      return saves;
     },
 
-    /** A request interceptor that reads the server's results, whether or not the device receives them. */
-    async trackRequest(send, { body }) {
-      const response = await send();
-      const { mutations } = JSON.parse(typeof body === 'string' ? body : gunzipSync(body));
-      response.data.results.forEach((sentResult, index) => {
-        const result = expandResult(sentResult, mutations[index]);
-        const key = getEntryKey({ mutation: mutations[index] });
-        const saved = unsettledByKey.get(key);
-        if (!saved || !hasSameEffect(saved, mutations[index])) return;
-        if (
-          saved.operation === 'delete' ? result.status !== 'rejected' || !result.record : isAccountedFor(saved, result)
-        )
-          unsettledByKey.delete(key);
-      });
-      return response;
+    /** A request interceptor, so that the ledger sees the queue after each reply. */
+    trackRequest(send) {
+      observeStore();
+      return send();
     },
 
-    listLostSaves: () =>
-      [...unsettledByKey.values()].filter(
-        (saved) => !listEntries().some(({ mutation }) => hasSameEffect(saved, mutation)),
-      ),
+    /** Discards every rejected and superseded entry, and resolves to whether there was one. */
+    async discardShownEntries() {
+      observeStore();
+      const entries = [...lastQueue.rejected, ...lastQueue.superseded];
+      for (const entry of entries) {
+        if (getShownStatus(lastQueue, entry)) await trackAction(() => device.store.discardEntry(entry.id));
+      }
+      return entries.length > 0;
+    },
   };
 }

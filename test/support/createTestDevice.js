@@ -7,7 +7,8 @@ import { createHttpClient } from '../../services/api/createHttpClient.js';
 import { createSyncEngine } from '../../services/sync/createSyncEngine.js';
 import { createFaultyStorage } from './createFaultyStorage.js';
 
-// Interceptors for `interceptRequests`. Each receives `send()`, which performs the request, and `{path, body, config}`.
+// Interceptors for `interceptRequests`. Each receives `send(configOverrides)`, which performs the request, and
+// `{path, body, config}`.
 export async function dropRequest() {
   throw new ApiError({ code: NETWORK_ERROR_CODE });
 }
@@ -30,7 +31,7 @@ export async function createTestDevice(
 
   const httpClient = {
     post(path, body, config) {
-      const send = () => client.post(path, body, config);
+      const send = (overrides) => client.post(path, body, { ...config, ...overrides });
       device.requestCount += 1;
       return interceptor ? interceptor(send, { path, body, config }) : send();
     },

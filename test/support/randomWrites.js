@@ -8,6 +8,7 @@ import { createSampleValues } from '../../server/test/support/sampleRecords.js';
 
 // Few variants, so that two devices often collide on a unique value.
 const SAMPLE_VARIANT_COUNT = 8;
+const TIME_ZONES = ['America/Caracas', 'Australia/Brisbane'];
 const UUID_PATTERN = /[0-9a-f-]{36}/g;
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
 
@@ -16,8 +17,12 @@ const pickItem = (items, random) => items[random(Math.max(1, items.length))];
 // Ids are random, so they are left out of the order: a seed then picks the same records in every run.
 const getSortKey = (record) => JSON.stringify(Object.entries(record).sort()).replace(UUID_PATTERN, '');
 
-async function pickRecord(device, typeName, random) {
-  const records = await device.store.queryRecords(typeName);
+/** The app shows a user only their own conflicts. */
+export const getVisibilityFilter = ({ session }, typeName) =>
+  typeName === 'conflict' ? { authorId: session.member.id } : {};
+
+async function pickFromAllRecords(device, typeName, random) {
+  const records = await device.store.queryRecords(typeName, { where: getVisibilityFilter(device, typeName) });
   return pickItem(
     records.sort((first, second) => compareValues(getSortKey(first), getSortKey(second))),
     random,
@@ -29,12 +34,24 @@ function pickType({ session: { actor } }, operation, random) {
   return pickItem(Object.values(RECORD_TYPES).filter(isWritable), random);
 }
 
-/** Varies references, enums and dates, which move a record between parents, partitions and residency. */
-async function generateValues(device, type, random) {
+/** Returns ids by type name. A field brings its farm and a front one of its fields, as the harvest rules require. */
+async function pickReferences(device, type, { random, pickRecord }) {
   const ids = {};
-  for (const { recordType } of Object.values(type.references))
-    ids[recordType] = (await pickRecord(device, recordType, random))?.id;
+  for (const { recordType } of Object.values(type.references)) {
+    const record = !ids[recordType] && (await pickRecord(device, recordType, random));
+    if (!record) continue;
+    ids[recordType] = record.id;
+    if (record.farmId) ids.farm = record.farmId;
+    if (record.fieldIds) ids.field = pickItem(record.fieldIds, random);
+  }
+  return ids;
+}
+
+/** Varies references, enums, dates and time zones, which move a record between parents, partitions and residency. */
+async function generateValues(device, type, { random, pickRecord }) {
+  const ids = await pickReferences(device, type, { random, pickRecord });
   const values = createSampleValues(type.name, ids, random(SAMPLE_VARIANT_COUNT));
+  if (values.timeZone) values.timeZone = pickItem(TIME_ZONES, random);
   for (const [property, schema] of Object.entries(type.schema.shape)) {
     const { options } = schema.unwrap?.() ?? schema;
     if (options && random(2)) values[property] = pickItem(options, random);
@@ -44,27 +61,30 @@ async function generateValues(device, type, random) {
   return values;
 }
 
-/** Each action throws the store's RuleError when the random values are refused. It leaves `protectedIds` alone. */
+/**
+ * Each action resolves to the record that it saved, if any, and throws the store's RuleError when the random values are
+ * refused. It leaves `protectedIds` alone. The default `pickRecord` is repeatable, but reads every record of a type.
+ */
 export const USER_ACTIONS = {
-  async create(device, { random }) {
+  async create(device, { random, pickRecord = pickFromAllRecords }) {
     const type = pickType(device, 'create', random);
-    await device.createRecord(type.name, await generateValues(device, type, random));
+    return device.createRecord(type.name, await generateValues(device, type, { random, pickRecord }));
   },
 
-  async update(device, { random, protectedIds }) {
+  async update(device, { random, protectedIds, pickRecord = pickFromAllRecords }) {
     const type = pickType(device, 'update', random);
     const record = await pickRecord(device, type.name, random);
-    if (record && !protectedIds.includes(record.id))
-      await device.updateRecord(type.name, record, await generateValues(device, type, random));
+    if (!record || protectedIds.includes(record.id)) return null;
+    return device.updateRecord(type.name, record, await generateValues(device, type, { random, pickRecord }));
   },
 
-  async delete(device, { random, protectedIds }) {
+  async delete(device, { random, protectedIds, pickRecord = pickFromAllRecords }) {
     const type = pickType(device, 'delete', random);
     const record = await pickRecord(device, type.name, random);
     if (record && !protectedIds.includes(record.id)) await device.deleteRecord(type.name, record.id);
   },
 
-  async review(device, { random }) {
+  async review(device, { random, pickRecord = pickFromAllRecords }) {
     const { store } = device;
     const { rejected, superseded } = device.getStatus().queue;
     const entry = pickItem([...rejected, ...superseded], random);
