@@ -6,12 +6,12 @@ import { ChartCard } from '../../harvest/ui/ChartCard.js';
 import { useCropFormat } from '../../seasons/hooks/useCropFormat.js';
 import { BarChart, ListGroup, ListRow } from '../../ui/index.js';
 
-const SHOWN_ESTIMATE_COUNT = 5;
+const SHOWN_ESTIMATE_COUNT = 4;
 
 /** The field's latest estimates against the real yield of `lastCut`. Its history has the older ones. */
 export function EarlierEstimates({ field, lastCut }) {
   const { t } = useTranslation('yield');
-  const { formatDate, formatDayMonth, formatTonnes } = useFormat();
+  const { formatDate, formatDayMonth, formatMonth, formatTonnes } = useFormat();
   const { formatYield } = useCropFormat();
   const estimates = field.summary.estimates.slice(-SHOWN_ESTIMATE_COUNT);
   const currentEstimates = listCurrentEstimates(field);
@@ -35,7 +35,7 @@ export function EarlierEstimates({ field, lastCut }) {
           height={180}
           threshold={threshold}
           data={estimates.map((estimate) => ({
-            label: formatDayMonth(estimate.date),
+            label: (isCurrent(estimate) ? formatDayMonth : formatMonth)(estimate.date),
             value: estimate.tPerHa,
             tone: isCurrent(estimate) ? undefined : 'neutral',
           }))}
