@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { applyReply, confirmUpload, forgetFileKeys, rejectEntry } from './applyReplies.js';
 import { getOrCreate } from './collections.js';
 import { createKeyValueStore } from './createKeyValueStore.js';
+import { listHistoryPages } from './listHistoryPages.js';
 import { createMutex } from './mutex.js';
 import { openReplica } from './openReplica.js';
 import { getRecordKey } from './queue/entries.js';
@@ -106,6 +107,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
     getRecord: (typeName, id) => replica.view.getRecord(typeName, id),
     getRecords,
     queryRecords,
+    listHistoryPages: (typeNames) => listHistoryPages({ getView: () => replica.view, runExclusively }, typeNames),
     watchRecords: (typeName, query, listener) => watchRecords({ state, queryRecords }, typeName, query, listener),
     getSyncState: (typeName, id) => replica.queue.syncStates.get(getRecordKey(typeName, id)) ?? 'synced',
 

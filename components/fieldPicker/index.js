@@ -1,3 +1,4 @@
+export { getCurrentFieldTitle, getFieldNameParams } from './fieldNames.js';
 export { useCurrentField } from './hooks/useCurrentField.js';
 export { useFormatDistance } from './hooks/useFormatDistance.js';
 export { FieldPicker, FormFieldPicker } from './ui/FieldPicker.js';

@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { useContext, useEffect, useMemo, useState } from 'react';
+import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { RecordsContext } from '../../services/records/RecordsProvider.js';
 
@@ -46,14 +46,19 @@ export function useFormDraft({ form, draftKey, defaultValues, record }) {
 
   const isReady = status !== 'loading';
   const serializedDefaults = JSON.stringify(form.formState.defaultValues);
+  const comparedDefaultsRef = useRef(serializedDefaults);
   useEffect(() => {
     if (!draftKey || !isReady) return undefined;
-    const valueSubscription = watch(() => {
+    function updateDraft() {
       const serializedValues = JSON.stringify(getValues());
       writeDraft(
         serializedValues === serializedDefaults ? null : { values: JSON.parse(serializedValues), openedRecord },
       );
-    });
+    }
+    // Values that equal the form's new defaults are no longer a draft.
+    if (comparedDefaultsRef.current !== serializedDefaults) updateDraft();
+    comparedDefaultsRef.current = serializedDefaults;
+    const valueSubscription = watch(updateDraft);
     const appStateSubscription = AppState.addEventListener('change', () => writeDraft.flush());
     return () => {
       valueSubscription.unsubscribe();

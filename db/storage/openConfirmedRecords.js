@@ -42,12 +42,14 @@ export async function openConfirmedRecords(documents, { generation, chunkCounts 
     return history.readRecords(await findPartitionKeys({ typeName, listKeys, findRecord }, wheres, dates));
   }
 
+  const listPartitionKeys = async (typeName) => (await types.get(typeName).history?.listKeys(null)) ?? [];
+  const scanPartitions = (typeName, keys) => types.get(typeName).history.readRecords(keys, { fillsCache: false });
+
   /** Resolves to every record that `predicate` accepts, reading history in bounded steps. */
   async function scanRecords(typeName, predicate) {
-    const { table, history } = types.get(typeName);
-    const batches = [table.findRecords().filter(predicate)];
-    for (const keys of splitIntoBatches((await history?.listKeys(null)) ?? [], SCAN_PARTITION_COUNT)) {
-      batches.push((await history.readRecords(keys, { fillsCache: false })).filter(predicate));
+    const batches = [types.get(typeName).table.findRecords().filter(predicate)];
+    for (const keys of splitIntoBatches(await listPartitionKeys(typeName), SCAN_PARTITION_COUNT)) {
+      batches.push((await scanPartitions(typeName, keys)).filter(predicate));
     }
     return batches.flat();
   }
@@ -91,6 +93,8 @@ export async function openConfirmedRecords(documents, { generation, chunkCounts 
     findRecord,
     findHistoryById,
     readHistory,
+    listPartitionKeys,
+    scanPartitions,
     scanRecords,
     writeChanges,
   };

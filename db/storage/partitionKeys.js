@@ -6,6 +6,8 @@ export function getPartitionKey(typeName, record) {
   return `${ownerId}/${period}/${shard}`;
 }
 
+export const getPartitionPeriod = (key) => key.split('/')[1];
+
 /** Expands the any-of arrays of `where` into filters with one value for each property. */
 const expandWhere = (where) =>
   Object.entries(where ?? {}).reduce(

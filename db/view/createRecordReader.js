@@ -45,9 +45,12 @@ export function createRecordReader(confirmed, layers) {
     return record && !isOrphan(typeName, record) ? record : null;
   }
 
+  const findUnconfirmed = (typeName, where) =>
+    layers.flatMap((layer) => selectVisible(typeName, layer.findRecords(typeName, where), layer));
+
   const findInMemory = (typeName, where) => [
     ...selectVisible(typeName, confirmed.getTable(typeName).findRecords(where)),
-    ...layers.flatMap((layer) => selectVisible(typeName, layer.findRecords(typeName, where), layer)),
+    ...findUnconfirmed(typeName, where),
   ];
 
   async function queryRecords(typeName, query) {
@@ -77,6 +80,9 @@ export function createRecordReader(confirmed, layers) {
   return {
     getRecord,
     findResident: (typeName, where) => findInMemory(typeName, where).filter((record) => isResident(typeName, record)),
+    findUnconfirmedHistory: (typeName) => findUnconfirmed(typeName).filter((record) => !isResident(typeName, record)),
+    listPartitionKeys: confirmed.listPartitionKeys,
+    scanPartitions: async (typeName, keys) => selectVisible(typeName, await confirmed.scanPartitions(typeName, keys)),
     queryRecords,
     findByFilters,
   };

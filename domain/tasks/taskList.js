@@ -25,7 +25,7 @@ export function filterTasks(tasks, { status, from, to, type, crewId, fieldIds },
   );
 }
 
-const compareByDueDate = (first, second) =>
+export const compareByDueDate = (first, second) =>
   compareValues(first.dueDate, second.dueDate) ||
   compareValues(first.title, second.title) ||
   compareValues(first.id, second.id);

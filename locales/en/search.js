@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Search',
+  placeholder: 'Name or ticket number',
+  filter: 'What to search',
+  allFarms: 'All farms',
+  archived: 'Archived',
+  types: {
+    all: 'All',
+    field: 'Fields',
+    plot: 'Plots',
+    task: 'Tasks',
+    delivery: 'Tickets',
+    crew: 'Crews',
+    machine: 'Machines',
+  },
+  start: {
+    title: 'Find it, even without signal',
+    message: 'Type a field, plot, task, ticket, crew or machine. Add words to narrow it down, like “irrigation 12”.',
+  },
+  empty: {
+    title: 'Nothing found for “{{text}}”',
+    message: 'Check the spelling, or try fewer words.',
+    action: 'Search everything',
+  },
+  scanning: 'Searching older tasks and tickets',
+  historyFailed: 'Older tasks and tickets could not be searched',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count}} results',
+  truncated: 'These are the best {{count}}. Add a word to narrow them down.',
+};

@@ -1,1 +1,86 @@
-export default {};
+const FIELD_COUNT = { count_one: '{{count}} field', count_other: '{{count, number}} fields' };
+const TASK_COUNT = { count_one: '{{count}} task', count_other: '{{count, number}} tasks' };
+
+export default {
+  title: 'Today',
+  seeAll: 'See all',
+  seeAllCount: 'See all {{total, number}}',
+  newInspection: 'New inspection',
+  newTask: 'New task',
+  openField: 'Open field: {{name}}',
+  actions: {
+    inspection: 'Inspect field {{name}}',
+    inspection_named: 'Inspect {{name}}',
+    application: 'Treat field {{name}}',
+    application_named: 'Treat {{name}}',
+    irrigation: 'Irrigate field {{name}}',
+    irrigation_named: 'Irrigate {{name}}',
+  },
+  daysOverdue_one: '{{count}} day overdue',
+  daysOverdue_other: '{{count, number}} days overdue',
+  dueWhen: 'Due {{when}}',
+  taskDue: 'Task for {{date}}',
+  incidence: '{{percent}} of stems',
+  deliveriesToday_one: '{{count}} delivery today',
+  deliveriesToday_other: '{{count, number}} deliveries today',
+  addDeliveryTo: 'Add delivery to {{name}}',
+  frontClosed: 'Front closed',
+  lists: {
+    inspections: {
+      ...FIELD_COUNT,
+      title: 'Inspect next',
+      figure: 'To inspect',
+      description: 'A field is due every {{days}} days. The most overdue and the nearest come first.',
+      empty: 'Inspections are up to date',
+    },
+    due: {
+      ...TASK_COUNT,
+      title: 'Work for today',
+      figure: 'For today',
+      description: 'Tasks due today, and those started early. Yours come first.',
+      description_technician: 'Your tasks due today, and those started early.',
+      empty: 'No work is due today',
+    },
+    overdue: {
+      ...TASK_COUNT,
+      title: 'Overdue work',
+      figure: 'Overdue',
+      description: 'Open tasks past their date. Yours come first, then the oldest.',
+      description_technician: 'Your open tasks past their date, oldest first.',
+      empty: 'No work is overdue',
+    },
+    pests: {
+      ...FIELD_COUNT,
+      title: 'Pest high',
+      figure: 'Pest high',
+      description: 'Fields whose latest candelilla sample is high. Those with no application planned come first.',
+      empty: 'No field is pest high',
+    },
+    irrigation: {
+      ...FIELD_COUNT,
+      title: 'Needs water',
+      figure: 'To irrigate',
+      description: 'Fields found short of water since they were last irrigated. Those with no task planned come first.',
+      empty: 'No field is waiting for water',
+    },
+    harvest: {
+      count_one: '{{count}} front',
+      count_other: '{{count, number}} fronts',
+      title: 'Harvest today',
+      figure: 'Delivered',
+      description: 'Open fronts and what each has delivered today. Open a front from a farm’s Harvest tab.',
+      empty: 'No front is open',
+    },
+  },
+  clear: {
+    title: 'You are up to date',
+    message: 'Work and fields that need you appear here as they come due.',
+  },
+  gps: {
+    undetermined: { title: 'Find the field I am in', message: 'Allow location to put nearby fields first.' },
+    denied: { title: 'Location is not allowed', message: 'Allow it in settings to put nearby fields first.' },
+    searching: { title: 'Finding your position', message: 'You can start without it.' },
+    unavailable: { title: 'Your position is not available', message: 'Check that location is turned on.' },
+    outside: { title: 'You are outside the fields', message: 'Distances count from where you stand.' },
+  },
+};

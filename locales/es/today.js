@@ -1,1 +1,90 @@
-export default {};
+const FIELD_COUNT = { count_one: '{{count}} tablón', count_other: '{{count, number}} tablones' };
+const TASK_COUNT = { count_one: '{{count}} labor', count_other: '{{count, number}} labores' };
+
+export default {
+  title: 'Hoy',
+  seeAll: 'Ver todo',
+  seeAllCount: 'Ver todo ({{total, number}})',
+  newInspection: 'Nuevo monitoreo',
+  newTask: 'Nueva labor',
+  openField: 'Abrir tablón: {{name}}',
+  actions: {
+    inspection: 'Monitorear tablón {{name}}',
+    inspection_named: 'Monitorear {{name}}',
+    application: 'Tratar tablón {{name}}',
+    application_named: 'Tratar {{name}}',
+    irrigation: 'Regar tablón {{name}}',
+    irrigation_named: 'Regar {{name}}',
+  },
+  daysOverdue_one: '{{count}} día de atraso',
+  daysOverdue_other: '{{count, number}} días de atraso',
+  dueWhen: 'Toca {{when}}',
+  taskDue: 'Labor del {{date}}',
+  incidence: '{{percent}} de tallos',
+  deliveriesToday_one: '{{count}} entrega hoy',
+  deliveriesToday_other: '{{count, number}} entregas hoy',
+  addDeliveryTo: 'Agregar entrega a {{name}}',
+  frontClosed: 'Frente cerrado',
+  lists: {
+    inspections: {
+      ...FIELD_COUNT,
+      title: 'Próximos monitoreos',
+      figure: 'Por visitar',
+      description: 'A cada tablón le toca cada {{days}} días. Primero van los más atrasados y cercanos.',
+      empty: 'Los monitoreos están al día',
+    },
+    due: {
+      ...TASK_COUNT,
+      title: 'Labores de hoy',
+      figure: 'Para hoy',
+      description: 'Labores que vencen hoy y las que se adelantaron. Primero van las tuyas.',
+      description_technician: 'Tus labores que vencen hoy y las que se adelantaron.',
+      empty: 'No hay labores para hoy',
+    },
+    overdue: {
+      ...TASK_COUNT,
+      title: 'Labores atrasadas',
+      figure: 'Atrasadas',
+      description: 'Labores abiertas cuya fecha ya pasó. Primero van las tuyas, luego las más antiguas.',
+      description_technician: 'Tus labores abiertas cuya fecha ya pasó, desde la más antigua.',
+      empty: 'No hay labores atrasadas',
+    },
+    pests: {
+      ...FIELD_COUNT,
+      title: 'Plaga alta',
+      figure: 'Plaga alta',
+      description:
+        'Tablones con candelilla alta en su último muestreo. Primero van los que no tienen aplicación prevista.',
+      empty: 'Ningún tablón tiene plaga alta',
+    },
+    irrigation: {
+      ...FIELD_COUNT,
+      title: 'Necesitan agua',
+      figure: 'Por regar',
+      description: 'Tablones con falta de agua desde su último riego. Primero van los que no tienen riego previsto.',
+      empty: 'Ningún tablón espera riego',
+    },
+    harvest: {
+      count_one: '{{count}} frente',
+      count_other: '{{count, number}} frentes',
+      title: 'Cosecha de hoy',
+      figure: 'Entregado',
+      description: 'Frentes abiertos y lo que entregó hoy cada uno. Abre un frente en la pestaña Cosecha de una finca.',
+      empty: 'No hay frentes abiertos',
+    },
+  },
+  clear: {
+    title: 'Estás al día',
+    message: 'Aquí aparecerán las labores y los tablones que necesiten tu atención.',
+  },
+  gps: {
+    undetermined: { title: 'Ver en qué tablón estoy', message: 'Permite la ubicación para ver primero los cercanos.' },
+    denied: {
+      title: 'La ubicación no está permitida',
+      message: 'Permítela en los ajustes para ver primero los cercanos.',
+    },
+    searching: { title: 'Buscando tu posición', message: 'Puedes empezar sin ella.' },
+    unavailable: { title: 'Tu posición no está disponible', message: 'Revisa que la ubicación esté activada.' },
+    outside: { title: 'Estás fuera de los tablones', message: 'Las distancias se miden desde donde estás.' },
+  },
+};

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SearchButton } from '../../search/ui/SearchButton.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { ActionMenu, Screen } from '../../ui/index.js';
 import { useFarm } from '../hooks/useFarm.js';
@@ -21,6 +22,7 @@ export function FarmTabScreen({ tab, actions, children, ...screenProps }) {
       actions={
         <>
           {actions}
+          <SearchButton farmId={farm.id} />
           <ActionMenu title={farm.name} actions={menuActions} />
         </>
       }

@@ -9,12 +9,12 @@ import { HarvestProgress } from './HarvestProgress.js';
 
 const openFront = ({ id }) => router.push(`/fronts/${id}`);
 
-export function OpenFrontCard({ front, today }) {
+export function OpenFrontCard({ front, today, style }) {
   const { t } = useTranslation('harvest');
   const { formatHectares } = useFormat();
   const { fields, progress } = useFrontProgress(front, today);
   return (
-    <Card onPress={() => openFront(front)}>
+    <Card onPress={() => openFront(front)} style={style}>
       <Row gap="md">
         <BoundarySketch fields={fields} size={56} />
         <Column flex gap={2}>

@@ -4,10 +4,11 @@ import { useRecords } from '../../../services/records/hooks.js';
 import { useOpenAlertCount } from '../../farms/hooks/useOpenAlertCount.js';
 import { LandCard } from '../../farms/ui/LandCard.js';
 import { Badge } from '../../ui/index.js';
+import { useFocusedValue } from '../../ui/useHeldValue.js';
 
-export function FarmCard({ farm }) {
+export function FarmCard({ farm, ...cardProps }) {
   const { t } = useTranslation('home');
-  const fields = useRecords('field', { farmId: farm.id });
+  const fields = useFocusedValue(useRecords('field', { farmId: farm.id }));
   const alertCount = useOpenAlertCount(farm.id);
   return (
     <LandCard
@@ -16,6 +17,7 @@ export function FarmCard({ farm }) {
       fields={fields}
       timeZone={farm.timeZone}
       onPress={() => router.push(`/farms/${farm.id}/plots`)}
+      {...cardProps}
     >
       {alertCount > 0 ? (
         <Badge tone="warning" icon="bell" label={t('openAlerts', { count: alertCount })} />

@@ -2,71 +2,72 @@ import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCanWrite, useSession } from '../../../services/auth/hooks.js';
-import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
+import { useSession } from '../../../services/auth/hooks.js';
+import { useFormat } from '../../../services/i18n/index.js';
+import { useRecords } from '../../../services/records/hooks.js';
+import { useToday } from '../../../services/time/hooks.js';
 import { AlertBell } from '../../alerts/ui/AlertBell.js';
-import { LandStats } from '../../farms/ui/LandStats.js';
+import { useCurrentField } from '../../fieldPicker/index.js';
+import { SearchButton } from '../../search/ui/SearchButton.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { Button, Card, EmptyState, Screen, Section, Skeleton } from '../../ui/index.js';
-import { FarmCard } from './FarmCard.js';
+import { useTodayLists } from '../../today/hooks/useTodayLists.js';
+import { ROLE_LAYOUTS } from '../../today/todayLists.js';
+import { LocationCard } from '../../today/ui/LocationCard.js';
+import { TodayFigures } from '../../today/ui/TodayFigures.js';
+import { TodaySections } from '../../today/ui/TodaySections.js';
+import { Screen, useIsDesktop } from '../../ui/index.js';
+import { useFocusedValue } from '../../ui/useHeldValue.js';
+import { FarmList } from './FarmList.js';
+import { NoFarms } from './NoFarms.js';
+import { SetupCard } from './SetupCard.js';
 
-const openNewFarm = () => router.push('/farms/new');
-
-function NoFarms({ canCreate }) {
-  const { t } = useTranslation('home');
-  const { isDownloading, isOnline, error } = useSyncStatus();
-  if (isDownloading && isOnline && !error) return <Skeleton count={2} />;
-  if (isDownloading)
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="neutral"
-        title={t('notDownloaded.title')}
-        message={t('notDownloaded.message')}
-      />
-    );
-  return (
-    <Card feature>
-      <EmptyState
-        title={t('empty.title')}
-        message={t(canCreate ? 'empty.ownerMessage' : 'empty.memberMessage')}
-        action={canCreate && { label: t('empty.action'), icon: 'plus', onPress: openNewFarm }}
-      />
-    </Card>
-  );
+/** Returns the Button props of the role's most frequent entry. An owner has none. */
+function getFloatingAction(role, lists, t) {
+  const createAction = (labelKey, href) => ({ label: t(labelKey), onPress: () => router.push(href) });
+  if (role === 'owner') return null;
+  if (role === 'technician') return createAction('today:newInspection', '/inspections/new');
+  return lists.harvest.some(({ front }) => front.status === 'open')
+    ? createAction('harvest:delivery.add', '/deliveries/new')
+    : createAction('today:newTask', '/tasks/new');
 }
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
+  const { formatLongDate } = useFormat();
   const { member, organization } = useSession();
-  const farms = useRecords('farm');
-  const fields = useRecords('field');
-  const sortedFarms = useMemo(() => sortByName(farms), [farms]);
-  const canCreate = useCanWrite('farm', 'create');
+  const isDesktop = useIsDesktop();
+  const storedFarms = useRecords('farm');
+  const farms = useMemo(() => sortByName(storedFarms), [storedFarms]);
+  const fields = useFocusedValue(useRecords('field'));
+  const emptyFarm = useMemo(() => farms.find(({ id }) => !fields.some(({ farmId }) => farmId === id)), [farms, fields]);
+  const hasFields = fields.length > 0;
+  const date = useToday(farms[0]?.timeZone);
+  const gps = useCurrentField({ shouldPrompt: false, isEnabled: hasFields });
+  const today = useTodayLists(gps.position);
+  const { listNames, figureNames } = ROLE_LAYOUTS[member.role];
+  const greeting = t(member.name ? 'greetingWithName' : 'greeting', { name: member.name });
 
   return (
     <Screen
-      title={organization.name}
-      subtitle={t(member.name ? 'greetingWithName' : 'greeting', { name: member.name })}
+      title={hasFields ? t('today:title') : organization.name}
+      subtitle={hasFields ? `${organization.name} · ${formatLongDate(date)}` : greeting}
       documentTitle={t('title')}
       hasBack={false}
-      actions={<AlertBell />}
-      hero={fields.length === 0 || <LandStats fields={fields} />}
-      list={{
-        data: sortedFarms,
-        renderItem: ({ item }) => <FarmCard farm={item} />,
-        empty: <NoFarms canCreate={canCreate} />,
-      }}
+      width={isDesktop && hasFields ? 'wide' : 'readable'}
+      actions={
+        <>
+          {farms.length > 0 && <SearchButton />}
+          <AlertBell />
+        </>
+      }
+      hero={!hasFields || <TodayFigures today={today} figureNames={figureNames} />}
+      floatingAction={hasFields && getFloatingAction(member.role, today.lists, t)}
     >
       <SyncBar />
-      {farms.length > 0 && (
-        <Section
-          title={t('farms')}
-          action={
-            canCreate && <Button compact variant="ghost" icon="plus" label={t('addFarm')} onPress={openNewFarm} />
-          }
-        />
-      )}
+      {hasFields && <LocationCard gps={gps} role={member.role} />}
+      {emptyFarm && <SetupCard farm={emptyFarm} />}
+      {farms.length > 0 ? <FarmList farms={farms} /> : <NoFarms />}
+      {hasFields && <TodaySections lists={today.lists} listNames={listNames} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { estimateFieldDistanceM, HEADLAND_WIDTH_M } from '@zafral/domain/positio
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
-import { useCurrentField, useFormatDistance } from '../../fieldPicker/index.js';
+import { getCurrentFieldTitle, useCurrentField, useFormatDistance } from '../../fieldPicker/index.js';
 import { Banner } from '../../ui/index.js';
 
 /** Says what position a new inspection of `field` would get, and reports each `(fix, currentField)` to `onLocation`. */
@@ -40,14 +40,7 @@ export function GpsStatus({ field, isEditing, onLocation }) {
     <Banner
       tone={isElsewhere ? 'warning' : 'success'}
       icon="crosshairs-gps"
-      title={
-        currentField
-          ? t('gps.inField', {
-              name: currentField.name,
-              context: /^\p{L}{3}/u.test(currentField.name) ? 'named' : undefined,
-            })
-          : t('gps.found')
-      }
+      title={currentField ? getCurrentFieldTitle(currentField, t) : t('gps.found')}
       message={isElsewhere ? t('gps.elsewhere', { distance: formatDistance(distanceM) }) : accuracy}
     />
   );

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { usePreferences } from '../../../services/preferences/hooks.js';
 import { useRecordQuery } from '../../../services/records/hooks.js';
 import { POINT_STYLES } from '../../../styles/mapColors.js';
-import { useHeldValue } from './useHeldValue.js';
+import { useHeldValue } from '../../ui/useHeldValue.js';
 
 // History is stored by field, so this bounds the partitions that one view reads.
 const MAX_DETAILED_FIELD_COUNT = 60;

@@ -58,5 +58,18 @@ export function useTaskForm({ saved, initialValues, draftKey, today, backHref })
 
   const fields = useCandidateFields({ fieldIds: useWatch({ control: form.control, name: 'fieldIds' }) });
   const resetPlannedArea = ([fieldId]) => form.setValue('plannedHa', store.getRecord('field', fieldId)?.areaHa ?? null);
-  return { form, fields, resetPlannedArea, closeRequest };
+
+  /** Fills an empty choice with `field`. It becomes a default value, so on its own it leaves no draft behind. */
+  function suggestField(field) {
+    if (form.getValues('fieldIds').length > 0) return;
+    const values = { fieldIds: [field.id], plannedHa: field.areaHa };
+    form.reset(
+      { ...form.formState.defaultValues, ...values },
+      { keepValues: true, keepErrors: true, keepIsSubmitted: true },
+    );
+    for (const [name, value] of Object.entries(values)) form.setValue(name, value);
+    form.clearErrors('fieldIds');
+  }
+
+  return { form, fields, suggestField, resetPlannedArea, closeRequest };
 }

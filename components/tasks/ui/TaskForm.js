@@ -12,6 +12,7 @@ import { useTaskForm } from '../hooks/useTaskForm.js';
 import { AreaSection } from './AreaSection.js';
 import { CloseSheet } from './CloseSheet.js';
 import { CompleteButton } from './CompleteButton.js';
+import { CurrentFieldNote } from './CurrentFieldNote.js';
 
 /** Edits an array of field ids; a saved task has exactly one. */
 const FormFieldIdsPicker = bindInput(function FieldIdsPicker({ isMultiple, value, onChange, ...pickerProps }) {
@@ -53,7 +54,7 @@ function AssignmentSection() {
 export function TaskForm({ saved = null, initialValues, farm, draftKey, today, backHref }) {
   const { t } = useTranslation('tasks');
   const typeOptions = useTaskTypeOptions().map(({ value, label }) => ({ value, label }));
-  const { form, fields, resetPlannedArea, closeRequest } = useTaskForm({
+  const { form, fields, suggestField, resetPlannedArea, closeRequest } = useTaskForm({
     saved,
     initialValues,
     draftKey,
@@ -84,6 +85,7 @@ export function TaskForm({ saved = null, initialValues, farm, draftKey, today, b
           hint={fields.length > 1 && t('form.manyFieldsHint')}
           onChange={resetPlannedArea}
         />
+        {!saved && <CurrentFieldNote farmId={farm?.id} chosenFields={fields} onLocate={suggestField} />}
         <FormDateInput name="dueDate" label={t('form.dueDate')} />
         <FormTextField name="title" label={t('form.title')} placeholder={t('form.titlePlaceholder')} optional />
       </Card>

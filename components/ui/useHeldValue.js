@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useIsScreenFocused } from './navigation.js';
 
 /** Returns `value`; while `isHeld`, the last value from before the hold. `value` must have a stable identity. */
 export function useHeldValue(value, isHeld) {
@@ -6,3 +7,6 @@ export function useHeldValue(value, isHeld) {
   if (!isHeld && heldValue !== value) setHeldValue(value);
   return isHeld ? heldValue : value;
 }
+
+/** Holds `value` while another screen covers this one. */
+export const useFocusedValue = (value) => useHeldValue(value, !useIsScreenFocused());

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { SearchScreen } from '../../components/search/ui/SearchScreen.js';
+
+export default function SearchRoute() {
+  const { farmId } = useLocalSearchParams();
+  return <SearchScreen farmId={farmId} />;
+}

@@ -1,0 +1,62 @@
+import { getLocalDate } from '@zafral/domain/dates.js';
+import { listFieldsToInspect, selectOrigin } from '@zafral/domain/today/inspectionQueue.js';
+import {
+  listIrrigationEntries,
+  listPestEntries,
+  listTodayTasks,
+  summarizeTodayHarvest,
+} from '@zafral/domain/today/workLists.js';
+import { useMemo, useState } from 'react';
+import { useSession } from '../../../services/auth/hooks.js';
+import { useRecords } from '../../../services/records/hooks.js';
+import { useNow } from '../../../services/time/hooks.js';
+import { useFocusedValue } from '../../ui/useHeldValue.js';
+
+/** Returns today's date by farm id, with an identity that changes only when a date does. */
+function useTodayByFarmId(now) {
+  const farms = useFocusedValue(useRecords('farm'));
+  const serializedDates = JSON.stringify(farms.map(({ id, timeZone }) => [id, getLocalDate(now, timeZone)]));
+  return useMemo(() => Object.fromEntries(JSON.parse(serializedDates)), [serializedDates]);
+}
+
+function useOrigin(position, now) {
+  const [previousOrigin, setPreviousOrigin] = useState(null);
+  const origin = selectOrigin(previousOrigin, position, now);
+  if (origin !== previousOrigin) setPreviousOrigin(origin);
+  return origin;
+}
+
+/** A download can deliver a record before its farm; such a record has no date to compare with yet. */
+function useFarmRecords(typeName, todayByFarmId) {
+  const records = useFocusedValue(useRecords(typeName));
+  return useMemo(() => records.filter(({ farmId }) => farmId in todayByFarmId), [records, todayByFarmId]);
+}
+
+/**
+ * Returns `{lists, tonnes}`: the items of each of TODAY_LISTS, and today's delivered tonnes. `position` is the GPS fix
+ * or null. A covered screen keeps its last result, so a save elsewhere does not pay for these lists.
+ */
+export function useTodayLists(position) {
+  const { member, organization } = useSession();
+  const { inspectionGapDays } = organization;
+  const now = useNow();
+  const origin = useOrigin(position, now);
+  const todayByFarmId = useTodayByFarmId(now);
+  const fields = useFarmRecords('field', todayByFarmId);
+  const openTasks = useFarmRecords('task', todayByFarmId);
+  const fronts = useFarmRecords('harvestFront', todayByFarmId);
+
+  return useMemo(() => {
+    const harvest = summarizeTodayHarvest(fronts, fields, todayByFarmId);
+    return {
+      tonnes: harvest.tonnes,
+      lists: {
+        ...listTodayTasks(openTasks, { todayByFarmId, member }),
+        inspections: listFieldsToInspect(fields, { inspectionGapDays, todayByFarmId, origin }),
+        pests: listPestEntries(fields, openTasks, todayByFarmId),
+        irrigation: listIrrigationEntries(fields, openTasks, todayByFarmId),
+        harvest: harvest.fronts,
+      },
+    };
+  }, [fields, fronts, openTasks, todayByFarmId, member, inspectionGapDays, origin]);
+}
