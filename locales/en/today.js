@@ -36,7 +36,7 @@ export default {
     due: {
       ...TASK_COUNT,
       title: 'Work for today',
-      figure: 'For today',
+      figure: 'Tasks due',
       description: 'Tasks due today, and those started early. Yours come first.',
       description_technician: 'Your tasks due today, and those started early.',
       empty: 'No work is due today',

@@ -36,7 +36,7 @@ export default {
     due: {
       ...TASK_COUNT,
       title: 'Labores de hoy',
-      figure: 'Para hoy',
+      figure: 'Labores',
       description: 'Labores que vencen hoy y las que se adelantaron. Primero van las tuyas.',
       description_technician: 'Tus labores que vencen hoy y las que se adelantaron.',
       empty: 'No hay labores para hoy',

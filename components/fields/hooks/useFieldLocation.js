@@ -1,8 +1,9 @@
-import { useRecord, useRecords } from '../../../services/records/hooks.js';
+import { useRecord } from '../../../services/records/hooks.js';
+import { useDistinctFarm } from '../../farms/hooks/useDistinctFarm.js';
 
 /** Returns the name of the plot of `field`, followed by that of its farm when the organisation has several. */
 export function useFieldLocation(field) {
   const plot = useRecord('plot', field.plotId);
-  const farm = useRecord('farm', useRecords('farm').length > 1 ? field.farmId : null);
+  const farm = useDistinctFarm(field.farmId);
   return [plot?.name, farm?.name].filter(Boolean).join(' · ');
 }

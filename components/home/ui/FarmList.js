@@ -16,7 +16,7 @@ function FarmCards({ farms }) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   if (isDesktop || farms.length === 1)
     return (
-      <Row wrap align="stretch" gap="md" style={styles.grid}>
+      <Row wrap align="stretch" gap="xl">
         {farms.map((farm) => (
           <FarmCard key={farm.id} farm={farm} style={styles.gridCard} />
         ))}
@@ -59,7 +59,6 @@ export const FarmList = memo(function FarmList({ farms }) {
 
 const styles = StyleSheet.create({
   sectionWithAction: { gap: spacing.xs },
-  grid: { columnGap: spacing.xl },
   gridCard: { flexGrow: 1, flexShrink: 1, flexBasis: MAX_CARD_WIDTH },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },

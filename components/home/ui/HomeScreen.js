@@ -22,10 +22,11 @@ import { NoFarms } from './NoFarms.js';
 import { SetupCard } from './SetupCard.js';
 
 /** Returns the Button props of the role's most frequent entry. An owner has none. */
-function getFloatingAction(role, lists, t) {
+function getFloatingAction({ role, lists, currentField }, t) {
   const createAction = (labelKey, href) => ({ label: t(labelKey), onPress: () => router.push(href) });
   if (role === 'owner') return null;
-  if (role === 'technician') return createAction('today:newInspection', '/inspections/new');
+  // In a field, the LocationCard has this action.
+  if (role === 'technician') return currentField ? null : createAction('today:newInspection', '/inspections/new');
   return lists.harvest.some(({ front }) => front.status === 'open')
     ? createAction('harvest:delivery.add', '/deliveries/new')
     : createAction('today:newTask', '/tasks/new');
@@ -61,7 +62,9 @@ export function HomeScreen() {
         </>
       }
       hero={!hasFields || <TodayFigures today={today} figureNames={figureNames} />}
-      floatingAction={hasFields && getFloatingAction(member.role, today.lists, t)}
+      floatingAction={
+        hasFields && getFloatingAction({ role: member.role, lists: today.lists, currentField: gps.field }, t)
+      }
     >
       <SyncBar />
       {hasFields && <LocationCard gps={gps} role={member.role} />}

@@ -2,9 +2,9 @@ import { MAX_RESULT_COUNT } from '@zafral/domain/search/ranking.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useRecord, useRecords } from '../../../services/records/hooks.js';
 import { useTheme } from '../../../services/theme/index.js';
 import { spacing } from '../../../styles/tokens.js';
+import { useDistinctFarm } from '../../farms/hooks/useDistinctFarm.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { Button, ChipGroup, Column, EmptyState, ErrorState, Row, Screen, SearchField, Text } from '../../ui/index.js';
 import { useSearch } from '../hooks/useSearch.js';
@@ -51,7 +51,7 @@ export function SearchScreen({ farmId }) {
   const [text, setText] = useState('');
   const [typeName, setTypeName] = useState(null);
   const [scopeFarmId, setScopeFarmId] = useState(farmId);
-  const farm = useRecord('farm', useRecords('farm').length > 1 ? scopeFarmId : null);
+  const farm = useDistinctFarm(scopeFarmId);
   const search = useSearch(text, { typeName, farmId: farm?.id });
 
   function clearFilters() {

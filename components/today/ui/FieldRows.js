@@ -22,7 +22,7 @@ function FieldActionRow({ field, badge, note, actionLabel, actionHref }) {
       action={
         <IconButton
           icon="map-marker-outline"
-          variant="tonal"
+          color="muted"
           label={t('openField', { name: field.name })}
           onPress={() => router.push(`/fields/${field.id}`)}
         />

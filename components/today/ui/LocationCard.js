@@ -3,21 +3,23 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
+import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { getCurrentFieldTitle } from '../../fieldPicker/index.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
-import { useFieldLocation } from '../../fields/hooks/useFieldLocation.js';
 import { FieldBadges } from '../../fields/ui/FieldBadges.js';
 import { FieldSketch } from '../../fields/ui/FieldSketch.js';
 import { InspectionAge } from '../../fields/ui/InspectionAge.js';
-import { Button, Card, ListRow, Row } from '../../ui/index.js';
+import { Button, Card, ListRow, Row, useIsDesktop } from '../../ui/index.js';
 
 function CurrentFieldCard({ field, role }) {
   const { t } = useTranslation('today');
   const today = useToday(field.timeZone);
+  const plot = useRecord('plot', field.plotId);
+  const isDesktop = useIsDesktop();
   const actions = [
-    { label: t('newTask'), icon: 'plus', href: `/tasks/new?fieldId=${field.id}` },
+    { label: t('newTask'), href: `/tasks/new?fieldId=${field.id}` },
     {
       label: t('fields:inspect'),
       icon: HISTORY_ENTRY_TYPES.inspection.icon,
@@ -25,22 +27,23 @@ function CurrentFieldCard({ field, role }) {
     },
   ];
   return (
-    <Card feature padded={false}>
+    <Card feature padded={false} style={isDesktop && styles.wideCard}>
       <ListRow
         leading={<FieldSketch field={field} size={64} />}
         title={getCurrentFieldTitle(field, t)}
-        subtitle={useFieldLocation(field)}
+        subtitle={plot?.name}
+        hasChevron={false}
         onPress={() => router.push(`/fields/${field.id}`)}
-        style={styles.field}
+        style={isDesktop ? styles.wideField : styles.field}
       >
         <InspectionAge field={field} today={today} />
         <FieldBadges field={field} today={today} style={styles.badges} />
       </ListRow>
-      <Row wrap style={styles.actions}>
+      <Row wrap style={isDesktop ? styles.wideActions : styles.actions}>
         {(role === 'supervisor' ? actions.reverse() : actions).map(({ href, ...buttonProps }, index) => (
           <Button
             key={href}
-            compact
+            compact={!isDesktop}
             variant={index === 0 ? 'secondary' : 'primary'}
             onPress={() => router.push(href)}
             style={styles.action}
@@ -85,4 +88,7 @@ const styles = StyleSheet.create({
   badges: { marginTop: spacing.xs },
   actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   action: { flexGrow: 1 },
+  wideCard: { flexDirection: 'row', alignItems: 'center' },
+  wideField: { flex: 1, paddingVertical: spacing.xs },
+  wideActions: { paddingRight: spacing.xl },
 });

@@ -35,9 +35,11 @@ const createStyles = ({ colors, radius, spacing }) => ({
   tile: {
     flexGrow: 1,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
-    backgroundColor: colors.heroInset,
+    borderWidth: 1,
+    borderColor: colors.heroInset,
+    backgroundColor: colors.heroStart,
   },
 });

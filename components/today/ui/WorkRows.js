@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { spacing } from '../../../styles/tokens.js';
+import { useDistinctFarm } from '../../farms/hooks/useDistinctFarm.js';
 import { OpenFrontCard } from '../../harvest/ui/FrontCards.js';
 import { AddProgressButton, TaskRow } from '../../tasks/index.js';
 import { Badge, Button, Row, Stat } from '../../ui/index.js';
@@ -14,6 +15,7 @@ export function TodayTaskRow({ item: task }) {
 export function FrontRow({ item: { front, today, tonnes, deliveryCount } }) {
   const { t } = useTranslation('today');
   const { formatNumber } = useFormat();
+  const farmName = useDistinctFarm(front.farmId)?.name;
   return (
     <>
       <OpenFrontCard front={front} today={today} style={styles.front} />
@@ -22,6 +24,7 @@ export function FrontRow({ item: { front, today, tonnes, deliveryCount } }) {
           value={formatNumber(tonnes, { maxDecimals: 1 })}
           unit="t"
           label={t('deliveriesToday', { count: deliveryCount })}
+          caption={farmName}
         />
         {front.status === 'open' ? (
           <Button
