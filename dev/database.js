@@ -17,7 +17,7 @@ function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-async function runStatement(databaseUrl, statement) {
+export async function runStatement(databaseUrl, statement) {
   const client = new pg.Client({
     connectionString: resolveConnectionString(databaseUrl),
     connectionTimeoutMillis: 10_000,

@@ -15,12 +15,13 @@ const CHANGES_PER_TRANSACTION = 5000;
 // Browser tests seed the same pictures many times in one process.
 const imagePromises = new Map();
 
-function renderPhoto(subject, seed) {
-  const key = `${subject}/${seed}`;
+function renderPhoto(subject, seed, width) {
+  const key = `${subject}/${seed}/${width}`;
   if (!imagePromises.has(key))
     imagePromises.set(
       key,
       sharp(Buffer.from(drawPhoto(subject, seed)))
+        .resize({ width })
         .jpeg()
         .toBuffer(),
     );
@@ -51,7 +52,7 @@ export async function seedChanges({ repositories, clock }, actor, changes) {
 }
 
 /** Writes `generateDemoData(options)` and its alerts to the organisation of `accounts`. Resolves to its `exampleIds`. */
-export async function seedRecords(dependencies, accounts, options) {
+export async function seedRecords(dependencies, accounts, { photoWidthPx, ...options } = {}) {
   const { batches, photos, exampleIds } = generateDemoData({
     now: dependencies.clock.now(),
     assigneeId: accounts.supervisor.member.id,
@@ -59,7 +60,7 @@ export async function seedRecords(dependencies, accounts, options) {
   });
   for (const { role, changes } of batches) await seedChanges(dependencies, accounts[role].actor, changes);
   for (const [index, { subject, values }] of photos.entries()) {
-    await storePhoto(dependencies, accounts.technician.actor, values, await renderPhoto(subject, index));
+    await storePhoto(dependencies, accounts.technician.actor, values, await renderPhoto(subject, index, photoWidthPx));
   }
   await seedAlerts(dependencies, accounts.owner.actor);
   return exampleIds;

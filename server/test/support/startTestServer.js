@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 
-import { createTemporaryDatabase } from '../../../dev/database.js';
+import { createTemporaryDatabase, runStatement } from '../../../dev/database.js';
 import { startTemporaryServer } from '../../../dev/startTemporaryServer.js';
 import { openDatabase } from '../../database/openDatabase.js';
 import { createLogger } from '../../logger.js';
@@ -13,19 +13,25 @@ export function createClient(url, session) {
   return session ? agent.auth(session.token, { type: 'bearer' }) : agent;
 }
 
-/** Creates a migrated throwaway database, and returns `{url, pool, repositories, close()}`. Closing drops it. */
-export async function openTestDatabase() {
+/**
+ * Creates a throwaway database, restores the SQL `dump` when given, and migrates it.
+ * Returns `{url, pool, repositories, close()}`. Closing drops it.
+ */
+export async function openTestDatabase({ dump } = {}) {
   const { url, drop } = await createTemporaryDatabase();
-  const database = await openDatabase(url, createLogger({ level: 'error' })).catch(async (error) => {
+  try {
+    if (dump) await runStatement(url, dump);
+    const database = await openDatabase(url, createLogger({ level: 'error' }));
+    return { ...database, url, close: () => database.close().then(drop) };
+  } catch (error) {
     await drop();
     throw error;
-  });
-  return { ...database, url, close: () => database.close().then(drop) };
+  }
 }
 
 /** `startTemporaryServer` on a throwaway PostgreSQL database, plus `pool`, `databaseUrl` and `createClient(session?)`. */
-export async function startTestServer(overrides) {
-  const database = await openTestDatabase();
+export async function startTestServer({ dump, ...overrides } = {}) {
+  const database = await openTestDatabase({ dump });
   const server = await startTemporaryServer(database.repositories, overrides);
 
   return {
