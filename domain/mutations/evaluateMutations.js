@@ -11,6 +11,7 @@ function requestDirectReads({ type, operation, recordId, values }, records) {
   records.getRecord(type.name, recordId);
   if (operation === 'create') records.isDeleted(type.name, recordId);
   if (operation === 'delete' || !values) return;
+  type.requestReads?.(values, records);
   for (const { recordType, property } of OUTGOING_REFERENCES[type.name]) {
     for (const id of listReferencedIds(values[property])) records.getRecord(recordType, id);
   }

@@ -34,6 +34,7 @@ const COMMON_SHAPE = {
  * - `prepare(record, context)`: returns the normalised and defaulted properties of a user's write.
  * - `derive(record, records)`: returns the derived properties. It runs on every change and never throws.
  * - `check(record, context)`, `checkDeletion(record, context)`: throw a RuleError.
+ * - `requestReads(values, records)`: makes a read of `check` in advance, which saves a batch its second pass.
  *
  * `context` is `{records, previous, source, now, hasConflict}`.
  */

@@ -70,8 +70,11 @@ function checkDeliveryFront(delivery, field, { records, previous, source }) {
   }
 }
 
+const listSameTicket = ({ frontId, ticket }, records) =>
+  records.listRecords('delivery', { frontId, ticketKey: normalizeName(ticket) });
+
 function checkDelivery(delivery, context) {
-  const { id, frontId, fieldId, ticket, ticketKey, netKg, date, day } = delivery;
+  const { id, fieldId, ticket, netKg, date, day } = delivery;
   const { records, now } = context;
   if (netKg <= 0) throw createRuleError('net_not_positive', 'tareKg', 'grossKg must be greater than tareKg');
   const field = records.requireRecord('field', fieldId, 'fieldId');
@@ -79,7 +82,7 @@ function checkDelivery(delivery, context) {
     throw createRuleError('date_in_future', 'date', `The delivery day ${day} is after tomorrow`);
   }
   checkDeliveryFront(delivery, field, context);
-  const duplicate = records.listRecords('delivery', { frontId, ticketKey }).find((other) => other.id !== id);
+  const duplicate = listSameTicket(delivery, records).find((other) => other.id !== id);
   if (duplicate) {
     throw createRuleError('duplicate_ticket', 'ticket', `Ticket ${ticket} already exists in the front`, {
       ticket,
@@ -132,4 +135,5 @@ export const delivery = defineRecordType({
     };
   },
   check: checkDelivery,
+  requestReads: listSameTicket,
 });
