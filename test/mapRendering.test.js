@@ -167,3 +167,15 @@ test('a name under a point is left out', () => {
   const labels = [createLabel('Field 1', [0, 0]), createLabel('Field 2', [0, 20])];
   assert.deepEqual(removeCoveredLabels(labels, [[20, 2]], 6), [labels[1]]);
 });
+
+test('a zoom lasts through its intermediate redraws until the gesture ends', () => {
+  const cameraStore = createCameraStore(createWorldBox(ORIGIN, 500));
+  cameraStore.resize({ width: 400, height: 300 });
+  cameraStore.panBy([10, 0]);
+  assert.equal(cameraStore.getState().isZooming, false);
+  cameraStore.zoomBy(3);
+  cameraStore.panBy([10, 0]);
+  assert.equal(cameraStore.getState().isZooming, true);
+  cameraStore.redraw();
+  assert.equal(cameraStore.getState().isZooming, false);
+});

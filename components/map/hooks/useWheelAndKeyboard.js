@@ -21,6 +21,8 @@ export function useWheelAndKeyboard(surfaceRef, cameraStore) {
 
     function handleWheel(event) {
       event.preventDefault();
+      // An enclosing list would read its layout on each wheel event.
+      event.stopPropagation();
       const { left, top } = element.getBoundingClientRect();
       const deltaPx = event.deltaY * (event.deltaMode === event.DOM_DELTA_PIXEL ? 1 : WHEEL_LINE_PX);
       const factor = 2 ** (-deltaPx / (event.ctrlKey ? PINCH_PX_PER_DOUBLING : WHEEL_PX_PER_DOUBLING));

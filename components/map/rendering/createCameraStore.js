@@ -16,7 +16,7 @@ function isDrawingStale(drawnCamera, camera) {
  * The layers render for `drawnCamera`, which catches up when the gesture ends or leaves the drawn area.
  */
 export function createCameraStore(initialBox, padding = FIT_PADDING) {
-  const store = createStore(() => ({ size: null, camera: null, drawnCamera: null }));
+  const store = createStore(() => ({ size: null, camera: null, drawnCamera: null, isZooming: false }));
   const { getState, setState } = store;
   let contentBox = initialBox;
   let isFitted = true;
@@ -34,7 +34,11 @@ export function createCameraStore(initialBox, padding = FIT_PADDING) {
     if (!state.camera) return;
     isFitted = false;
     const camera = computeCamera(state);
-    setState(shouldRedraw || isDrawingStale(state.drawnCamera, camera) ? { camera, drawnCamera: camera } : { camera });
+    setState({
+      camera,
+      drawnCamera: shouldRedraw || isDrawingStale(state.drawnCamera, camera) ? camera : state.drawnCamera,
+      isZooming: !shouldRedraw && (state.isZooming || camera.scale !== state.camera.scale),
+    });
   }
 
   return {
@@ -64,7 +68,7 @@ export function createCameraStore(initialBox, padding = FIT_PADDING) {
       moveCamera(({ camera, size }) => zoomCamera(camera, size, factor, focus), options),
     centerOn: (position, maxMetersPerPixel) =>
       moveCamera(({ camera }) => centerCamera(camera, position, maxMetersPerPixel), { shouldRedraw: true }),
-    redraw: () => setState({ drawnCamera: getState().camera }),
+    redraw: () => setState({ drawnCamera: getState().camera, isZooming: false }),
     /** Returns null until the map has been laid out. */
     getViewport() {
       const { camera, size } = getState();

@@ -2,9 +2,9 @@ import { createContext, useContext, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
-import { useCameraStyle } from '../hooks/useCameraStyle.js';
+import { useCameraTransform } from '../hooks/useCameraTransform.js';
 import { useMapColors } from '../hooks/useMapColors.js';
-import { computeLayerTransform, createViewport, OVERSCAN } from '../rendering/camera.js';
+import { createViewport, OVERSCAN } from '../rendering/camera.js';
 
 const ViewportContext = createContext(null);
 
@@ -13,9 +13,7 @@ export const useDrawnViewport = () => useContext(ViewportContext);
 
 /** Moves the drawing with the camera between redraws. */
 function CameraTransform({ cameraStore, drawnCamera, overscan, children }) {
-  const viewRef = useCameraStyle(cameraStore, ({ camera }) => ({
-    transform: computeLayerTransform(drawnCamera, camera),
-  }));
+  const viewRef = useCameraTransform(cameraStore, drawnCamera);
   return (
     <View ref={viewRef} collapsable={false} style={[styles.layer, { left: -overscan, top: -overscan }]}>
       {children}

@@ -1,34 +1,26 @@
-import { roundTo } from '@zafral/domain/numbers.js';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useStyles } from '../../../services/theme/index.js';
 import { getMapColors } from '../../../styles/mapColors.js';
 import { Text } from '../../ui/index.js';
-import { useCameraStyle } from '../hooks/useCameraStyle.js';
 import { createViewport } from '../rendering/camera.js';
 import { computeGridSpacingM } from '../rendering/grid.js';
 
-const selectMetersPerPixel = ({ camera, size }) => createViewport(camera, size).metersPerPixel;
+// Rounded, so that the small change of scale with latitude does not render the bar on each frame of a pan.
+const selectMetersPerPixel = ({ camera, size, isZooming }) =>
+  size && !isZooming && Number(createViewport(camera, size).metersPerPixel.toPrecision(3));
 
-function Bar({ cameraStore, lengthM }) {
-  const styles = useStyles(createStyles);
-  // Rounded, so that the small change of scale with latitude does not lay the bar out on each frame of a pan.
-  const viewRef = useCameraStyle(cameraStore, (state) => ({
-    width: roundTo(lengthM / selectMetersPerPixel(state), 1),
-  }));
-  return <View ref={viewRef} testID="map-scale-bar" style={styles.bar} />;
-}
-
-/** A bar as long as one cell of the grid. */
+/** A bar as long as one cell of the grid. It is hidden during a zoom, where it would force a layout on each frame. */
 export function ScaleBar({ cameraStore }) {
   const styles = useStyles(createStyles);
   const { formatQuantity } = useFormat();
-  const lengthM = useStore(cameraStore, (state) => state.size && computeGridSpacingM(selectMetersPerPixel(state)));
-  if (!lengthM) return null;
+  const metersPerPixel = useStore(cameraStore, selectMetersPerPixel);
+  if (!metersPerPixel) return null;
+  const lengthM = computeGridSpacingM(metersPerPixel);
   return (
     <View testID="map-scale" style={styles.panel}>
-      <Bar cameraStore={cameraStore} lengthM={lengthM} />
+      <View testID="map-scale-bar" style={[styles.bar, { width: lengthM / metersPerPixel }]} />
       <Text variant="small" maxFontSizeMultiplier={1.4}>
         {lengthM < 1000 ? formatQuantity(lengthM, 'm') : formatQuantity(lengthM / 1000, 'km')}
       </Text>
