@@ -1,4 +1,6 @@
 export * from './boundInputs.js';
 export { DraftNotice, Form, FormScreen, SubmitButton } from './Form.js';
+export { FormSheet } from './FormSheet.js';
 export { useDeleteRecord } from './useDeleteRecord.js';
 export { SUBMIT_CANCELLED, useDraftForm } from './useDraftForm.js';
+export { useSaveAction } from './useSaveAction.js';

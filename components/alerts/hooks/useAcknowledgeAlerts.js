@@ -1,6 +1,6 @@
 import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { useTranslation } from 'react-i18next';
-import { useSaveAction } from '../../tasks/hooks/useSaveAction.js';
+import { useSaveAction } from '../../forms/index.js';
 
 /** Returns a function that acknowledges `alerts` and resolves to its success. */
 export function useAcknowledgeAlerts() {

@@ -3,9 +3,8 @@ import { INSPECTION_GAP_RANGE } from '@zafral/domain/records/types/organization.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite, useSession } from '../../../services/auth/hooks.js';
-import { FormStepper } from '../../forms/index.js';
+import { FormSheet, FormStepper } from '../../forms/index.js';
 import { useOrganizationForm } from '../../settings/hooks/useOrganizationForm.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
 import { ListGroup, ListRow, Section } from '../../ui/index.js';
 import { NotificationSettingRow } from './NotificationPermission.js';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSheet } from '../../forms/index.js';
 import { Button, Column, Text } from '../../ui/index.js';
 import { useEmailVerification } from '../hooks/useEmailVerification.js';
 import { CodeInput, EmailInput } from './inputs.js';

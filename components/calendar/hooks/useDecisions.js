@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
-import { useSaveAction } from '../../tasks/hooks/useSaveAction.js';
+import { useSaveAction } from '../../forms/index.js';
 import { useConfirm, useToast } from '../../ui/index.js';
 
 /** The actions on calendar items. Each reads the field's decisions afresh, and reports its outcome in a toast. */

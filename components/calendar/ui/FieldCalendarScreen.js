@@ -6,7 +6,7 @@ import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord, useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { Button, Card, EmptyState, ErrorState, Icon, ListRow, Screen, Skeleton } from '../../ui/index.js';
 import { groupRows } from '../groupRows.js';

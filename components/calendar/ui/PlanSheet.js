@@ -3,8 +3,7 @@ import { getNextCutDate } from '@zafral/domain/fields/nextCut.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';
-import { FormDateInput, FormSelect } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormDateInput, FormSelect, FormSheet } from '../../forms/index.js';
 import { usePlanForm } from '../hooks/usePlanForm.js';
 
 export function PlanSheet({ field, plan, onClose }) {

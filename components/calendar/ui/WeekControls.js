@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { useTaskTypeOptions } from '../../tasks/hooks/useOptions.js';
-import { SelectFilter } from '../../tasks/ui/FilterChip.js';
-import { Card, Column, IconButton, Row, Text } from '../../ui/index.js';
+import { useTaskTypeOptions } from '../../tasks/hooks/useTaskTypeOptions.js';
+import { Card, Column, IconButton, Row, SelectFilter, Text } from '../../ui/index.js';
 import { setWeekFilter } from '../weekFilters.js';
 
 export function WeekSwitcher({ from, to, summary }) {

@@ -7,7 +7,7 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { TaskRow } from '../../tasks/index.js';
 import { Badge, Banner, Button, Card, EmptyState, ErrorState, Screen, Skeleton } from '../../ui/index.js';

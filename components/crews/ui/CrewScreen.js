@@ -7,7 +7,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord, useRecords } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useAssignedTasks } from '../../resources/hooks/useAssignedTasks.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
 import { usePeriod } from '../../resources/hooks/usePeriod.js';

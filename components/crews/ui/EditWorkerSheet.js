@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DraftNotice, FormSelect, FormSwitchRow, FormTextField } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
-import { useCatalogOptions } from '../../tasks/hooks/useOptions.js';
+import { DraftNotice, FormSelect, FormSheet, FormSwitchRow, FormTextField } from '../../forms/index.js';
+import { useCatalogOptions } from '../../resources/hooks/useCatalogOptions.js';
 import { Button } from '../../ui/index.js';
 import { useEditWorkerForm } from '../hooks/useWorkerForms.js';
 

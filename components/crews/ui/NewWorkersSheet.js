@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DraftNotice, FormTextField } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { DraftNotice, FormSheet, FormTextField } from '../../forms/index.js';
 import { useNewWorkersForm } from '../hooks/useWorkerForms.js';
 
 export function NewWorkersSheet({ crewId, onClose }) {

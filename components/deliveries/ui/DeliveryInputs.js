@@ -8,8 +8,7 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { useNow } from '../../../services/time/hooks.js';
 import { FormFieldPicker } from '../../fieldPicker/index.js';
 import { bindInput, FormNumberInput, FormSwitchRow, FormTextField } from '../../forms/index.js';
-import { InputPair } from '../../tasks/ui/InputPair.js';
-import { Button, Card, ChipGroup, DateInput, ResultCard } from '../../ui/index.js';
+import { Button, Card, ChipGroup, DateInput, InputPair, ResultCard } from '../../ui/index.js';
 import { useDuplicateMessage } from '../hooks/useDuplicateMessage.js';
 
 const FormDeliveryDate = bindInput(function DeliveryDate({ value, onChange, isNew, ...inputProps }) {

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useRecords } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { EmptyList } from '../../harvest/ui/EmptyList.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { Card, ListRow, Screen } from '../../ui/index.js';
 import { NewDeliveryForm } from './NewDeliveryForm.js';
 

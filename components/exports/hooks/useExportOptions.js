@@ -2,7 +2,7 @@ import { EXPORTS } from '@zafral/domain/exports/catalog.js';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useFormat } from '../../../services/i18n/index.js';
-import { getPeriodRange } from '../../tasks/periods.js';
+import { getPeriodRange } from '../../periods/periods.js';
 
 /** The choices of the export screen, and the `request` that they make. A choice that does not apply is remembered. */
 export function useExportOptions(today) {

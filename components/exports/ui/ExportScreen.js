@@ -2,7 +2,7 @@ import { EXPORTS } from '@zafral/domain/exports/catalog.js';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useSyncStatus } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { ReportPeriod } from '../../reports/ui/ReportPeriod.js';
 import { Banner, ChipGroup, Screen, SegmentedControl } from '../../ui/index.js';
 import { useExportOptions } from '../hooks/useExportOptions.js';

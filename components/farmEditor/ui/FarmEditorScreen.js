@@ -2,13 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord, useRecords } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { bindInput, FormScreen, FormSelect, FormTextField } from '../../forms/index.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
+import { OwnerOnlyScreen } from '../../records/ui/OwnerOnlyScreen.js';
 import { Button, Card, Section } from '../../ui/index.js';
 import { useFarmForm } from '../hooks/useFarmForm.js';
 import { useTimeZoneOptions } from '../hooks/useTimeZoneOptions.js';
 import { CenterPicker } from './CenterPicker.js';
-import { OwnerOnlyScreen } from './OwnerOnlyScreen.js';
 
 const FormCenterPicker = bindInput(CenterPicker);
 

@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../services/records/hooks.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useTabNavigatorProps } from '../../ui/index.js';
 import { FarmContext } from '../hooks/useFarm.js';
 import { useOpenAlertCount } from '../hooks/useOpenAlertCount.js';
-import { MissingRecordScreen } from './MissingRecordScreen.js';
 
 // Each entry has a route file of its name, and a title under `tabs` in the farms locale.
 const FARM_TABS = [

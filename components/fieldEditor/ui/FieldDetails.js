@@ -4,6 +4,7 @@ import { compareNames } from '@zafral/domain/text.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../services/records/hooks.js';
+import { useVarietyOptions } from '../../fields/hooks/useVarietyOptions.js';
 import {
   FormDateInput,
   FormNumberInput,
@@ -14,7 +15,6 @@ import {
 } from '../../forms/index.js';
 import { Card, Column, Section } from '../../ui/index.js';
 import { useRatoonProposal } from '../hooks/useRatoonProposal.js';
-import { useVarietyOptions } from '../hooks/useVarietyOptions.js';
 
 export function FieldDetails({ form, farm }) {
   const { t } = useTranslation('map');

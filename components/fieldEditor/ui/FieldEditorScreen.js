@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
-import { OwnerOnlyScreen } from '../../farmEditor/ui/OwnerOnlyScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
+import { OwnerOnlyScreen } from '../../records/ui/OwnerOnlyScreen.js';
 import { FieldForm } from './FieldForm.js';
 
 /** Edits the field `fieldId`, or without it creates one in the plot `plotId`. */

@@ -1,8 +1,7 @@
 import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDeleteRecord } from '../../forms/index.js';
-import { useSaveAction } from '../../tasks/hooks/useSaveAction.js';
+import { useDeleteRecord, useSaveAction } from '../../forms/index.js';
 
 /** Returns the ActionMenu entries of `front`. A front with deliveries is closed, not deleted. */
 export function useFrontMenu(front, { hasDeliveries, onDeleted }) {

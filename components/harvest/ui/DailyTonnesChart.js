@@ -1,8 +1,7 @@
 import { addDaysToDate } from '@zafral/domain/dates.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { BarChart } from '../../ui/index.js';
-import { ChartCard } from './ChartCard.js';
+import { BarChart, ChartCard } from '../../ui/index.js';
 
 export const CHART_DAY_COUNT = 7;
 

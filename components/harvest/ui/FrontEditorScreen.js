@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { FormScreen } from '../../forms/index.js';
 import { BoundarySketch } from '../../map/index.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { Card, Column, goBack } from '../../ui/index.js';
 import { useFrontForm } from '../hooks/useFrontForm.js';
 import { FrontInputs } from './FrontInputs.js';

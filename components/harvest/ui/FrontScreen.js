@@ -8,13 +8,21 @@ import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { useDeliveryList } from '../../deliveries/hooks/useDeliveryList.js';
 import { DeliveryListFooter, DeliveryListRow } from '../../deliveries/ui/DeliveryList.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { ActionMenu, Badge, goBack, HeroStats, Screen, SearchField, SegmentedControl } from '../../ui/index.js';
+import {
+  ActionMenu,
+  Badge,
+  ChartCard,
+  goBack,
+  HeroStats,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../ui/index.js';
 import { useFrontMenu } from '../hooks/useFrontMenu.js';
 import { useFrontDays, useFrontProgress } from '../hooks/useFrontProgress.js';
 import { useProgressRows } from '../hooks/useProgressRows.js';
-import { ChartCard } from './ChartCard.js';
 import { DailyTonnesChart } from './DailyTonnesChart.js';
 import { EmptyList } from './EmptyList.js';
 import { HarvestProgress } from './HarvestProgress.js';

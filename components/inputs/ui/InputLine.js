@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { spacing } from '../../../styles/tokens.js';
 import { bindInput, FormNumberInput, FormSelect } from '../../forms/index.js';
-import { useCatalogOptions } from '../../tasks/hooks/useOptions.js';
-import { InputPair } from '../../tasks/ui/InputPair.js';
-import { Button, Card, IconButton, NumberInput, Row } from '../../ui/index.js';
+import { useCatalogOptions } from '../../resources/hooks/useCatalogOptions.js';
+import { Button, Card, IconButton, InputPair, NumberInput, Row } from '../../ui/index.js';
 import { useInputLine } from '../hooks/useInputLine.js';
 import { useProduct } from '../hooks/useProduct.js';
 

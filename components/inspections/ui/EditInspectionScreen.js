@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { EmptyState, Screen } from '../../ui/index.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionForm } from './InspectionForm.js';

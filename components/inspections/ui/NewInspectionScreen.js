@@ -1,5 +1,5 @@
 import { useRecord } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { InspectionForm } from './InspectionForm.js';
 
 export function NewInspectionScreen({ fieldId }) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useStoredRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
-import { useOrganizationTimeZone } from '../../resources/hooks/usePeriod.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
+import { useOrganizationTimeZone } from '../../resources/hooks/useOrganizationTimeZone.js';
 import { EmptyState, Screen } from '../../ui/index.js';
 import { LogForm } from './LogForm.js';
 

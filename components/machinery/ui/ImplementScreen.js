@@ -2,7 +2,7 @@ import { sumBy } from '@zafral/domain/numbers.js';
 import { getRemainingHa } from '@zafral/domain/tasks/taskStatus.js';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../services/records/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useAssignedTasks } from '../../resources/hooks/useAssignedTasks.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
 import { usePeriod } from '../../resources/hooks/usePeriod.js';

@@ -3,10 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../services/records/hooks.js';
 import { FormDateInput, FormNumberInput, FormScreen, FormSelect } from '../../forms/index.js';
+import { useCatalogOptions } from '../../resources/hooks/useCatalogOptions.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
-import { useCatalogOptions } from '../../tasks/hooks/useOptions.js';
-import { InputPair } from '../../tasks/ui/InputPair.js';
-import { IconButton, ResultCard } from '../../ui/index.js';
+import { IconButton, InputPair, ResultCard } from '../../ui/index.js';
 import { useLogForm } from '../hooks/useLogForm.js';
 import { FormTaskSelect } from './TaskSelect.js';
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useRecordQuery } from '../../../services/records/hooks.js';
 import { useFormat } from '../../../services/i18n/index.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
 import { usePeriod } from '../../resources/hooks/usePeriod.js';
 import { ResourcePage } from '../../resources/ui/ResourcePage.js';

@@ -1,7 +1,7 @@
 import { useRecord, useRecords } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
-import { useOrganizationTimeZone } from '../../resources/hooks/usePeriod.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
+import { useOrganizationTimeZone } from '../../resources/hooks/useOrganizationTimeZone.js';
 import { useLogTask } from '../hooks/useLogTask.js';
 import { LogForm } from './LogForm.js';
 

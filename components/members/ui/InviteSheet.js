@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmailVerificationSheet } from '../../auth/ui/EmailVerificationSheet.js';
 import { EmailInput } from '../../auth/ui/inputs.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSheet } from '../../forms/index.js';
 import { useInviteForm } from '../hooks/useInviteForm.js';
 import { FormRoleInput } from './RoleInput.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSheet } from '../../forms/index.js';
 import { Banner, Button } from '../../ui/index.js';
 import { getMemberLabel } from '../getMemberLabel.js';
 import { useMemberRoleForm } from '../hooks/useMemberRoleForm.js';

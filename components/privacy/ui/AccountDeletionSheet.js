@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
 import { useSyncStatus } from '../../../services/records/hooks.js';
-import { FormTextField } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSheet, FormTextField } from '../../forms/index.js';
 import { Column, Icon, Row, Text } from '../../ui/index.js';
 import { useAccountDeletionForm } from '../hooks/useAccountDeletionForm.js';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import {
   Button,
   Card,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPeriodRange } from '../../tasks/periods.js';
-import { PeriodSheet } from '../../tasks/ui/PeriodFilter.js';
+import { getPeriodRange } from '../../periods/periods.js';
+import { PeriodSheet } from '../../periods/ui/PeriodFilter.js';
 import { ListGroup, ListRow } from '../../ui/index.js';
 import { usePeriodLabel } from '../hooks/usePeriodLabel.js';
 

@@ -1,7 +1,6 @@
 import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { useTranslation } from 'react-i18next';
-import { useDeleteRecord } from '../../forms/index.js';
-import { useSaveAction } from '../../tasks/hooks/useSaveAction.js';
+import { useDeleteRecord, useSaveAction } from '../../forms/index.js';
 import { useConfirm, useToast } from '../../ui/index.js';
 
 export function useCatalogActions(typeName, record) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord } from '../../../services/records/hooks.js';
-import { OwnerOnlyScreen } from '../../farmEditor/ui/OwnerOnlyScreen.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
 import { FormScreen, FormTextField } from '../../forms/index.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
+import { OwnerOnlyScreen } from '../../records/ui/OwnerOnlyScreen.js';
 import { getCatalogHref } from '../catalogs.js';
 import { useCatalogForm } from '../hooks/useCatalogForm.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { PeriodFilter } from '../../tasks/ui/PeriodFilter.js';
+import { PeriodFilter } from '../../periods/ui/PeriodFilter.js';
 import { BarChart, Card, Column, ErrorState, Row, Skeleton, StatTiles, Text } from '../../ui/index.js';
 
 const PERIODS = ['last7Days', 'last30Days', 'last90Days', 'last365Days'];

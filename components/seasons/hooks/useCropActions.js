@@ -3,7 +3,7 @@ import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { useSaveAction } from '../../tasks/hooks/useSaveAction.js';
+import { useSaveAction } from '../../forms/index.js';
 import { useConfirm } from '../../ui/index.js';
 
 /** Returns an owner's ActionMenu entries for the crop of `field`: replant, undo that, and fallow. */

@@ -5,7 +5,7 @@ import { dateSchema } from '@zafral/domain/records/schemaParts.js';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useRecords } from '../../../services/records/hooks.js';
-import { getPeriodRange } from '../../tasks/periods.js';
+import { getPeriodRange } from '../../periods/periods.js';
 
 /** The list of cuts, and the property by which each other view groups them. */
 export const SEASON_VIEWS = ['fields', 'plotId', 'variety', 'ratoon'];

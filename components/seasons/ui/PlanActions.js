@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
-import { FormDateInput } from '../../forms/index.js';
+import { FormDateInput, FormSheet } from '../../forms/index.js';
 import { useFrontForm } from '../../harvest/hooks/useFrontForm.js';
 import { FrontInputs } from '../../harvest/ui/FrontInputs.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
 import { Button, Row, SelectionBar } from '../../ui/index.js';
 import { useCutDateForm } from '../hooks/useCutDateForm.js';
 

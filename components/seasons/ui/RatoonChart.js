@@ -4,8 +4,7 @@ import { findCurrentEstimate } from '@zafral/domain/yield/cycleEstimates.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { ChartCard } from '../../harvest/ui/ChartCard.js';
-import { Banner, BarChart } from '../../ui/index.js';
+import { Banner, BarChart, ChartCard } from '../../ui/index.js';
 import { useCropFormat } from '../hooks/useCropFormat.js';
 
 const SHOWN_CUT_COUNT = 8;

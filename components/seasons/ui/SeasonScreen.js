@@ -4,13 +4,21 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
-import { ChartCard } from '../../harvest/ui/ChartCard.js';
 import { EmptyList } from '../../harvest/ui/EmptyList.js';
+import { PeriodFilter } from '../../periods/ui/PeriodFilter.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { SelectFilter } from '../../tasks/ui/FilterChip.js';
-import { PeriodFilter } from '../../tasks/ui/PeriodFilter.js';
-import { Banner, BarChart, HeroStats, Row, Screen, SegmentedControl, Text } from '../../ui/index.js';
+import {
+  Banner,
+  BarChart,
+  ChartCard,
+  HeroStats,
+  Row,
+  Screen,
+  SegmentedControl,
+  SelectFilter,
+  Text,
+} from '../../ui/index.js';
 import { useCropFormat } from '../hooks/useCropFormat.js';
 import { SEASON_PERIODS, SEASON_VIEWS, useSeason } from '../hooks/useSeason.js';
 import { CutRow, TotalRow } from './ResultRows.js';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_OPTIONS } from '../../../services/preferences/selectLanguage.js';
 import { OrganizationNameInput } from '../../auth/ui/inputs.js';
-import { FormSegmentedControl } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSegmentedControl, FormSheet } from '../../forms/index.js';
 import { useOrganizationForm } from '../hooks/useOrganizationForm.js';
 
 export function OrganizationSheet({ onClose }) {

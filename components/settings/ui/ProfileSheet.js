@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSheet, FormTextField } from '../../forms/index.js';
 import { useProfileForm } from '../hooks/useProfileForm.js';
 
 export function ProfileSheet({ onClose }) {

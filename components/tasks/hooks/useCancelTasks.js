@@ -1,7 +1,7 @@
 import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { useTranslation } from 'react-i18next';
+import { useSaveAction } from '../../forms/index.js';
 import { useConfirm } from '../../ui/index.js';
-import { useSaveAction } from './useSaveAction.js';
 
 /** Returns a function that asks for confirmation, cancels `tasks` in one save and resolves to whether it did. */
 export function useCancelTasks() {

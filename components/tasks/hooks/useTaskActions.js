@@ -3,10 +3,9 @@ import { listTaskChanges } from '@zafral/domain/tasks/taskAggregate.js';
 import { hasTaskHistory, isAreaComplete, isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDeleteRecord } from '../../forms/index.js';
+import { useDeleteRecord, useSaveAction } from '../../forms/index.js';
 import { goBack } from '../../ui/index.js';
 import { useCancelTasks } from './useCancelTasks.js';
-import { useSaveAction } from './useSaveAction.js';
 import { useTaskCompletion } from './useTaskCompletion.js';
 
 /** The actions that the task's state allows: `footerActions`, the main one first, and `menuActions`. */

@@ -3,7 +3,7 @@ import { filterTasks, groupTasks, STATUS_FILTERS } from '@zafral/domain/tasks/ta
 import { isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
 import { useMemo, useState } from 'react';
 import { useRecordQuery, useRecords } from '../../../services/records/hooks.js';
-import { getPeriodRange } from '../periods.js';
+import { getPeriodRange } from '../../periods/periods.js';
 
 const INITIAL_HISTORY_DAYS = 30;
 const HISTORY_GROWTH_FACTOR = 2;

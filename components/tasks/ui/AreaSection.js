@@ -1,8 +1,7 @@
 import { roundTo } from '@zafral/domain/numbers.js';
 import { useTranslation } from 'react-i18next';
 import { FormDateInput, FormNumberInput, FormStepper } from '../../forms/index.js';
-import { Banner, Card, Section, Text } from '../../ui/index.js';
-import { InputPair } from './InputPair.js';
+import { Banner, Card, InputPair, Section, Text } from '../../ui/index.js';
 
 /** `areaHa` is the field's area, and `recordedHa` the sum of the task's saved progress entries. */
 export function AreaSection({ areaHa, plannedHa, doneHa, recordedHa, today }) {

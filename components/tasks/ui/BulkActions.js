@@ -3,12 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../../styles/tokens.js';
-import { FormDateInput, FormSegmentedControl, FormSelect, FormStepper } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormDateInput, FormSegmentedControl, FormSelect, FormSheet, FormStepper } from '../../forms/index.js';
+import { useMemberOptions } from '../../members/hooks/useMemberOptions.js';
+import { useCatalogOptions } from '../../resources/hooks/useCatalogOptions.js';
 import { Icon, Row, SelectionBar, Text, Touchable } from '../../ui/index.js';
 import { MAX_POSTPONED_DAYS, UNCHANGED, useAssignForm, useRescheduleForm } from '../hooks/useBulkForms.js';
 import { useCancelTasks } from '../hooks/useCancelTasks.js';
-import { useCatalogOptions, useMemberOptions } from '../hooks/useOptions.js';
 
 function RescheduleSheet({ tasks, today, onSaved, onClose }) {
   const { t } = useTranslation('tasks');

@@ -2,9 +2,8 @@ import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { getAppliedQuantity } from '@zafral/domain/tasks/inputRollUp.js';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormNumberInput, useDraftForm } from '../../forms/index.js';
+import { FormNumberInput, FormSheet, useDraftForm } from '../../forms/index.js';
 import { useProduct } from '../../inputs/hooks/useProduct.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
 import { Text } from '../../ui/index.js';
 
 const totalsSchema = z.object({

@@ -3,7 +3,7 @@ import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord, useStoredRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { FormScreen } from '../../forms/index.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { EmptyState, IconButton, Screen } from '../../ui/index.js';
 import { getTaskTitle } from '../appearance.js';
 import { useEditProgressForm } from '../hooks/useProgressForms.js';

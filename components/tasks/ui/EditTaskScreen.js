@@ -1,6 +1,6 @@
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useTask } from '../hooks/useTask.js';
 import { TaskForm } from './TaskForm.js';
 

@@ -2,7 +2,7 @@ import { isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../services/time/hooks.js';
 import { FormScreen } from '../../forms/index.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { Banner } from '../../ui/index.js';
 import { getTaskTitle } from '../appearance.js';
 import { useNewProgressForm } from '../hooks/useProgressForms.js';

@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { useRecord, useRecords } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { TaskForm } from './TaskForm.js';
 
 const { shape } = RECORD_TYPES.task.schema;

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Row } from '../../ui/index.js';
-import { useTaskTypeOptions } from '../hooks/useOptions.js';
+import { PeriodFilter } from '../../periods/ui/PeriodFilter.js';
+import { Row, SelectFilter } from '../../ui/index.js';
+import { useTaskTypeOptions } from '../hooks/useTaskTypeOptions.js';
 import { TASK_PERIODS } from '../taskFilters.js';
-import { SelectFilter } from './FilterChip.js';
-import { PeriodFilter } from './PeriodFilter.js';
 
 function useNameOptions(typeName, where) {
   const records = useRecords(typeName, where);

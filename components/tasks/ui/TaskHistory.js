@@ -1,33 +1,14 @@
 import { compareValues } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useFormat } from '../../../services/i18n/index.js';
-import { useRecord, useRecordQuery, useRecords, useSyncState } from '../../../services/records/hooks.js';
+import { useRecord, useRecordQuery, useRecords } from '../../../services/records/hooks.js';
 import { getMemberLabel } from '../../members/getMemberLabel.js';
-import { getEditRoute } from '../../sync/editRoutes.js';
-import { Badge, Button, ErrorState, ListGroup, ListRow, Section, Skeleton, Text } from '../../ui/index.js';
+import { RecordRow } from '../../records/ui/RecordRow.js';
+import { Button, ErrorState, ListGroup, Section, Skeleton, Text } from '../../ui/index.js';
 
 const compareNewestFirst = (first, second) =>
   compareValues(second.date, first.date) || compareValues(second.editedAt, first.editedAt);
-
-/** A row that opens the record's form for those who may edit it. */
-export function RecordRow({ typeName, record, details, children, ...rowProps }) {
-  const { t } = useTranslation('tasks');
-  const { formatDate } = useFormat();
-  const canEdit = useCanWrite(typeName, 'update', record);
-  const isRejected = useSyncState(typeName, record.id) === 'failed';
-  return (
-    <ListRow
-      subtitle={[formatDate(record.date), ...details].filter(Boolean).join(' · ')}
-      onPress={canEdit ? () => router.push(getEditRoute(typeName, record)) : undefined}
-      {...rowProps}
-    >
-      {children}
-      {isRejected && <Badge tone="danger" icon="cloud-alert" label={t('detail.rejectedBadge')} />}
-    </ListRow>
-  );
-}
 
 function ProgressRow({ record }) {
   const { t } = useTranslation('tasks');

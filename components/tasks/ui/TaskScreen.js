@@ -6,7 +6,7 @@ import { useRecord, useSyncState } from '../../../services/records/hooks.js';
 import { useTheme } from '../../../services/theme/index.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { TaskInputs } from '../../inputs/ui/TaskInputs.js';
-import { MissingRecordScreen } from '../../farms/ui/MissingRecordScreen.js';
+import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { ActionMenu, Badge, Banner, Button, HeroStats, IconButton, ProgressBar, Row, Screen } from '../../ui/index.js';
 import { ForecastNote } from '../../weather/ui/ForecastNote.js';

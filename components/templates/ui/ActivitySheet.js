@@ -1,10 +1,16 @@
 import { MAX_DAY_COUNTS, templateItemFormSchema } from '@zafral/domain/calendar/formSchemas.js';
 import { ANCHORS } from '@zafral/domain/records/enums.js';
 import { useTranslation } from 'react-i18next';
-import { FormNumberInput, FormSegmentedControl, FormSelect, FormTextField, useDraftForm } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
-import { useTaskTypeOptions } from '../../tasks/hooks/useOptions.js';
-import { InputPair } from '../../tasks/ui/InputPair.js';
+import {
+  FormNumberInput,
+  FormSegmentedControl,
+  FormSelect,
+  FormSheet,
+  FormTextField,
+  useDraftForm,
+} from '../../forms/index.js';
+import { useTaskTypeOptions } from '../../tasks/hooks/useTaskTypeOptions.js';
+import { InputPair } from '../../ui/index.js';
 
 /** `values` are those of `templateItemFormSchema`. `onSubmit` receives the template item. */
 export function ActivitySheet({ values, onSubmit, onClose }) {

@@ -2,8 +2,7 @@ import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../services/records/hooks.js';
 import { FormFieldPicker } from '../../fieldPicker/index.js';
-import { FormSegmentedControl, FormSelect } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
+import { FormSegmentedControl, FormSelect, FormSheet } from '../../forms/index.js';
 import { Banner } from '../../ui/index.js';
 import { useApplyForm } from '../hooks/useApplyForm.js';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { OwnerOnlyScreen } from '../../farmEditor/ui/OwnerOnlyScreen.js';
+import { OwnerOnlyScreen } from '../../records/ui/OwnerOnlyScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { Button, Card, EmptyState, ListRow, Screen, Skeleton } from '../../ui/index.js';
 import { TEMPLATE_APPEARANCE } from '../appearance.js';

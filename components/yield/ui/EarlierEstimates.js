@@ -2,9 +2,8 @@ import { listCurrentEstimates } from '@zafral/domain/yield/cycleEstimates.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { ChartCard } from '../../harvest/ui/ChartCard.js';
 import { useCropFormat } from '../../seasons/hooks/useCropFormat.js';
-import { BarChart, ListGroup, ListRow } from '../../ui/index.js';
+import { BarChart, ChartCard, ListGroup, ListRow } from '../../ui/index.js';
 
 const SHOWN_ESTIMATE_COUNT = 4;
 

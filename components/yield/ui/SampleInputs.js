@@ -3,8 +3,7 @@ import { yieldSampleSchema } from '@zafral/domain/records/types/yieldEstimate.js
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormNumberInput } from '../../forms/index.js';
-import { InputPair } from '../../tasks/ui/InputPair.js';
-import { Button, Card, Column, IconButton, Row, Text } from '../../ui/index.js';
+import { Button, Card, Column, IconButton, InputPair, Row, Text } from '../../ui/index.js';
 import { EMPTY_SAMPLE } from '../hooks/useEstimateForm.js';
 
 const SAMPLE_UNITS = { stalksPerM: '/m', stalkWeightKg: 'kg' };

@@ -1,4 +1,5 @@
-import { Card, Section } from '../../ui/index.js';
+import { Card } from './Card.js';
+import { Section } from './Section.js';
 
 export function ChartCard({ title, description, children }) {
   return (

@@ -1,6 +1,9 @@
 import { useState } from 'react';
-import { useStyles } from '../../../services/theme/index.js';
-import { Icon, SelectSheet, Text, Touchable } from '../../ui/index.js';
+import { useStyles } from '../../services/theme/index.js';
+import { Icon } from './Icon.js';
+import { SelectSheet } from './SelectSheet.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
 /** A chip that opens the choices of the filter `name`. While `isActive` it shows `valueLabel` in place of the name. */
 export function FilterChip({ name, valueLabel, isActive, onPress }) {

@@ -2,11 +2,9 @@ import { dateRangeSchema } from '@zafral/domain/records/schemaParts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { FormDateInput, useDraftForm } from '../../forms/index.js';
-import { FormSheet } from '../../shell/ui/FormSheet.js';
-import { ChipGroup, Divider } from '../../ui/index.js';
+import { FormDateInput, FormSheet, useDraftForm } from '../../forms/index.js';
 import { formatDateRange, getPeriodRange } from '../periods.js';
-import { FilterChip } from './FilterChip.js';
+import { ChipGroup, Divider, FilterChip } from '../../ui/index.js';
 
 export function PeriodSheet({ name, periods, value, today, onChange, onClose }) {
   const { t } = useTranslation('tasks');

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Row } from '../../ui/index.js';
+import { Row } from './Stack.js';
 
 const MIN_INPUT_WIDTH = 140;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncStatus } from '../../../services/records/hooks.js';
-import { Form, SubmitButton } from '../../forms/index.js';
-import { Banner, Sheet } from '../../ui/index.js';
+import { useSyncStatus } from '../../services/records/hooks.js';
+import { Banner, Sheet } from '../ui/index.js';
+import { Form, SubmitButton } from './Form.js';
 
 /** A short form in a sheet. With `needsNetwork`, it says so while the device is offline. */
 export function FormSheet({

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import { useDevice } from '../../../services/device/DeviceProvider.js';
-import { useErrorMessage } from '../../../services/i18n/index.js';
-import { useRecordStore } from '../../../services/records/hooks.js';
-import { useToast } from '../../ui/index.js';
+import { useDevice } from '../../services/device/DeviceProvider.js';
+import { useErrorMessage } from '../../services/i18n/index.js';
+import { useRecordStore } from '../../services/records/hooks.js';
+import { useToast } from '../ui/index.js';
 
 /** Returns a function that saves `changes` outside a form, reports the outcome in a toast and resolves to its success. */
 export function useSaveAction() {
