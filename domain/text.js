@@ -11,3 +11,6 @@ export const compareNames = (first, second) => nameCollator.compare(first, secon
 
 /** Orders dates, instants, ids or numbers identically on every platform. */
 export const compareValues = (first, second) => (first < second ? -1 : Number(first > second));
+
+/** Joins the truthy `details` into one line. */
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');

@@ -1,7 +1,6 @@
 import { deleteRecord } from '@zafral/domain/mutations/changes.js';
-import { useErrorMessage } from '../../services/i18n/index.js';
 import { useRecordStore } from '../../services/records/hooks.js';
-import { useConfirm, useToast } from '../ui/index.js';
+import { useConfirm, useErrorToast, useToast } from '../ui/index.js';
 
 /**
  * Returns a function that asks for confirmation (with the options of `useConfirm`), deletes the record and reports the
@@ -12,7 +11,7 @@ export function useDeleteRecord() {
   const store = useRecordStore();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   return async function confirmDeletion(typeName, id, { successMessage, onInUse, ...confirmOptions }) {
     if (!(await confirm({ isDestructive: true, ...confirmOptions }))) return false;
@@ -20,7 +19,7 @@ export function useDeleteRecord() {
       await store.save([deleteRecord(typeName, id)]);
     } catch (error) {
       if (error.code === 'record_in_use' && onInUse) await onInUse();
-      else showToast(getErrorMessage(error), { tone: 'danger' });
+      else showErrorToast(error);
       return false;
     }
     showToast(successMessage);

@@ -1,15 +1,14 @@
 import { useRef } from 'react';
 import { useDevice } from '../../services/device/DeviceProvider.js';
-import { useErrorMessage } from '../../services/i18n/index.js';
 import { useRecordStore } from '../../services/records/hooks.js';
-import { useToast } from '../ui/index.js';
+import { useErrorToast, useToast } from '../ui/index.js';
 
 /** Returns a function that saves `changes` outside a form, reports the outcome in a toast and resolves to its success. */
 export function useSaveAction() {
   const store = useRecordStore();
   const { haptics } = useDevice();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isSavingRef = useRef(false);
 
   return async function saveChanges(changes, successMessage, toastOptions) {
@@ -18,7 +17,7 @@ export function useSaveAction() {
     try {
       await store.save(changes);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showErrorToast(error);
       return false;
     } finally {
       isSavingRef.current = false;

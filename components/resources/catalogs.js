@@ -9,5 +9,3 @@ export const CATALOG_APPEARANCE = {
 
 /** Returns the route of a catalogue's list, followed by `segments`. */
 export const getCatalogHref = (typeName, ...segments) => ['', RECORD_TYPES[typeName].collection, ...segments].join('/');
-
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');

@@ -43,4 +43,6 @@ export { ToastProvider, useToast } from './ToastProvider.js';
 export { Checkbox, SwitchRow } from './Toggles.js';
 export { Touchable } from './Touchable.js';
 export { TwoPane } from './TwoPane.js';
+export { useAsyncAction } from './useAsyncAction.js';
+export { useErrorToast } from './useErrorToast.js';
 export { useSelection } from './useSelection.js';

@@ -1,4 +1,5 @@
 import { roundTo } from '../numbers.js';
+import { parseRatoon } from '../vocabulary/ratoonLabels.js';
 import { parseDateCell, parseNumberCell, splitUnit } from './cells.js';
 import { FIELD_COLUMNS, findUnit } from './columns.js';
 import { createQuestionError } from './details.js';
@@ -14,7 +15,6 @@ import {
   parseDefaultValues,
   resolveColumnMapping,
 } from './mappedTable.js';
-import { parseRatoon } from './ratoonLabels.js';
 
 const DATE_PROPERTIES = ['plantingDate', 'lastCutDate'];
 const ROW_LAYOUT = { keyProperties: ['name', 'plot'], detailProperties: ['variety', ...DATE_PROPERTIES] };

@@ -4,7 +4,6 @@ import { DELIVERY_COLUMNS, FIELD_COLUMNS } from './columns.js';
 import { DATE_ORDERS, DECIMAL_SEPARATORS, WEIGHT_UNITS } from './inferOptions.js';
 
 export const ROW_ACTIONS = ['create', 'update', 'unchanged', 'rejected'];
-export const DEFAULT_ROW_SPACING_M = 1.5;
 
 function createOptionsSchema(columns) {
   const createPropertyMap = (valueSchema) =>

@@ -5,9 +5,9 @@ import { isFarFromFarm } from '../geometry/distance.js';
 import { getOuterRings, getRings } from '../geometry/rings.js';
 import { createRecord, pickWritableValues, updateRecord } from '../mutations/changes.js';
 import { catchRuleError } from '../mutations/parseMutation.js';
+import { DEFAULT_ROW_SPACING_M } from '../records/types/land.js';
 import { createDetail, rejectRow } from './details.js';
 import { createLandIndex, describeFieldMismatch, getNameKey } from './landIndex.js';
-import { DEFAULT_ROW_SPACING_M } from './options.js';
 
 const sortVertices = (geometry) =>
   getRings(geometry)

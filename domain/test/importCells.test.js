@@ -5,8 +5,8 @@ import { parseDateCell } from '../imports/cells.js';
 import { DELIVERY_COLUMNS, FIELD_COLUMNS, matchColumns } from '../imports/columns.js';
 import { escapeFormula, unescapeFormula } from '../imports/formulaText.js';
 import { inferDateOrder } from '../imports/inferOptions.js';
-import { formatRatoon, parseRatoon } from '../imports/ratoonLabels.js';
 import { suggestFarmCenter } from '../imports/suggestCenter.js';
+import { formatRatoon, parseRatoon } from '../vocabulary/ratoonLabels.js';
 
 test('every exported header and ratoon label is recognised', () => {
   for (const language of ['en', 'es']) {

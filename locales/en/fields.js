@@ -13,8 +13,6 @@ export default {
   age: 'Cane age',
   dayUnit_one: 'day',
   dayUnit_other: 'days',
-  plantCane: 'Plant cane',
-  ratoon: 'Ratoon {{number}}',
   stage: {
     startDay: 'Day {{day}}',
     next_one: '{{stage}} starts tomorrow',

@@ -13,8 +13,6 @@ export default {
   age: 'Edad de la caña',
   dayUnit_one: 'día',
   dayUnit_other: 'días',
-  plantCane: 'Plantilla',
-  ratoon: 'Soca {{number}}',
   stage: {
     startDay: 'Día {{day}}',
     next_one: '{{stage}} empieza mañana',

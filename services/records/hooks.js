@@ -88,3 +88,9 @@ export function useSyncStatus() {
   );
   return useMemo(() => ({ ...engineStatus, ...queueStatus }), [engineStatus, queueStatus]);
 }
+
+/** True while the first download is making progress, so that a missing record can still arrive. */
+export function useIsDownloadRunning() {
+  const { isDownloading, isOnline, error } = useSyncStatus();
+  return isDownloading && isOnline && !error;
+}

@@ -1,5 +1,6 @@
 import { countUnmonitoredDays } from '@zafral/domain/alerts/alertCauses.js';
 import { countDaysBetween } from '@zafral/domain/dates.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -86,7 +87,7 @@ export const AlertCard = memo(function AlertCard({ alert, showsFarm, isSelecting
         icon={icon}
         tone={tone}
         title={fieldName}
-        subtitle={[plot?.name, showsFarm && farm?.name].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([plot?.name, showsFarm && farm?.name])}
         hasChevron={!isSelecting}
         {...pressProps}
       >

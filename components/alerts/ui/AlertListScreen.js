@@ -2,7 +2,7 @@ import { ALERT_JOB_TIME } from '@zafral/domain/alerts/schedule.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
-import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
+import { useIsDownloadRunning, useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { Button, EmptyState, Row, SegmentedControl, SelectionBar, Skeleton, useSelection } from '../../ui/index.js';
 import { useAcknowledgeAlerts } from '../hooks/useAcknowledgeAlerts.js';
@@ -13,8 +13,8 @@ import { NotificationPrompt } from './NotificationPermission.js';
 function NoAlerts({ state }) {
   const { t } = useTranslation('alerts');
   const { inspectionGapDays } = useSession().organization;
-  const { isDownloading, isOnline, error } = useSyncStatus();
-  if (isDownloading && isOnline && !error) return <Skeleton />;
+  const isDownloadRunning = useIsDownloadRunning();
+  if (isDownloadRunning) return <Skeleton />;
   return (
     <EmptyState
       icon="bell-check-outline"

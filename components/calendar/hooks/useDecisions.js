@@ -2,10 +2,9 @@ import { listSuggestions } from '@zafral/domain/calendar/calendarItems.js';
 import { buildAcceptance, buildDismissal, buildDismissalUndo } from '@zafral/domain/calendar/decisions.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useSaveAction } from '../../forms/index.js';
-import { useConfirm, useToast } from '../../ui/index.js';
+import { useConfirm, useErrorToast, useToast } from '../../ui/index.js';
 
 /** The actions on calendar items. Each reads the field's decisions afresh, and reports its outcome in a toast. */
 export function useDecisions() {
@@ -14,14 +13,14 @@ export function useDecisions() {
   const saveChanges = useSaveAction();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [isAcceptingAll, setIsAcceptingAll] = useState(false);
 
   async function withStoredItems(fieldId, action) {
     try {
       await action(await store.queryRecords('calendarItem', { where: { fieldId } }));
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

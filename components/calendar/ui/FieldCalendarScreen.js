@@ -1,4 +1,5 @@
 import { getCycleStartDate } from '@zafral/domain/fields/cropCycle.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +75,7 @@ function FieldCalendar({ field }) {
   return (
     <Screen
       title={t('field.title')}
-      subtitle={[field.name, plot?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([field.name, plot?.name])}
       backHref={`/fields/${field.id}`}
       footer={
         suggestionCount > 0 && (

@@ -1,10 +1,8 @@
 import { addDaysToDate } from '@zafral/domain/dates.js';
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
+import { useNameOptions } from '../../records/hooks/useNameOptions.js';
 import { useTaskTypeOptions } from '../../tasks/hooks/useTaskTypeOptions.js';
 import { Card, Column, IconButton, Row, SelectFilter, Text } from '../../ui/index.js';
 import { setWeekFilter } from '../weekFilters.js';
@@ -40,9 +38,8 @@ export function WeekSwitcher({ from, to, summary }) {
 
 export function WeekFilterBar({ farmId, filters }) {
   const { t } = useTranslation('tasks');
-  const plots = useRecords('plot', { farmId });
   const optionsByFilter = {
-    plotId: useMemo(() => sortByName(plots).map(({ id, name }) => ({ value: id, label: name })), [plots]),
+    plotId: useNameOptions('plot', { farmId }),
     type: useTaskTypeOptions(),
   };
   return (

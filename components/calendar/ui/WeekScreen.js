@@ -1,4 +1,5 @@
 import { getWeekRange } from '@zafral/domain/calendar/week.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ function WeekSuggestion({ item, decisions }) {
   const { formatHectares } = useFormat();
   const field = useRecord('field', item.fieldId);
   const plot = useRecord('plot', field?.plotId);
-  const subtitle = [field?.name, plot?.name, formatHectares(field?.areaHa)].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([field?.name, plot?.name, formatHectares(field?.areaHa)]);
   return <SuggestedCard item={item} subtitle={subtitle} decisions={decisions} />;
 }
 
@@ -108,11 +109,7 @@ function FarmWeek({ farm, filters }) {
       }}
     >
       <SyncBar />
-      <WeekSwitcher
-        from={from}
-        to={to}
-        summary={isLoading ? t('common:loading') : counts.filter(Boolean).join(' · ')}
-      />
+      <WeekSwitcher from={from} to={to} summary={isLoading ? t('common:loading') : joinDetails(counts)} />
       <WeekFilterBar farmId={farm.id} filters={filters} />
       {!week.hasPlans && canPlan && (
         <Banner

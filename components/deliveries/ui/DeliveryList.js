@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ export function DeliveryListRow({ row: { delivery, day }, timeZone }) {
       <Card padded={false}>
         <ListRow
           title={t('fields:history.ticket', { ticket: delivery.ticket })}
-          subtitle={[formatTime(delivery.date, timeZone), field?.name, delivery.truck].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([formatTime(delivery.date, timeZone), field?.name, delivery.truck])}
           trailing={<Text variant="bodyStrong">{formatTonnes(toTonnes(delivery.netKg), { decimals: 2 })}</Text>}
           hasChevron={false}
           onPress={() => router.push(`/deliveries/${delivery.id}/edit`)}

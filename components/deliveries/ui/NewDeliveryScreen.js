@@ -1,4 +1,5 @@
 import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ function FrontOption({ front }) {
       <ListRow
         icon="truck-outline"
         title={front.name}
-        subtitle={[farm?.name, t('fieldCount', { count: front.fieldIds.length })].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([farm?.name, t('fieldCount', { count: front.fieldIds.length })])}
         onPress={() => router.setParams({ frontId: front.id })}
       />
     </Card>

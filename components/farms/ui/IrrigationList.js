@@ -1,4 +1,5 @@
 import { listFieldsToIrrigate } from '@zafral/domain/fields/fieldLists.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ function IrrigationRow({ field, onPress }) {
       icon="water"
       tone="info"
       title={field.name}
-      subtitle={[plot?.name, formatAge(field.summary.lastWaterStress.at, now)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([plot?.name, formatAge(field.summary.lastWaterStress.at, now)])}
       trailing={<Badge tone={PRIORITY_TONES[priority]} label={t(`priority.${priority}`)} />}
       onPress={() => onPress(field)}
     />

@@ -4,14 +4,13 @@ import { findGeometryDefect, MAX_VERTEX_COUNT } from '@zafral/domain/geometry/bo
 import { createRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import { dateSchema, withCode } from '@zafral/domain/records/schemaParts.js';
+import { DEFAULT_ROW_SPACING_M } from '@zafral/domain/records/types/land.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
 import { goBack, useToast } from '../../ui/index.js';
-
-const USUAL_ROW_SPACING_M = 1.5;
 
 function checkGeometry(geometry, context) {
   const defect = findGeometryDefect(geometry);
@@ -45,7 +44,7 @@ function getDefaultValues({ field, plot, neighbors }) {
     name: field?.name ?? '',
     plotId: plot.id,
     variety: field?.variety || null,
-    rowSpacingM: (field ?? sibling)?.rowSpacingM ?? USUAL_ROW_SPACING_M,
+    rowSpacingM: (field ?? sibling)?.rowSpacingM ?? DEFAULT_ROW_SPACING_M,
     plantingDate: field?.plantingDate ?? null,
     lastCutDate: field?.lastCutDate ?? null,
     ratoon: field?.ratoon ?? 0,

@@ -1,9 +1,6 @@
 import { rowSpacingSchema } from '@zafral/domain/records/types/land.js';
 import { ratoonSchema } from '@zafral/domain/fields/baseline.js';
-import { compareNames } from '@zafral/domain/text.js';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../../services/records/hooks.js';
 import { useVarietyOptions } from '../../fields/hooks/useVarietyOptions.js';
 import {
   FormDateInput,
@@ -13,6 +10,7 @@ import {
   FormSwitchRow,
   FormTextField,
 } from '../../forms/index.js';
+import { useNameOptions } from '../../records/hooks/useNameOptions.js';
 import { Card, Column, Section } from '../../ui/index.js';
 import { useRatoonProposal } from '../hooks/useRatoonProposal.js';
 
@@ -20,14 +18,7 @@ export function FieldDetails({ form, farm }) {
   const { t } = useTranslation('map');
   const varietyOptions = useVarietyOptions();
   const { proposedRatoon, handleDateChange, handleRatoonChange } = useRatoonProposal(form);
-  const plots = useRecords('plot', { farmId: farm.id });
-  const plotOptions = useMemo(
-    () =>
-      plots
-        .map(({ id, name }) => ({ value: id, label: name }))
-        .sort((first, second) => compareNames(first.label, second.label)),
-    [plots],
-  );
+  const plotOptions = useNameOptions('plot', { farmId: farm.id });
   const dateProps = { timeZone: farm.timeZone, onChange: handleDateChange };
 
   return (

@@ -1,5 +1,5 @@
 import { estimateFieldDistanceM, findCurrentField } from '@zafral/domain/positions/fieldProximity.js';
-import { compareNames } from '@zafral/domain/text.js';
+import { compareNames, joinDetails } from '@zafral/domain/text.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -44,7 +44,7 @@ export function useFieldOptions({ farmId, fieldIds, position }) {
         // A getter, so that only the rendered rows are formatted.
         get description() {
           const proximity = origin && (field === currentField ? t('picker.here') : formatDistance(distanceM));
-          return [proximity, plotLabel, formatHectares(field.areaHa)].filter(Boolean).join(' · ');
+          return joinDetails([proximity, plotLabel, formatHectares(field.areaHa)]);
         },
         searchText: `${field.name} ${plotLabel}`,
         icon: field === currentField ? 'crosshairs-gps' : 'vector-polygon',

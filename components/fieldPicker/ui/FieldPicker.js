@@ -1,4 +1,5 @@
-import { sumBy } from '@zafral/domain/numbers.js';
+import { sumAreaHa } from '@zafral/domain/fields/fieldLists.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePosition } from '../../../services/device/usePosition.js';
@@ -17,7 +18,7 @@ function useSelectionText(fieldIds) {
   const plot = useRecord('plot', fields[0]?.plotId);
   if (fields.length === 0) return '';
   const names = fields.length === 1 ? [fields[0].name, plot?.name] : [t('picker.fieldCount', { count: fields.length })];
-  return [...names, formatHectares(sumBy(fields, (field) => field.areaHa))].filter(Boolean).join(' · ');
+  return joinDetails([...names, formatHectares(sumAreaHa(fields))]);
 }
 
 /**

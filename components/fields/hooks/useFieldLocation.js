@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useDistinctFarm } from '../../farms/hooks/useDistinctFarm.js';
 
@@ -5,5 +6,5 @@ import { useDistinctFarm } from '../../farms/hooks/useDistinctFarm.js';
 export function useFieldLocation(field) {
   const plot = useRecord('plot', field.plotId);
   const farm = useDistinctFarm(field.farmId);
-  return [plot?.name, farm?.name].filter(Boolean).join(' · ');
+  return joinDetails([plot?.name, farm?.name]);
 }

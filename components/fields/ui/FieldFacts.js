@@ -1,4 +1,5 @@
 import { countDaysSinceInspection } from '@zafral/domain/inspections/fieldHealth.js';
+import { formatRatoon } from '@zafral/domain/vocabulary/ratoonLabels.js';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -8,12 +9,12 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 export function FieldFacts({ field, today }) {
   const { t } = useTranslation('fields');
-  const { formatDate, formatDayOffset, formatQuantity } = useFormat();
+  const { formatDate, formatDayOffset, formatQuantity, language } = useFormat();
   const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '45%';
   const inspectionAgeDays = countDaysSinceInspection(field, today);
   const facts = {
     variety: field.variety || t('facts.notRecorded'),
-    crop: field.ratoon === 0 ? t('plantCane') : t('ratoon', { number: field.ratoon }),
+    crop: formatRatoon(field.ratoon, language),
     plantingDate: formatDate(field.plantingDate),
     lastCutDate: formatDate(field.lastCutDate),
     rowSpacing: formatQuantity(field.rowSpacingM, 'm'),

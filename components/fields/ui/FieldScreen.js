@@ -1,4 +1,5 @@
 import { getFieldAgeDays, isFieldFallow } from '@zafral/domain/fields/cropCycle.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +58,7 @@ function FieldDetail({ field }) {
   return (
     <Screen
       title={field.name}
-      subtitle={[farm?.name, plot?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([farm?.name, plot?.name])}
       backHref={backHref}
       hero={<FieldSummary field={field} today={today} />}
       actions={<ActionMenu title={field.name} actions={menuActions} />}

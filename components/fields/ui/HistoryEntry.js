@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +38,7 @@ export function HistoryEntry({ entry: { typeName, record, date, isFirstOfDay }, 
               {badge ? <Badge {...badge} /> : null}
             </Row>
             <Text variant="caption" color="muted" numberOfLines={3}>
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </Text>
             <SyncBadge typeName={typeName} id={record.id} />
           </Column>

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
-import { useSyncStatus } from '../../../services/records/hooks.js';
+import { useIsDownloadRunning, useSyncStatus } from '../../../services/records/hooks.js';
 import { Card, EmptyState, Skeleton } from '../../ui/index.js';
 
 export function NoFarms() {
   const { t } = useTranslation('home');
   const canCreate = useCanWrite('farm', 'create');
-  const { isDownloading, isOnline, error } = useSyncStatus();
-  if (isDownloading && isOnline && !error) return <Skeleton count={2} />;
+  const { isDownloading } = useSyncStatus();
+  const isDownloadRunning = useIsDownloadRunning();
+  if (isDownloadRunning) return <Skeleton count={2} />;
   if (isDownloading)
     return (
       <EmptyState

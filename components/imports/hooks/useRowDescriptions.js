@@ -1,5 +1,5 @@
 // A description is `{title, subtitle, changes}`; a change is `{label, from, to}`.
-import { formatRatoon } from '@zafral/domain/imports/ratoonLabels.js';
+import { formatRatoon } from '@zafral/domain/vocabulary/ratoonLabels.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';

@@ -1,5 +1,6 @@
 import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { sumBy } from '@zafral/domain/numbers.js';
+import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';
@@ -17,7 +18,7 @@ export function DeliveryPreview({ flow }) {
   const describeRow = useDeliveryDescriber();
   const { farm, options, preview, changeOptions } = flow;
   const fronts = sortByName(useRecords('harvestFront', { farmId: farm.id }));
-  const netTonnes = sumBy(preview.rows, ({ record }) => record?.netKg ?? 0) / 1000;
+  const netTonnes = toTonnes(sumBy(preview.rows, ({ record }) => record?.netKg ?? 0));
 
   return (
     <PreviewStep flow={flow} rows={preview.rows} describeRow={describeRow}>

@@ -1,4 +1,4 @@
-import { compareValues } from '@zafral/domain/text.js';
+import { compareValues, joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -20,11 +20,11 @@ function ProductUseRow({ line: { input, task, appliedQty, plannedQty }, onPress 
   return (
     <ListRow
       {...TASK_TYPE_APPEARANCE[task.type]}
-      title={[field?.name, getTaskTitle(task, t)].filter(Boolean).join(' · ')}
+      title={joinDetails([field?.name, getTaskTitle(task, t)])}
       subtitle={`${formatDate(input.date)} · ${formatRate(input.ratePerHa)}`}
       onPress={onPress}
     >
-      <Text variant="label">{quantities.filter(Boolean).join(' · ')}</Text>
+      <Text variant="label">{joinDetails(quantities)}</Text>
     </ListRow>
   );
 }

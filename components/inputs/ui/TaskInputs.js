@@ -1,4 +1,5 @@
 import { getAppliedQuantity } from '@zafral/domain/tasks/inputRollUp.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, Text } from '../../ui/index.js';
 import { useProduct } from '../hooks/useProduct.js';
@@ -17,7 +18,7 @@ function InputRow({ input, task }) {
       icon="flask-outline"
       tone="neutral"
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={<Text variant="bodyStrong">{formatAmount(input.totalQty)}</Text>}
     />
   );

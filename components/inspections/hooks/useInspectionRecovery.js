@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
-import { useErrorMessage } from '../../../services/i18n/index.js';
 import { useDraftPhotos, usePhotoCache } from '../../../services/photos/hooks.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
-import { useToast } from '../../ui/index.js';
+import { useErrorToast } from '../../ui/index.js';
 import { getDraftHref, isDraftObsolete } from '../drafts.js';
 
 /** Once per opened store: reopens the form that Android killed behind the camera, and removes unused photo files. */
@@ -13,8 +12,7 @@ export function useInspectionRecovery() {
   const store = useRecordStore();
   const draftPhotos = useDraftPhotos();
   const photoCache = usePhotoCache();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   const [error, setError] = useState(null);
 
@@ -34,7 +32,7 @@ export function useInspectionRecovery() {
 
   useEffect(() => {
     if (!error) return;
-    showToast(getErrorMessage(error), { tone: 'danger' });
+    showErrorToast(error);
     setError(null);
-  }, [error, showToast, getErrorMessage]);
+  }, [error, showErrorToast]);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
+import { LockedScreen } from '../../records/ui/LockedScreen.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
-import { EmptyState, Screen } from '../../ui/index.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionForm } from './InspectionForm.js';
 
@@ -14,14 +14,12 @@ export function EditInspectionScreen({ inspectionId }) {
   if (!inspection || error) return <MissingRecordScreen typeName="inspection" isLoading={isLoading} error={error} />;
   if (!canEdit) {
     return (
-      <Screen title={t('form.editTitle')} backHref={backHref}>
-        <EmptyState
-          icon="lock-outline"
-          tone="neutral"
-          title={t('form.lockedTitle')}
-          message={t('form.lockedMessage')}
-        />
-      </Screen>
+      <LockedScreen
+        title={t('form.editTitle')}
+        backHref={backHref}
+        heading={t('form.lockedTitle')}
+        message={t('form.lockedMessage')}
+      />
     );
   }
   return <InspectionForm key={inspectionId} inspection={inspection} savedPhotos={photos} backHref={backHref} />;

@@ -1,5 +1,5 @@
 import { FINDING_LISTS, listRecordedNames } from '@zafral/domain/inspections/findingLists.js';
-import { normalizeSearchText } from '@zafral/domain/text.js';
+import { joinDetails, normalizeSearchText } from '@zafral/domain/text.js';
 import {
   getPickListLabel,
   PICK_LISTS,
@@ -25,9 +25,7 @@ export function FindingPickerSheet({ listProperty, recentInspections, usedNames,
     return {
       value,
       label: getPickListLabel(pickList, value, language),
-      description: [scientificName, recordedNames.includes(value) && t('findings.recordedBefore')]
-        .filter(Boolean)
-        .join(' · '),
+      description: joinDetails([scientificName, recordedNames.includes(value) && t('findings.recordedBefore')]),
       searchText: [...labels, scientificName].join(' '),
     };
   }

@@ -6,19 +6,15 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord, useSyncState } from '../../../services/records/hooks.js';
 import { useFormatDistance } from '../../fieldPicker/index.js';
 import { useDeleteRecord } from '../../forms/index.js';
+import { getMemberLabel } from '../../members/getMemberLabel.js';
 import { PhotoGrid } from '../../photos/ui/PhotoGrid.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { InspectionReportButton } from '../../reports/ui/InspectionReportButton.js';
+import { SYNC_STATE_APPEARANCE } from '../../sync/appearance.js';
 import { Badge, Banner, IconButton, ListGroup, ListRow, Row, Screen, Text, goBack } from '../../ui/index.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionFindings } from './InspectionFindings.js';
 import { SectionCard } from './SectionCard.js';
-
-const SYNC_BADGES = {
-  local: { tone: 'warning', icon: 'cloud-upload-outline' },
-  synced: { tone: 'success', icon: 'cloud-check-outline' },
-  failed: { tone: 'danger', icon: 'cloud-alert' },
-};
 
 function InspectionActions({ inspection }) {
   const { t } = useTranslation('inspections');
@@ -84,8 +80,8 @@ export function InspectionScreen({ inspectionId, photoId }) {
 
   const badges = (
     <Row wrap>
-      <Badge icon="account" label={author ? author.name || author.email : t('detail.formerMember')} />
-      <Badge label={t(`detail.syncState.${syncState}`)} {...SYNC_BADGES[syncState]} />
+      <Badge icon="account" label={author ? getMemberLabel(author) : t('detail.formerMember')} />
+      <Badge label={t(`detail.syncState.${syncState}`)} {...SYNC_STATE_APPEARANCE[syncState]} />
       {inspection.lat === null && <Badge icon="crosshairs-off" label={t('gps.none')} />}
     </Row>
   );

@@ -1,6 +1,6 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useStoredRecord } from '../../../services/records/hooks.js';
-import { joinDetails } from '../../resources/catalogs.js';
 import { getTaskTitle } from '../../tasks/index.js';
 
 /** The task of a log, which may be closed or absent, with its field and a `label` that names both. */

@@ -1,9 +1,9 @@
 import { addDaysToDate, countDaysBetween } from '@zafral/domain/dates.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecordQuery, useRecords, useRecordStore } from '../../../services/records/hooks.js';
-import { joinDetails } from '../../resources/catalogs.js';
 import { getTaskTitle, TASK_TYPE_APPEARANCE } from '../../tasks/index.js';
 
 const RECENT_DAY_COUNT = 14;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useStoredRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
+import { LockedScreen } from '../../records/ui/LockedScreen.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useOrganizationTimeZone } from '../../resources/hooks/useOrganizationTimeZone.js';
-import { EmptyState, Screen } from '../../ui/index.js';
 import { LogForm } from './LogForm.js';
 
 export function EditLogScreen({ machineLogId }) {
@@ -18,9 +18,12 @@ export function EditLogScreen({ machineLogId }) {
   const backHref = `/machines/${log.machineId}`;
   if (!canEdit) {
     return (
-      <Screen title={t('log.edit')} backHref={backHref}>
-        <EmptyState icon="lock-outline" tone="neutral" title={t('log.lockedTitle')} message={t('log.lockedMessage')} />
-      </Screen>
+      <LockedScreen
+        title={t('log.edit')}
+        backHref={backHref}
+        heading={t('log.lockedTitle')}
+        message={t('log.lockedMessage')}
+      />
     );
   }
   return (

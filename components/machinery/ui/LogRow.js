@@ -1,8 +1,8 @@
 import { getLogHours } from '@zafral/domain/machinery/machineUse.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { RecordRow } from '../../records/ui/RecordRow.js';
-import { joinDetails } from '../../resources/catalogs.js';
 import { Card, Text } from '../../ui/index.js';
 import { useLogTask } from '../hooks/useLogTask.js';
 

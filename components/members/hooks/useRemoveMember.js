@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { deleteMember } from '../../../services/api/memberApi.js';
 import { useHttpClient } from '../../../services/auth/hooks.js';
-import { useErrorMessage } from '../../../services/i18n/index.js';
 import { useSyncEngine } from '../../../services/records/hooks.js';
-import { useConfirm, useToast } from '../../ui/index.js';
+import { useConfirm, useErrorToast, useToast } from '../../ui/index.js';
 import { getMemberLabel } from '../getMemberLabel.js';
 
 /** Returns a function that asks for confirmation, and then removes a member or revokes their invitation. */
@@ -13,7 +12,7 @@ export function useRemoveMember() {
   const syncEngine = useSyncEngine();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   return async function confirmRemoval(member) {
     const getText = (key) => t(`${member.status}.${key}`, { name: getMemberLabel(member) });
@@ -23,7 +22,7 @@ export function useRemoveMember() {
       await deleteMember(httpClient, member.id);
       showToast(getText('done'));
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showErrorToast(error);
     }
     syncEngine.syncNow();
   };

@@ -1,25 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useErrorMessage } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
-import { Badge, Button, Column, Row, Text, useToast } from '../../ui/index.js';
+import { SYNC_STATE_APPEARANCE } from '../../sync/appearance.js';
+import { Badge, Button, Column, Row, Text, useErrorToast } from '../../ui/index.js';
 import { PhotoThumbnail } from './PhotoThumbnail.js';
 import { PhotoViewer } from './PhotoViewer.js';
 
 const UPLOAD_BADGES = {
-  pending: { tone: 'warning', icon: 'cloud-upload-outline' },
-  uploaded: { tone: 'success', icon: 'cloud-check-outline' },
-  failed: { tone: 'danger', icon: 'cloud-alert' },
+  pending: SYNC_STATE_APPEARANCE.local,
+  uploaded: SYNC_STATE_APPEARANCE.synced,
+  failed: SYNC_STATE_APPEARANCE.failed,
 };
 
 function RetryButton({ photoId }) {
   const { t } = useTranslation('inspections');
   const store = useRecordStore();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const retryUpload = () =>
-    store.retryRecord('photo', photoId).catch((error) => showToast(getErrorMessage(error), { tone: 'danger' }));
+  const showErrorToast = useErrorToast();
+  const retryUpload = () => store.retryRecord('photo', photoId).catch(showErrorToast);
   return <Button compact variant="secondary" icon="refresh" label={t('photos.retry')} onPress={retryUpload} />;
 }
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -18,7 +19,7 @@ export function FieldRow({ field }) {
     <Card padded={false}>
       <ListRow
         title={field.name}
-        subtitle={[formatHectares(field.areaHa), field.variety].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([formatHectares(field.areaHa), field.variety])}
         leading={<FieldSketch field={field} size={56} />}
         action={
           menuActions.length > 0 && (

@@ -1,5 +1,5 @@
 import { sortByName } from '@zafral/domain/fields/fieldLists.js';
-import { normalizeSearchText } from '@zafral/domain/text.js';
+import { joinDetails, normalizeSearchText } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +67,7 @@ function PlotDetail({ plot }) {
   return (
     <Screen
       title={plot.name}
-      subtitle={[farm?.name, plot.code].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([farm?.name, plot.code])}
       backHref={`/farms/${plot.farmId}/plots`}
       hero={!hasFields || <LandStats fields={fields} />}
       actions={<PlotMenu plot={plot} hasFields={hasFields} />}

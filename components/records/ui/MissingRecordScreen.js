@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncStatus } from '../../../services/records/hooks.js';
+import { useIsDownloadRunning } from '../../../services/records/hooks.js';
 import { ErrorState, LoadingScreen, NotFoundScreen, Screen } from '../../ui/index.js';
 
 /**
@@ -8,7 +8,7 @@ import { ErrorState, LoadingScreen, NotFoundScreen, Screen } from '../../ui/inde
  */
 export function MissingRecordScreen({ typeName, isLoading = false, error }) {
   const { t } = useTranslation('vocabulary');
-  const { isDownloading, isOnline, error: syncError } = useSyncStatus();
+  const isDownloadRunning = useIsDownloadRunning();
   const title = t(`recordType.${typeName}`);
   if (error) {
     return (
@@ -17,6 +17,6 @@ export function MissingRecordScreen({ typeName, isLoading = false, error }) {
       </Screen>
     );
   }
-  const canArrive = isLoading || (isDownloading && isOnline && !syncError);
+  const canArrive = isLoading || isDownloadRunning;
   return canArrive ? <LoadingScreen title={title} /> : <NotFoundScreen title={title} />;
 }

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../../ui/index.js';
+import { LockedScreen } from './LockedScreen.js';
 
 /** What another role sees at the address of a form that only owners may submit. */
 export function OwnerOnlyScreen({ title }) {
   const { t } = useTranslation('map');
-  return (
-    <Screen title={title} backHref="/">
-      <EmptyState icon="lock-outline" tone="neutral" title={t('ownerOnly.title')} message={t('ownerOnly.message')} />
-    </Screen>
-  );
+  return <LockedScreen title={title} backHref="/" heading={t('ownerOnly.title')} message={t('ownerOnly.message')} />;
 }

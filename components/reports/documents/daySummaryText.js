@@ -1,10 +1,9 @@
 import { sumBy } from '@zafral/domain/numbers.js';
-import { compareNames } from '@zafral/domain/text.js';
+import { compareNames, joinDetails } from '@zafral/domain/text.js';
 import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
 import { getTaskTitle } from '../../tasks/index.js';
 import { getFieldTitle } from './getFieldTitle.js';
-import { joinDetails } from './layout.js';
 
 // Keeps the text short enough for a chat message. A heading's total still covers every line.
 export const MAX_SECTION_LINE_COUNT = 25;

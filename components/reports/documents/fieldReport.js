@@ -1,12 +1,12 @@
 import { buildFileStem } from '@zafral/domain/exports/catalog.js';
 import { getFieldStage, getFieldStatus } from '@zafral/domain/fields/cropCycle.js';
-import { formatRatoon } from '@zafral/domain/imports/ratoonLabels.js';
 import { QUANTITY_DECIMAL_COUNT } from '@zafral/domain/tasks/inputQuantity.js';
-import { compareNames, compareValues } from '@zafral/domain/text.js';
+import { compareNames, compareValues, joinDetails } from '@zafral/domain/text.js';
+import { formatRatoon } from '@zafral/domain/vocabulary/ratoonLabels.js';
 import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
 import { getTaskTitle } from '../../tasks/index.js';
-import { joinDetails, renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';
+import { renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';
 import { markup } from './markup.js';
 import { renderMap } from './renderMap.js';
 

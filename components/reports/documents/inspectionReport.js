@@ -3,12 +3,13 @@ import { buildFileStem } from '@zafral/domain/exports/catalog.js';
 import { formatCoordinates } from '@zafral/domain/input/parseCoordinatesInput.js';
 import { FINDING_LISTS, hasFindings } from '@zafral/domain/inspections/findingLists.js';
 import { getIncidencePct, getNymphsPerStem, isPestHigh } from '@zafral/domain/inspections/findings.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
 import { splitIntoBatches } from '../../../db/collections.js';
 import { PRIORITY_TONES, SEVERITY_TONES } from '../../inspections/appearance.js';
 import { describeCandelilla, describeWaterStress } from '../../inspections/readings.js';
 import { getMemberLabel } from '../../members/getMemberLabel.js';
-import { joinDetails, renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';
+import { renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';
 import { markup } from './markup.js';
 import { renderMap } from './renderMap.js';
 

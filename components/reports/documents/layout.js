@@ -1,9 +1,8 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { LOGO } from '../../../styles/logo.js';
 import { REPORT_CSS } from '../../../styles/reportStyles.js';
 import { getFieldTitle } from './getFieldTitle.js';
 import { markup, trustMarkup } from './markup.js';
-
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
 export const renderBadge = (badge) => badge && markup`<span class="badge tone-${badge.tone}">${badge.label}</span>`;
 

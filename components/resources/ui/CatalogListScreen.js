@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
-import { useSyncStatus } from '../../../services/records/hooks.js';
+import { useIsDownloadRunning, useSyncStatus } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { EmptyState, Screen, SearchField, SegmentedControl, Skeleton } from '../../ui/index.js';
@@ -10,12 +10,13 @@ import { useCatalogList } from '../hooks/useCatalogList.js';
 
 function EmptyCatalog({ typeName, query, addAction }) {
   const { t } = useTranslation('resources');
-  const { isDownloading, isOnline, error } = useSyncStatus();
+  const { isDownloading } = useSyncStatus();
+  const isDownloadRunning = useIsDownloadRunning();
   if (query) {
     const title = t('catalog.noMatchesTitle', { query });
     return <EmptyState icon="magnify" tone="neutral" title={title} message={t('catalog.noMatchesMessage')} />;
   }
-  if (isDownloading && isOnline && !error) return <Skeleton />;
+  if (isDownloadRunning) return <Skeleton />;
   if (isDownloading) {
     const title = t('catalog.notDownloadedTitle');
     return <EmptyState icon="cloud-off-outline" tone="neutral" title={title} message={t('catalog.notDownloaded')} />;

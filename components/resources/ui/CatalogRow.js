@@ -1,8 +1,9 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { Card, ListRow } from '../../ui/index.js';
-import { CATALOG_APPEARANCE, getCatalogHref, joinDetails } from '../catalogs.js';
+import { CATALOG_APPEARANCE, getCatalogHref } from '../catalogs.js';
 import { CatalogMenu } from './CatalogMenu.js';
 
 /** A catalogue entry that opens its page, with the owner's menu beside it. `rowProps` override the ListRow's. */

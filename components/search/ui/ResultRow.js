@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -6,7 +7,7 @@ import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useFieldLocation } from '../../fields/hooks/useFieldLocation.js';
 import { FieldSketch } from '../../fields/ui/FieldSketch.js';
-import { CATALOG_APPEARANCE, getCatalogHref, joinDetails } from '../../resources/catalogs.js';
+import { CATALOG_APPEARANCE, getCatalogHref } from '../../resources/catalogs.js';
 import { TaskRow } from '../../tasks/index.js';
 import { Card, ListRow, Text } from '../../ui/index.js';
 

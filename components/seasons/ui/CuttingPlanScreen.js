@@ -1,14 +1,13 @@
 import { buildDateSeries } from '@zafral/domain/dateSeries.js';
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { sumBy } from '@zafral/domain/numbers.js';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { useRecord, useRecords } from '../../../services/records/hooks.js';
+import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { EmptyList } from '../../harvest/ui/EmptyList.js';
+import { useNameOptions } from '../../records/hooks/useNameOptions.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { BarChart, Button, ChartCard, Row, Screen, Section, SelectFilter } from '../../ui/index.js';
@@ -42,8 +41,7 @@ function MonthChart({ months }) {
 function PlanFilters({ farmId, months, month, plotId }) {
   const { t } = useTranslation('harvest');
   const { formatMonth, formatTonnes } = useFormat();
-  const plots = useRecords('plot', { farmId });
-  const plotOptions = useMemo(() => sortByName(plots).map(({ id, name }) => ({ value: id, label: name })), [plots]);
+  const plotOptions = useNameOptions('plot', { farmId });
   const monthOptions = months.map(({ month: value, tonnes, fieldCount }) => ({
     value,
     label: formatMonth(value),

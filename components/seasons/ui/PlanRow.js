@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -24,10 +25,10 @@ export const PlanRow = memo(function PlanRow({ entry, today, isSelected, onToggl
         <Column flex gap="sm">
           <Row align="flex-start">
             <Column flex gap={2}>
-              <Text variant="bodyStrong">{[field.name, plot?.name].filter(Boolean).join(' · ')}</Text>
+              <Text variant="bodyStrong">{joinDetails([field.name, plot?.name])}</Text>
               <Text variant="label">{details.join(' · ')}</Text>
               <Text variant="caption" color="muted">
-                {[field.variety, formatHectares(field.areaHa)].filter(Boolean).join(' · ')}
+                {joinDetails([field.variety, formatHectares(field.areaHa)])}
               </Text>
             </Column>
             <RowFigure value={formatTonnes(expectedTonnes, { maxDecimals: 0 })} caption={t(`plan.basis.${basis}`)} />

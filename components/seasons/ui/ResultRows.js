@@ -1,4 +1,5 @@
 import { REPLANT_SHORTFALL_PCT } from '@zafral/domain/harvest/replanting.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +32,7 @@ function ResultRow({ title, detailLines, result, highestTPerHa, tone = 'success'
         <Column flex gap={2}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="muted">
-            {detailLines.map((details) => details.filter(Boolean).join(' · ')).join('\n')}
+            {detailLines.map(joinDetails).join('\n')}
           </Text>
         </Column>
         <RowFigure value={formatYield(tPerHa)} caption={formatTonnes(tonnes, { maxDecimals: 0 })} />
@@ -41,7 +42,7 @@ function ResultRow({ title, detailLines, result, highestTPerHa, tone = 'success'
       </View>
       {figures.some(Boolean) && (
         <Text variant="caption" color="muted">
-          {figures.filter(Boolean).join(' · ')}
+          {joinDetails(figures)}
         </Text>
       )}
       {badges.length > 0 && (
@@ -78,7 +79,7 @@ export function CutRow({ row: { result, field, reasons, group, heading }, highes
         />
       )}
       <ResultRow
-        title={[field.name, plot?.name].filter(Boolean).join(' · ')}
+        title={joinDetails([field.name, plot?.name])}
         detailLines={[
           [result.variety, result.ratoon !== null && formatRatoon(result.ratoon), formatHectares(result.areaHa)],
           [formatDate(result.startDate), result.ageDays && formatAgeMonths(result.ageDays)],

@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -45,7 +46,7 @@ function SeasonSummary({ total }) {
         ]}
       />
       <Text variant="caption" color="onHeroMuted">
-        {notes.filter(Boolean).join(' · ')}
+        {joinDetails(notes)}
       </Text>
     </>
   );

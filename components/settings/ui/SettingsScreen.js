@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
@@ -21,7 +22,7 @@ function MemberSummary() {
           {getMemberLabel(member)}
         </Text>
         <Text variant="caption" color="onHeroMuted">
-          {[t(`role.${member.role}`), member.name && member.email].filter(Boolean).join(' · ')}
+          {joinDetails([t(`role.${member.role}`), member.name && member.email])}
         </Text>
       </Column>
     </Row>

@@ -1,4 +1,5 @@
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -20,7 +21,7 @@ export function useDescribeRecord() {
       const contextParts = [parent && getRecordName(parent, t), date && formatDateValue(date, format, field?.timeZone)];
       return {
         name: getRecordName(record, t),
-        context: contextParts.filter(Boolean).join(' · '),
+        context: joinDetails(contextParts),
         timeZone: field?.timeZone,
       };
     },
@@ -33,7 +34,7 @@ export function useRecordDescription(typeName, id, values) {
   const { t } = useTranslation('sync');
   const { record } = useStoredRecord(typeName, id);
   const { name, context, timeZone } = useDescribeRecord()(typeName, { ...record, ...values });
-  const title = [t(`vocabulary:recordType.${typeName}`), name].filter(Boolean).join(' · ');
+  const title = joinDetails([t(`vocabulary:recordType.${typeName}`), name]);
   return { record, title, context, timeZone };
 }
 

@@ -2,16 +2,16 @@ import { deleteRecord } from '@zafral/domain/mutations/changes.js';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord, useRecordStore } from '../../../services/records/hooks.js';
+import { useAsyncAction } from '../../ui/index.js';
 import { getRecordName } from '../formatValues.js';
 import { useRecordDescription } from '../hooks/useRecordDescription.js';
-import { useSyncAction } from '../hooks/useSyncAction.js';
 import { ReviewCard } from './ReviewCard.js';
 import { VersionTable } from './VersionTable.js';
 
 export function ConflictCard({ conflict }) {
   const { t } = useTranslation('sync');
   const store = useRecordStore();
-  const { runAction, isRunning } = useSyncAction();
+  const { runAction, isRunning } = useAsyncAction();
   const { recordType, recordId, losingRecord } = conflict;
   const description = useRecordDescription(recordType, recordId);
   const { record, timeZone } = description;

@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../ui/index.js';
 import { useEntryDescription } from '../hooks/useRecordDescription.js';
@@ -14,7 +15,7 @@ export function PendingRow({ entry }) {
         icon={entry.fileKey ? 'image-outline' : OPERATION_ICONS[operation]}
         tone="info"
         title={title}
-        subtitle={[!entry.fileKey && t(`operation.${operation}`), context].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([!entry.fileKey && t(`operation.${operation}`), context])}
       />
     </Card>
   );

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { findMissingReference, isDelete } from '../../../db/queue/entries.js';
 import { useErrorMessage } from '../../../services/i18n/index.js';
 import { useRecordStore, useStoredRecord } from '../../../services/records/hooks.js';
-import { Text } from '../../ui/index.js';
+import { Text, useAsyncAction } from '../../ui/index.js';
 import { getEditRoute } from '../editRoutes.js';
 import { useEntryDescription } from '../hooks/useRecordDescription.js';
-import { useSyncAction } from '../hooks/useSyncAction.js';
 import { MoveSheet } from './MoveSheet.js';
 import { ReviewCard } from './ReviewCard.js';
 import { VersionTable } from './VersionTable.js';
@@ -30,7 +29,7 @@ function useRejectionReason(entry) {
 export function RejectedCard({ entry, dependantCount }) {
   const { t } = useTranslation('sync');
   const store = useRecordStore();
-  const { runAction, isRunning } = useSyncAction();
+  const { runAction, isRunning } = useAsyncAction();
   const [isMoving, setIsMoving] = useState(false);
   const description = useEntryDescription(entry);
   const reason = useRejectionReason(entry);

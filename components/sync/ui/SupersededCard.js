@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecordStore, useStoredRecord } from '../../../services/records/hooks.js';
+import { useAsyncAction } from '../../ui/index.js';
 import { useEntryDescription } from '../hooks/useRecordDescription.js';
-import { useSyncAction } from '../hooks/useSyncAction.js';
 import { MoveSheet } from './MoveSheet.js';
 import { ReviewCard } from './ReviewCard.js';
 import { VersionTable } from './VersionTable.js';
@@ -21,7 +21,7 @@ function useMissingParent(typeName, values) {
 export function SupersededCard({ entry }) {
   const { t } = useTranslation('sync');
   const store = useRecordStore();
-  const { runAction, isRunning } = useSyncAction();
+  const { runAction, isRunning } = useAsyncAction();
   const [isMoving, setIsMoving] = useState(false);
   const { recordType, record: values } = entry.mutation;
   const description = useEntryDescription(entry);

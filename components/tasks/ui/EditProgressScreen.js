@@ -3,8 +3,9 @@ import { useCanWrite } from '../../../services/auth/hooks.js';
 import { useRecord, useStoredRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { FormScreen } from '../../forms/index.js';
+import { LockedScreen } from '../../records/ui/LockedScreen.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
-import { EmptyState, IconButton, Screen } from '../../ui/index.js';
+import { IconButton } from '../../ui/index.js';
 import { getTaskTitle } from '../appearance.js';
 import { useEditProgressForm } from '../hooks/useProgressForms.js';
 import { ProgressInputs } from './ProgressInputs.js';
@@ -35,13 +36,11 @@ export function EditProgressScreen({ progressEntryId }) {
   if (!field) return <MissingRecordScreen typeName="progressEntry" {...(entry ? taskState : entryState)} />;
   if (canEdit) return <EditProgressForm key={entry.id} entry={entry} task={task} field={field} />;
   return (
-    <Screen title={t('progress.edit')} backHref={`/tasks/${task.id}`}>
-      <EmptyState
-        icon="lock-outline"
-        tone="neutral"
-        title={t('progress.lockedTitle')}
-        message={t('progress.lockedMessage')}
-      />
-    </Screen>
+    <LockedScreen
+      title={t('progress.edit')}
+      backHref={`/tasks/${task.id}`}
+      heading={t('progress.lockedTitle')}
+      message={t('progress.lockedMessage')}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { countDaysBetween, getLocalDate } from '@zafral/domain/dates.js';
 import { isTaskOpen, isTaskOverdue } from '@zafral/domain/tasks/taskStatus.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -32,7 +33,7 @@ export function TaskFacts({ task, field, today }) {
           icon="calendar-blank-outline"
           tone={isTaskOverdue(task, today) ? 'danger' : 'neutral'}
           title={formatDate(task.dueDate)}
-          subtitle={[t('form.dueDate'), dueOffset].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([t('form.dueDate'), dueOffset])}
         />
         {task.completedAt && (
           <ListRow

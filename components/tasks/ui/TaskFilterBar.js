@@ -1,19 +1,12 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { STATUS_FILTERS } from '@zafral/domain/tasks/taskList.js';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { PeriodFilter } from '../../periods/ui/PeriodFilter.js';
+import { useNameOptions } from '../../records/hooks/useNameOptions.js';
 import { Row, SelectFilter } from '../../ui/index.js';
 import { useTaskTypeOptions } from '../hooks/useTaskTypeOptions.js';
 import { TASK_PERIODS } from '../taskFilters.js';
-
-function useNameOptions(typeName, where) {
-  const records = useRecords(typeName, where);
-  return useMemo(() => sortByName(records).map(({ id, name }) => ({ value: id, label: name })), [records]);
-}
 
 export function TaskFilterBar({ farmId, filters, today, onChange }) {
   const { t } = useTranslation('tasks');

@@ -1,4 +1,5 @@
-import { compareValues } from '@zafral/domain/text.js';
+import { getLogHours } from '@zafral/domain/machinery/machineUse.js';
+import { compareValues, joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -34,14 +35,14 @@ function ProgressRow({ record }) {
 function MachineLogRow({ record }) {
   const { formatHectares, formatQuantity } = useFormat();
   const machine = useRecord('machine', record.machineId);
-  const { startHours, endHours, fuelL, haWorked } = record;
+  const { fuelL, haWorked } = record;
   return (
     <RecordRow
       typeName="machineLog"
       record={record}
       icon="timer-outline"
       tone="neutral"
-      title={[formatQuantity(endHours - startHours, 'h'), machine?.name].filter(Boolean).join(' · ')}
+      title={joinDetails([formatQuantity(getLogHours(record), 'h'), machine?.name])}
       details={[haWorked !== null && formatHectares(haWorked), fuelL !== null && formatQuantity(fuelL, 'L')]}
     />
   );

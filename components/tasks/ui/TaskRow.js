@@ -1,4 +1,5 @@
 import { getDoneFraction } from '@zafral/domain/tasks/taskStatus.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,7 +27,7 @@ export function TaskRow({ task, showsField = true, showsCrew = true, children, .
     <ListRow
       {...TASK_TYPE_APPEARANCE[task.type]}
       title={getTaskTitle(task, t)}
-      subtitle={[showsField && field?.name, showsField && plot?.name, areaText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([showsField && field?.name, showsField && plot?.name, areaText])}
       onPress={() => router.push(`/tasks/${task.id}`)}
       {...rowProps}
     >

@@ -1,4 +1,5 @@
 import { getDoneFraction, getRemainingHa, isAreaComplete, isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
+import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
@@ -63,7 +64,7 @@ function TaskDetail({ saved, field }) {
   return (
     <Screen
       title={title}
-      subtitle={[field.name, plot?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([field.name, plot?.name])}
       backHref={backHref}
       hero={<TaskSummary task={task} today={today} />}
       actions={

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
+import { useIsDownloadRunning, useRecords } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { sizes, spacing } from '../../../styles/tokens.js';
 import { useFarm } from '../../farms/hooks/useFarm.js';
@@ -27,8 +27,8 @@ import { TaskGroupHeading, TaskListRow } from './TaskListRow.js';
 
 function EmptyList({ farmId, hasFields, isFiltered }) {
   const { t } = useTranslation('tasks');
-  const { isDownloading, isOnline, error } = useSyncStatus();
-  if (isDownloading && isOnline && !error) return <Skeleton />;
+  const isDownloadRunning = useIsDownloadRunning();
+  if (isDownloadRunning) return <Skeleton />;
   const fieldsAction = { label: t('list.noFields.action'), onPress: () => router.navigate(`/farms/${farmId}/plots`) };
   const textKey = hasFields ? `list.${isFiltered ? 'noMatches' : 'empty'}` : 'list.noFields';
   return (

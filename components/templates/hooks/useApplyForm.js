@@ -17,13 +17,13 @@ const applySchema = z.discriminatedUnion('scope', [
 ]);
 
 /** `fields` are those in the chosen scope; `replacedCount` of them follow another template now. */
-export function useApplyForm({ template, farms, onSaved }) {
+export function useApplyForm({ template, defaultFarmId, onSaved }) {
   const { t } = useTranslation('calendar');
   const store = useRecordStore();
   const showToast = useToast();
   const form = useDraftForm({
     schema: applySchema,
-    defaultValues: { scope: 'farm', farmId: farms.length === 1 ? farms[0].id : null, plotId: null, fieldIds: [] },
+    defaultValues: { scope: 'farm', farmId: defaultFarmId, plotId: null, fieldIds: [] },
     onSubmit: () => store.save(buildTemplateAssignment(template.id, fields, plans)),
     onSaved() {
       showToast(t('apply.done', { count: fields.length }));

@@ -2,7 +2,7 @@ import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
-import { useRecords, useSyncStatus } from '../../../services/records/hooks.js';
+import { useIsDownloadRunning, useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { OwnerOnlyScreen } from '../../records/ui/OwnerOnlyScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
@@ -27,7 +27,7 @@ function TemplateRow({ template }) {
 export function TemplatesScreen() {
   const { t } = useTranslation('calendar');
   const templates = useRecords('planTemplate');
-  const { isDownloading, isOnline, error } = useSyncStatus();
+  const isDownloadRunning = useIsDownloadRunning();
   if (!useCanWrite('planTemplate', 'create')) return <OwnerOnlyScreen title={t('templates.title')} />;
 
   const hasTemplates = templates.length > 0;
@@ -57,7 +57,7 @@ export function TemplatesScreen() {
         data: sortByName(templates),
         gap: spacing.sm,
         renderItem: ({ item }) => <TemplateRow template={item} />,
-        empty: isDownloading && isOnline && !error ? <Skeleton /> : emptyState,
+        empty: isDownloadRunning ? <Skeleton /> : emptyState,
         footer: hasTemplates && <Button variant="ghost" {...exampleAction} />,
       }}
     >

@@ -1,3 +1,4 @@
+import { joinDetails } from '@zafral/domain/text.js';
 import { getApplicationRisk, isForecastFresh, isForecastRelevant } from '@zafral/domain/weather/forecast.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ function RiskNote({ farm, date, isDetailed }) {
 
   const { icon, rain, wind } = formatDay(day);
   const age = !isForecastFresh(forecast, now) && t('updated', { age: formatAge(forecast.fetchedAt, now) });
-  const readings = [t('note.readings', { rain, wind }), age].filter(Boolean).join(' · ');
+  const readings = joinDetails([t('note.readings', { rain, wind }), age]);
   if (!isDetailed) return <Badge tone="warning" icon={icon} label={readings} style={{ marginTop: spacing.xs }} />;
   return (
     <Banner

@@ -20,6 +20,7 @@ import {
   timeZoneSchema,
 } from '../schemaParts.js';
 
+export const DEFAULT_ROW_SPACING_M = 1.5;
 export const rowSpacingSchema = z.number().min(0.8).max(2.5);
 
 export const farm = defineRecordType({

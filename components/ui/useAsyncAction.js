@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { useErrorMessage } from '../../../services/i18n/index.js';
-import { useConfirm, useToast } from '../../ui/index.js';
+import { useConfirm } from './ConfirmProvider.js';
+import { useToast } from './ToastProvider.js';
+import { useErrorToast } from './useErrorToast.js';
 
 /** Returns `runAction(action, {confirmation, successMessage})`, which reports the outcome in a toast. */
-export function useSyncAction() {
+export function useAsyncAction() {
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
 
   async function runAction(action, { confirmation, successMessage } = {}) {
@@ -16,7 +17,7 @@ export function useSyncAction() {
       await action();
       if (successMessage) showToast(successMessage);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'danger' });
+      showErrorToast(error);
     } finally {
       setIsRunning(false);
     }
