@@ -10,15 +10,18 @@ import { addPhoto } from './photos.js';
 const MAX_CLOCK_SKEW_MS = 5 * millisecondsInDay;
 const EXPECTED_ERROR_CODES = ['service_unavailable', 'media_unavailable', 'unexpected_response'];
 const WEIGHTED_ACTIONS = [
-  [USER_ACTIONS.create, 10],
-  [USER_ACTIONS.update, 14],
-  [USER_ACTIONS.delete, 3],
-  [USER_ACTIONS.review, 3],
+  [USER_ACTIONS.create, 20],
+  [USER_ACTIONS.update, 32],
+  [USER_ACTIONS.delete, 5],
+  [USER_ACTIONS.review, 8],
   [addPhoto, 1],
 ].flatMap(([action, weight]) => Array(weight).fill(action));
 
 /** A member who edits random records on a device, and syncs it, while `schedule` injects faults. */
-export async function createSimulatedUser(session, { network, schedule, picker, random, protectedIds }) {
+export async function createSimulatedUser(
+  session,
+  { network, schedule, picker, random, protectedIds, maxActionCount },
+) {
   const pickSkewMs = () => random.pickItem([-1, 1]) * random.nextInteger(millisecondsInDay, MAX_CLOCK_SKEW_MS);
   let clockSkewMs = pickSkewMs();
   const device = await createTestDevice({ clock: { now: () => Date.now() + clockSkewMs } }, session);
@@ -52,11 +55,14 @@ export async function createSimulatedUser(session, { network, schedule, picker, 
     return schedule.runWithFault(injectors, () => action({ hasStorageFault: false }));
   }
 
-  async function runActions(actionCount) {
+  /** A restart waits for the sync in flight, so it cannot be injected from inside that sync's interceptor. */
+  async function runActions(actionCount, { isSyncing }) {
     for (let index = 0; index < actionCount; index += 1) {
       const runAction = () => random.pickItem(WEIGHTED_ACTIONS)(device, actionContext);
       try {
-        const record = await ledger.trackAction(() => runWithStorageFaults('a save', 0, runAction));
+        const record = await ledger.trackAction(() =>
+          isSyncing ? runAction() : runWithStorageFaults('a save', 0, runAction),
+        );
         const { entry } = ledger.getSaves().get(record?.version) ?? {};
         if (entry && isCreate(entry)) picker.addRecordId(entry.mutation.recordType, record.id);
       } catch (error) {
@@ -79,7 +85,9 @@ export async function createSimulatedUser(session, { network, schedule, picker, 
 
   /** The user keeps editing while a request is in flight. */
   const sendWhileEditing = (send, request) =>
-    sendWithFaults(send, request).finally(() => runActions(random.nextBoolean(0.3) ? random.nextInteger(1, 3) : 0));
+    sendWithFaults(send, request).finally(() =>
+      runActions(random.nextBoolean(0.3) ? random.nextInteger(1, 3) : 0, { isSyncing: true }),
+    );
 
   function moveClock(countFault) {
     clockSkewMs = -Math.sign(clockSkewMs) * Math.abs(pickSkewMs());
@@ -89,9 +97,10 @@ export async function createSimulatedUser(session, { network, schedule, picker, 
   return Object.assign(device, {
     ledger,
 
-    /** Edits offline, now and then for long, and then tries to sync once. */
+    /** Edits offline, and then tries to sync once. */
     async runSession() {
-      await runActions(random.nextInteger(1, random.nextBoolean(0.05) ? 300 : 40));
+      schedule.countSession();
+      await runActions(random.nextInteger(1, maxActionCount), { isSyncing: false });
       await schedule.runWithFault({ 'device clock moved by days': moveClock }, () => undefined);
       await runWithStorageFaults('a sync', 2, ({ hasStorageFault }) =>
         syncThrough(hasStorageFault ? sendWithFaults : sendWhileEditing),

@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { waitForStopSignal } from '../../server/runCommand.js';
 import { runFaultInjection } from './runFaultInjection.js';
 
-const PROGRESS_INTERVAL = 10_000;
+const PROGRESS_INTERVAL = 5000;
 const OUTCOME_LABELS = {
   applied: 'applied',
   superseded: 'shown as superseded',
@@ -12,11 +13,16 @@ const OUTCOME_LABELS = {
   redundant: 'already true on the server',
 };
 
-const { values } = parseArgs({ options: { mutations: { type: 'string' }, seed: { type: 'string' } } });
-const countSchema = z.coerce.number().int().nonnegative();
-const { mutations, seed } = z
-  .object({ mutations: countSchema.default(100_000), seed: countSchema.default(randomInt(2 ** 31)) })
-  .parse(values);
+const countSchema = z.coerce.number().int().positive();
+const optionShape = {
+  mutations: countSchema.default(100_000),
+  actions: countSchema.default(200),
+  seed: countSchema.default(randomInt(1, 2 ** 31)),
+};
+const { values } = parseArgs({
+  options: Object.fromEntries(Object.keys(optionShape).map((name) => [name, { type: 'string' }])),
+});
+const { mutations, actions, seed } = z.object(optionShape).parse(values);
 
 const formatCount = (count) => count.toLocaleString('en-US').padStart(9);
 
@@ -32,8 +38,17 @@ function printProgress(mutationCount) {
   console.log(`${formatCount(mutationCount)}  mutations after ${Math.round(process.uptime())} s`);
 }
 
-console.log(`Fault injection with --mutations ${mutations} --seed ${seed}`);
-const figures = await runFaultInjection({ mutationCount: mutations, seed, onProgress: printProgress });
+console.log(`Fault injection with --mutations ${mutations} --actions ${actions} --seed ${seed}`);
+// An interrupted run still stops its servers and drops its database.
+const abortController = new AbortController();
+waitForStopSignal().then((name) => abortController.abort(new Error(`Interrupted by ${name}`)));
+const figures = await runFaultInjection({
+  mutationCount: mutations,
+  maxActionCount: actions,
+  seed,
+  signal: abortController.signal,
+  onProgress: printProgress,
+});
 
 printCounts('Mutations', [
   ['confirmed to a user', figures.mutationCount],

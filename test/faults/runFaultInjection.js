@@ -81,17 +81,19 @@ async function settleDevices(cluster, devices) {
   });
 }
 
-async function runOnCluster(cluster, { mutationCount, seed, onProgress }) {
+async function runOnCluster(cluster, { mutationCount, maxActionCount, seed, signal, onProgress }) {
+  signal?.addEventListener('abort', () => cluster.defects.push(signal.reason));
   await recordMutationOrder(cluster.pool);
   const sessions = await seedOrganization(cluster);
   const initialRecords = await readServerRecords(cluster, sessions[0].member.orgId);
 
   const random = createRandom(seed);
   const getMutationCount = () => sumBy(devices, ({ ledger }) => ledger.getConfirmedCount());
-  const schedule = createFaultSchedule({ getMutationCount, random });
+  const schedule = createFaultSchedule(random);
   const context = {
     random,
     schedule,
+    maxActionCount,
     network: createFaultyNetwork({ cluster, schedule, random }),
     picker: createRecordPicker(initialRecords),
     protectedIds: sessions.map(({ member }) => member.id),
@@ -130,7 +132,8 @@ async function runOnCluster(cluster, { mutationCount, seed, onProgress }) {
 
 /**
  * Runs 20 devices against two servers under faults until at least `mutationCount` mutations are confirmed to their
- * users, then asserts that nothing is lost, duplicated or inconsistent. Resolves to the figures of the run.
+ * users, then asserts that nothing is lost, duplicated or inconsistent. A user takes up to `maxActionCount` actions
+ * between two syncs. Resolves to the figures of the run.
  */
 export async function runFaultInjection(options) {
   const cluster = await startCluster();
