@@ -1,11 +1,18 @@
 import { startTemporaryServer } from '../startTemporaryServer.js';
 import { createMemoryAccountRepository } from './accountRepository.js';
+import { createMemoryForecastRepository } from './forecastRepository.js';
+import { createMemoryPushRepository } from './pushRepository.js';
 import { createMemoryRecordRepository } from './recordRepository.js';
 
 /** The in-memory counterpart of `createRepositories`. Transactions run one at a time, and are not rolled back. */
 export function createMemoryRepositories() {
   const records = createMemoryRecordRepository();
-  const repositories = { records, accounts: createMemoryAccountRepository(records) };
+  const repositories = {
+    records,
+    accounts: createMemoryAccountRepository(records),
+    pushes: createMemoryPushRepository(),
+    forecasts: createMemoryForecastRepository(),
+  };
   let lastTransaction = Promise.resolve();
 
   return {

@@ -3,13 +3,35 @@ import { z } from 'zod';
 import { createRuleError } from '../errors.js';
 import { computeAreaHa } from '../geometry/area.js';
 import { findGeometryDefect, MAX_VERTEX_COUNT, normalizeRing } from '../geometry/boundary.js';
-import { createListSchema, latitudeSchema, longitudeSchema } from '../records/schemaParts.js';
+import { sumBy } from '../numbers.js';
+import { latitudeSchema, longitudeSchema, withCode } from '../records/schemaParts.js';
 
-// One more than the limit, since a closing vertex does not count.
-const ringSchema = createListSchema(z.tuple([longitudeSchema, latitudeSchema]), MAX_VERTEX_COUNT + 1);
-const ringListSchema = createListSchema(ringSchema, Math.floor(MAX_VERTEX_COUNT / 3));
+// Closing vertices and repeats do not count against the limit, so a request may have more positions than vertices.
+const MAX_POSITION_COUNT = 2 * MAX_VERTEX_COUNT;
+const TOO_MANY_VERTICES = withCode('too_many_vertices', `A field is limited to ${MAX_VERTEX_COUNT} vertices`, {
+  maximum: MAX_VERTEX_COUNT,
+});
 
-export const geometryShape = { boundary: ringSchema, additionalOuterRings: ringListSchema, innerRings: ringListSchema };
+const countItems = (value) => (Array.isArray(value) ? value.length : 0);
+const countNestedItems = (value) => (Array.isArray(value) ? sumBy(value, (item) => countItems(item) || 1) : 0);
+
+/** Counts the positions before `schema` checks each of them, so an oversized geometry is refused quickly. */
+const limitPositions = (schema, countPositions) =>
+  z
+    .preprocess((value, context) => {
+      if (countPositions(value) > MAX_POSITION_COUNT) context.addIssue({ code: 'custom', ...TOO_MANY_VERTICES });
+      return value;
+    }, schema)
+    .default([]);
+
+const ringSchema = z.array(z.tuple([longitudeSchema, latitudeSchema]));
+const ringListSchema = limitPositions(z.array(ringSchema), countNestedItems);
+
+export const geometryShape = {
+  boundary: limitPositions(ringSchema, countItems),
+  additionalOuterRings: ringListSchema,
+  innerRings: ringListSchema,
+};
 
 /** Returns the normalised rings of `field` and their `areaHa`, or throws a RuleError that locates the defect. */
 export function prepareGeometry(field, previous) {

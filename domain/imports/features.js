@@ -33,6 +33,7 @@ export function listPolygons(geometry) {
   }
 }
 
+/** Returns `{error}`, or `{polygons}` with each ring as JSON. */
 function readPolygons(geometry, projectPosition) {
   const refuse = (code, message) => ({ error: createDetail(code, 'boundary', message) });
   const sourcePolygons = listPolygons(geometry);
@@ -41,7 +42,8 @@ function readPolygons(geometry, projectPosition) {
   const polygons = sourcePolygons.map((rings) =>
     rings.map((ring) => normalizeRing(ring.map(([x, y]) => projectPosition([Number(x), Number(y)])))),
   );
-  if (polygons.flat(2).every(isGeographic)) return { polygons };
+  if (polygons.flat(2).every(isGeographic))
+    return { polygons: polygons.map((rings) => rings.map((ring) => JSON.stringify(ring))) };
   return refuse('projected_coordinates', 'The coordinates are not longitudes and latitudes');
 }
 
@@ -65,7 +67,9 @@ export function buildFeatureTable({ features, projectPosition = (position) => po
   return { columnNames, rows, hasGeometry: true };
 }
 
-export function toFieldGeometry(polygons) {
+/** Returns the JSON of a field's geometry, from the `polygons` of its rows. */
+export function serializeFieldGeometry(polygons) {
   const [boundary, ...additionalOuterRings] = polygons.map(([outerRing]) => outerRing);
-  return { boundary, additionalOuterRings, innerRings: polygons.flatMap((rings) => rings.slice(1)) };
+  const innerRings = polygons.flatMap((rings) => rings.slice(1));
+  return `{"boundary":${boundary},"additionalOuterRings":[${additionalOuterRings}],"innerRings":[${innerRings}]}`;
 }

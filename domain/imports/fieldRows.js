@@ -3,7 +3,7 @@ import { parseRatoon } from '../vocabulary/ratoonLabels.js';
 import { parseDateCell, parseNumberCell, splitUnit } from './cells.js';
 import { FIELD_COLUMNS, findUnit } from './columns.js';
 import { createQuestionError } from './details.js';
-import { toFieldGeometry } from './features.js';
+import { serializeFieldGeometry } from './features.js';
 import { inferDateOrder } from './inferOptions.js';
 import { getNameKey } from './landIndex.js';
 import {
@@ -84,7 +84,7 @@ export function readFieldRows(table, givenOptions, fileStem) {
   });
   const serializeGeometry = ({ polygons, ...row }) => ({
     ...row,
-    geometryJson: polygons && JSON.stringify(toFieldGeometry(polygons)),
+    geometryJson: polygons && serializeFieldGeometry(polygons),
   });
   return { options, defaultValues, rows: mergeParts(rows).map(serializeGeometry) };
 }

@@ -31,8 +31,13 @@ export function findHeader(grid, headerHints) {
 export function makeNamesUnique(names) {
   const counts = new Map();
   return names.map((name) => {
-    counts.set(name, (counts.get(name) ?? 0) + 1);
-    return counts.get(name) === 1 ? name : `${name} (${counts.get(name)})`;
+    let uniqueName = name;
+    while (counts.has(uniqueName)) {
+      counts.set(name, counts.get(name) + 1);
+      uniqueName = `${name} (${counts.get(name)})`;
+    }
+    counts.set(uniqueName, 1);
+    return uniqueName;
   });
 }
 

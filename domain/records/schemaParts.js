@@ -21,7 +21,7 @@ const createTextSchema = (maxLength) =>
       withCode('invalid_text', 'Contains NUL or an unpaired surrogate'),
     );
 
-const hasSupportedYear = (text) => text >= '1900' && text < '2200';
+export const hasSupportedYear = (text) => text >= '1900' && text < '2200';
 const YEAR_RANGE = { ...withCode('invalid_date', 'The year must be from 1900 to 2199'), abort: true };
 
 export const idSchema = z.guid().toLowerCase();
@@ -29,10 +29,14 @@ export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const optionalNameSchema = createTextSchema(MAX_NAME_LENGTH).default('');
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
 export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, YEAR_RANGE);
-export const instantSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, YEAR_RANGE)
-  .overwrite((text) => new Date(text).toISOString());
+// ISO 8601 allows a time without seconds and an offset without a colon.
+export const offsetDateTimeSchema = z
+  .string()
+  .overwrite((text) => text.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true, abort: true }));
+export const instantSchema = offsetDateTimeSchema
+  .overwrite((text) => new Date(text).toISOString())
+  .refine(hasSupportedYear, YEAR_RANGE);
 export const timeZoneSchema = z
   .string()
   .max(64)
@@ -59,8 +63,9 @@ export const dateRangeSchema = z
 /** An array that may be left out. Its length is checked before its items, so an oversized one is refused quickly. */
 export const createListSchema = (itemSchema, maxLength = MAX_ARRAY_LENGTH) =>
   z
-    .preprocess(
-      (value) => (Array.isArray(value) && value.length > maxLength ? value.slice(0, maxLength + 1) : value),
-      z.array(itemSchema).max(maxLength),
-    )
+    .preprocess((value, context) => {
+      if (Array.isArray(value) && value.length > maxLength)
+        context.addIssue({ code: 'too_big', origin: 'array', maximum: maxLength, inclusive: true });
+      return value;
+    }, z.array(itemSchema).max(maxLength))
     .default([]);

@@ -6,7 +6,7 @@ export const ERROR_CATALOGUE = {
 
   unauthorized: { status: 401, message: 'A valid bearer token is required.' },
   invalid_credentials: { status: 401, message: 'The email or the password is wrong.' },
-  invalid_code: { status: 401, message: 'The code is wrong, expired or already used.' },
+  invalid_code: { status: 401, message: 'The code is wrong, expired, already used, or void after 5 wrong tries.' },
 
   forbidden: { status: 403, message: 'The role of this member does not allow the operation.' },
   email_not_verified: { status: 403, message: 'The email address of the owner must be verified first.' },

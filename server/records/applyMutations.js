@@ -2,6 +2,7 @@ import { evaluateMutations } from '@zafral/domain/mutations/evaluateMutations.js
 
 import { HttpError } from '../http/HttpError.js';
 import { listDeletedStorageKeys } from '../photos/sweepMedia.js';
+import { applyInStages } from './applyInStages.js';
 import { separateRepeatedMutations } from './repeatedMutations.js';
 
 const NEW_ORGANIZATION_STATE = { changeNumber: 0 };
@@ -28,7 +29,7 @@ export async function lockAsMember(repositories, { orgId, memberId }) {
 const isOrganizationCreation = ({ source, mutations: [first] }) =>
   source === 'system' && first?.recordType === 'organization' && first.operation === 'create';
 
-async function applyNewMutations({ records }, { actor, mutations, source, now }, lastChangeNumber) {
+async function applyStage(records, { actor, mutations, source, now }, lastChangeNumber) {
   const loadRecords = (typeName, filters) => records.findRecords(actor.orgId, typeName, filters);
   const { results, writes, deletions } = await evaluateMutations({ mutations, actor, source, now, loadRecords });
   const acceptedResults = results.filter(({ status }) => status !== 'rejected');
@@ -58,9 +59,14 @@ export async function applyMutations(repositories, batch) {
   const { changeNumber } = isOrganizationCreation(batch)
     ? NEW_ORGANIZATION_STATE
     : (batch.syncState ?? (await lockSyncState(repositories, actor.orgId)));
-  if (source !== 'sync') return applyNewMutations(repositories, batch, changeNumber);
+  if (source !== 'sync') return applyInStages(repositories.records, batch, changeNumber, applyStage);
 
   const { newMutations, mergeResults } = await separateRepeatedMutations(repositories.records, actor.orgId, mutations);
-  const outcome = await applyNewMutations(repositories, { ...batch, mutations: newMutations }, changeNumber);
+  const outcome = await applyInStages(
+    repositories.records,
+    { ...batch, mutations: newMutations },
+    changeNumber,
+    applyStage,
+  );
   return { ...outcome, results: await mergeResults(outcome.results) };
 }

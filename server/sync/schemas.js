@@ -1,5 +1,5 @@
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
-import { idSchema } from '@zafral/domain/records/schemaParts.js';
+import { dateSchema, idSchema, instantSchema, offsetDateTimeSchema } from '@zafral/domain/records/schemaParts.js';
 import { z } from 'zod';
 
 import { getSortProperties, TABLES } from '../records/tables.js';
@@ -19,7 +19,7 @@ export const DOWNLOAD_STEPS = [
 export const findStepIndex = ({ recordType, scope }) =>
   DOWNLOAD_STEPS.findIndex((step) => step.recordType === recordType && step.scope === scope);
 
-const KEY_SCHEMAS = { uuid: idSchema, date: z.iso.date(), timestamptz: z.iso.datetime() };
+const KEY_SCHEMAS = { uuid: idSchema, date: dateSchema, timestamptz: z.iso.datetime().pipe(instantSchema) };
 
 function isDownloadPosition({ recordType, scope, afterKey }) {
   if (findStepIndex({ recordType, scope }) < 0) return false;
@@ -42,7 +42,7 @@ export const positionSchema = z.object({
 /** Each mutation is validated as it is applied, so that a malformed one is rejected alone. */
 export const syncRequestSchema = z.object({
   deviceId: z.string().max(200).optional(),
-  sentAt: z.iso.datetime({ offset: true }),
+  sentAt: offsetDateTimeSchema,
   acceptsPatches: z.boolean().default(false),
   cursor: z.string().nullable().default(null),
   mutations: z

@@ -1,6 +1,7 @@
 import { instantSchema } from '@zafral/domain/records/schemaParts.js';
 
 import { decodeCursor, encodeCursor } from '../http/cursor.js';
+import { HttpError } from '../http/HttpError.js';
 import { sweepDeletedMedia } from '../photos/sweepMedia.js';
 import { applyMutations, lockAsMember, requireSyncState } from '../records/applyMutations.js';
 import { MAX_PAGE_BYTES } from '../records/listRecords.js';
@@ -8,6 +9,7 @@ import { readPage } from './readPage.js';
 import { DOWNLOAD_STEPS, positionSchema } from './schemas.js';
 
 const PAGE_LIMITS = { maxRows: 3000, maxBytes: MAX_PAGE_BYTES };
+const MAX_REPEATED_MEGABYTES = 20;
 const NO_OUTCOME = { results: [], writes: [], deletions: [] };
 const RESET_REPLY = { ...NO_OUTCOME, rows: [], cursor: null, hasMore: false, resetRequired: true };
 
@@ -30,6 +32,20 @@ function resolvePosition(position, orgId, { syncEpoch, changeNumber }) {
   return isKnown ? position : null;
 }
 
+/** Each result holds its whole record, so small mutations of one large record would multiply it. */
+function checkRepeatedRecords(results) {
+  const seenIds = new Set();
+  let repeatedLength = 0;
+  for (const { record } of results.filter((result) => result.record)) {
+    if (seenIds.has(record.id)) repeatedLength += JSON.stringify(record).length;
+    seenIds.add(record.id);
+    if (repeatedLength > MAX_REPEATED_MEGABYTES * 1024 * 1024) {
+      const message = `Results are limited to ${MAX_REPEATED_MEGABYTES} MB of repeated records: send fewer mutations.`;
+      throw new HttpError('payload_too_large', [], { message });
+    }
+  }
+}
+
 async function exchangeChanges(repositories, { actor, mutations, now, requestedPosition, pageLimits }) {
   const { records } = repositories;
   const isLocked = mutations.length > 0;
@@ -44,6 +60,7 @@ async function exchangeChanges(repositories, { actor, mutations, now, requestedP
   const outcome = isLocked
     ? await applyMutations(repositories, { actor, mutations, source: 'sync', now, syncState })
     : NO_OUTCOME;
+  checkRepeatedRecords(outcome.results);
   // The reply holds all of its own changes, so a device that has caught up continues after them.
   const cursor = encodeCursor(isLocked && !hasMore ? { ...position, changeNumber: outcome.changeNumber } : position);
   // True when the device, given `rows`, holds every record as it stood before these mutations.

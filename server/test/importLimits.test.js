@@ -12,11 +12,12 @@ import { assertError } from './support/accountRequests.js';
 import { createRecordingLogger } from './support/createRecordingLogger.js';
 import { dumpTables } from './support/dumpTables.js';
 import {
+  createCircle,
   createFeature,
   createGeoJson,
   createImportFarm,
+  createMisdeclaredZip,
   createSquare,
-  createZip,
   listOutcomes,
   parseContent,
 } from './support/importFiles.js';
@@ -27,13 +28,6 @@ after(server.stop);
 const { owner, sendFile, importFile } = await createImportFarm(server);
 const MAP = createGeoJson([createFeature({}, createSquare())]);
 const createRegister = (rowCount) => `name,ratoon\n${'A,1\n'.repeat(rowCount)}`;
-
-/** A zip whose directory declares `byteCount` for its one member. */
-function createMisdeclaredZip(memberPath, byteCount) {
-  const bytes = createZip({ [memberPath]: MAP });
-  bytes.writeUInt32LE(byteCount, bytes.indexOf('PK\x01\x02') + 24);
-  return bytes;
-}
 
 const REFUSALS = [
   ['a file over 50 MB', [Buffer.alloc(50 * BYTES_PER_MEGABYTE + 1)], 413, /50 MB/],
@@ -70,11 +64,6 @@ test('60,000 rows and 50 MB are within the limits', async () => {
 });
 
 test('a field over 20,000 vertices is rejected alone', async () => {
-  const createCircle = (vertexCount) =>
-    Array.from({ length: vertexCount }, (_item, index) => (2 * Math.PI * index) / vertexCount).map((angle) => [
-      Math.cos(angle) / 100,
-      Math.sin(angle) / 100,
-    ]);
   const content = createGeoJson([20_000, 20_001].map((vertexCount) => createFeature({}, createCircle(vertexCount))));
   assert.deepEqual(listOutcomes(await importFile('fields', content, { dryRun: true })), [
     'create',

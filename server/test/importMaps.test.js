@@ -46,6 +46,10 @@ const MAP_FORMS = {
   'GeoJSON in UTF-16': iconv.encode(createGeoJson([FEATURE]), 'utf-16'),
   KML,
   'KML in Windows-1252 after a blank line': iconv.encode(`\n${KML}`, 'windows-1252'),
+  'KML with tags in a comment and in CDATA, and a second namespace': createKml(
+    `<!-- ${createPlacemark('Removed', RING)} -->`,
+    createPlacemark(NAME, RING, '<description><![CDATA[</Placemark>]]></description><gx:drawOrder>1</gx:drawOrder>'),
+  ).replace('<kml', '<kml xmlns:gx="http://www.google.com/kml/ext/2.2"'),
   'KML with spaces in its tuples': KML.replaceAll(',', ', '),
   'KML with a namespace prefix': KML.replace(/<(\/?)(?=\w)/g, '<$1kml:').replace('xmlns', 'xmlns:kml'),
   'KML with a closed path': createKml(

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { Validator as SchemaValidator } from '@cfworker/json-schema';
 import { Validator as DocumentValidator } from '@seriousme/openapi-schema-validator';
 import { deleteRecord } from '@zafral/domain/mutations/changes.js';
 
 import { createApp } from '../createApp.js';
 import { COLLECTION_TYPES } from '../records/routes.js';
+import { assertMatchesContent } from './support/documentedRequests.js';
 import { createSample, createSyncClient, FARM_TYPE_NAMES, storeSamples } from './support/recordRequests.js';
 import { createSampleValues } from './support/sampleRecords.js';
 import { startTestServer, TEST_PASSWORD } from './support/startTestServer.js';
@@ -31,11 +31,6 @@ function listRoutes({ stack }, prefix = '') {
   });
 }
 
-function assertMatchesContent({ content }, value) {
-  const schema = { ...content['application/json'].schema, components: document.components };
-  assert.deepEqual(new SchemaValidator(schema, { defaultDraft: '2020-12' }).validate(value).errors, []);
-}
-
 test('the document is valid OpenAPI 3.1', async () => {
   assert.deepEqual(await new DocumentValidator().validate(structuredClone(document)), { valid: true });
   assert.equal(new Set(operations.map(({ operationId }) => operationId)).size, operations.length);
@@ -56,9 +51,9 @@ test('requests and replies match their schemas', async () => {
 
   async function checkExchange(method, path, body) {
     const { requestBody, responses } = document.paths[path][method];
-    if (body) assertMatchesContent(requestBody, body);
+    if (body) assertMatchesContent(document, requestBody, body);
     const response = await server.createClient(owner)[method](path).send(body);
-    assertMatchesContent(response.ok ? responses[response.status] : responses.default, response.body);
+    assertMatchesContent(document, response.ok ? responses[response.status] : responses.default, response.body);
   }
   for (const { name, collection, writers } of COLLECTION_TYPES) {
     await checkExchange('get', `/${collection}`);

@@ -10,6 +10,7 @@ import {
   createListSchema,
   dateSchema,
   flagSchema,
+  hasSupportedYear,
   idSchema,
   instantSchema,
   nameSchema,
@@ -81,6 +82,7 @@ function checkDelivery(delivery, context) {
   if (Date.parse(date) > now && countDaysBetween(getFieldToday(field, now), day) > 1) {
     throw createRuleError('date_in_future', 'date', `The delivery day ${day} is after tomorrow`);
   }
+  if (!hasSupportedYear(day)) throw createRuleError('invalid_date', 'date', `The delivery day ${day} is before 1900`);
   checkDeliveryFront(delivery, field, context);
   const duplicate = listSameTicket(delivery, records).find((other) => other.id !== id);
   if (duplicate) {

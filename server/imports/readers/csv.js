@@ -1,3 +1,4 @@
+import { createRuleError } from '@zafral/domain/errors.js';
 import { normalizeCsvCell } from '@zafral/domain/imports/cells.js';
 import { createDetail } from '@zafral/domain/imports/details.js';
 import { MAX_ROW_COUNT } from '@zafral/domain/imports/limits.js';
@@ -8,6 +9,8 @@ import Papa from 'papaparse';
 const DELIMITERS = [';', '\t', ',', '|'];
 // Leaves room for titles and subtotals, which do not count as rows.
 const MAX_LINE_COUNT = 2 * MAX_ROW_COUNT;
+const MAX_LINE_LENGTH = 1_000_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 
 /** Lists the non-empty rows. A line with an unbalanced quote becomes an error, and parsing resumes after that line. */
 function parseGrid(text, delimiter, maxRowCount) {
@@ -51,6 +54,10 @@ function findLayout(text, headerHints) {
 
 export function readCsv(sourceText, { name, headerHints }) {
   const text = sourceText.replace(/\r*\n|\r/g, '\n');
+  if (OVERLONG_LINE.test(text)) {
+    const message = `A line of a CSV file is limited to ${MAX_LINE_LENGTH.toLocaleString('en')} characters`;
+    throw createRuleError('file_too_complex', 'file', message);
+  }
   const { delimiter, index } = findLayout(text, headerHints);
   const grid = parseGrid(text, delimiter, MAX_LINE_COUNT);
   if (grid.length === MAX_LINE_COUNT) checkRowCount(grid.length);

@@ -1,32 +1,46 @@
-import { gpx, kmlWithFolders } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { gpx, kml, kmlWithFolders } from '@tmcw/togeojson';
 import { listPolygons } from '@zafral/domain/imports/features.js';
 
 import { createUnsupportedFileError } from './errors.js';
+import { splitDocument } from './xmlFragments.js';
 
-const STYLE_PROPERTY = /^(styleUrl|styleHash|visibility|open|_gpxType|(stroke|fill|icon|label)(-.*)?)$/;
+const STYLE_PROPERTY =
+  /^(styleUrl|styleHash|visibility|open|_gpxType|coordinateProperties|(stroke|fill|icon|label)(-.*)?)$/;
 const FOLDER_COLUMN = 'folder';
 
 const omitStyles = (properties) =>
   Object.fromEntries(Object.entries(properties).filter(([name]) => !STYLE_PROPERTY.test(name)));
 
-const countPolygonFeatures = ({ features }) =>
-  features.filter(({ geometry }) => listPolygons(geometry).length > 0).length;
+const countPolygonFeatures = ({ features }) => features.filter(({ hasPolygon }) => hasPolygon).length;
+
+/** Holds the geometry as JSON, which takes a fifth of the memory, until it is read. */
+function compactFeature(geometry, properties) {
+  const geometryJson = JSON.stringify(geometry);
+  return {
+    properties: omitStyles(properties),
+    hasPolygon: listPolygons(geometry).length > 0,
+    get geometry() {
+      return JSON.parse(geometryJson);
+    },
+  };
+}
 
 /**
  * Appends a layer to `layers` for `folder` and for each folder in it, and returns that of `folder`. A layer holds the
  * placemarks of its subfolders too; a folder that adds no polygon to one of its subfolders is no layer of its own.
  */
-function collectLayers(folder, name, layers) {
+function collectLayers(folder, name, layers, featuresById) {
   const sublayers = [];
   const features = folder.children.flatMap((child) => {
     if (child.type === 'folder') {
-      sublayers.push(collectLayers(child, child.meta.name?.trim() || name, layers));
+      sublayers.push(collectLayers(child, child.meta.name?.trim() || name, layers, featuresById));
       return sublayers.at(-1).features;
     }
     // togeojson marks overlays and network links with this property.
     if (child.properties['@geometry-type']) return [];
-    return { geometry: child.geometry, properties: { ...omitStyles(child.properties), [FOLDER_COLUMN]: name } };
+    const feature = featuresById.get(child.id) ?? compactFeature(null, {});
+    feature.properties[FOLDER_COLUMN] = name;
+    return feature;
   });
   const layer = { name, features };
   const polygonCount = countPolygonFeatures(layer);
@@ -34,7 +48,7 @@ function collectLayers(folder, name, layers) {
   return layer;
 }
 
-function readKml(document, name) {
+function readPlacemarks(document) {
   // Google Earth accepts spaces around the commas of a tuple.
   for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
     if (/\s,|,\s/.test(element.textContent))
@@ -43,8 +57,19 @@ function readKml(document, name) {
         .map((part) => part.trim())
         .join();
   }
+  return kml(document).features;
+}
+
+function readKml({ outline, iterateBatches }, name) {
+  const columnDeclarations = Array.from(outline.getElementsByTagName('SimpleField')).join('');
+  const featuresById = new Map();
+  for (const document of iterateBatches(columnDeclarations)) {
+    for (const { geometry, properties } of readPlacemarks(document)) {
+      featuresById.set(`#${featuresById.size}`, compactFeature(geometry, properties));
+    }
+  }
   const layers = [];
-  collectLayers(kmlWithFolders(document), name, layers);
+  collectLayers(kmlWithFolders(outline), name, layers, featuresById);
   return layers;
 }
 
@@ -56,24 +81,17 @@ function closeTrack(geometry) {
   return { type: 'Polygon', coordinates: [segments.flat()] };
 }
 
-function readGpx(document, name) {
-  const features = gpx(document).features.map(({ geometry, properties }) => ({
-    geometry: closeTrack(geometry),
-    properties: omitStyles(properties),
-  }));
-  return [{ name, features }];
-}
-
-function parseDocument(text) {
-  const document = new DOMParser({ locator: false, onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
-  const { prefix } = document.documentElement;
-  // togeojson finds elements by their unprefixed names.
-  return prefix ? parseDocument(text.replaceAll(`<${prefix}:`, '<').replaceAll(`</${prefix}:`, '</')) : document;
+function readGpx({ iterateBatches }, name) {
+  const readFeatures = (document) =>
+    gpx(document).features.map(({ geometry, properties }) => compactFeature(closeTrack(geometry), properties));
+  return [{ name, features: Array.from(iterateBatches(), readFeatures).flat() }];
 }
 
 export function readXml(text, { name }) {
-  const document = parseDocument(text.trim());
-  const rootName = document.documentElement.localName;
+  const document = splitDocument(text.trim());
+  const { prefix, localName: rootName } = document.outline.documentElement;
+  // togeojson finds elements by their unprefixed names.
+  if (prefix) return readXml(text.replaceAll(`<${prefix}:`, '<').replaceAll(`</${prefix}:`, '</'), { name });
   if (rootName === 'gpx') return readGpx(document, name);
   if (['kml', 'Document', 'Folder', 'Placemark'].includes(rootName)) return readKml(document, name);
   throw createUnsupportedFileError();

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 
 import { BYTES_PER_MEGABYTE, MAX_UNZIPPED_MEGABYTES } from '@zafral/domain/imports/limits.js';
@@ -7,6 +6,14 @@ import yauzl from 'yauzl';
 import { createFileError } from './errors.js';
 
 const METADATA_PATH = /(^|\/)(__MACOSX\/|\._)/;
+
+/** Fills one buffer: collecting the chunks first would take twice the memory. */
+async function readStream(stream, byteCount) {
+  const bytes = Buffer.alloc(byteCount);
+  let offset = 0;
+  for await (const chunk of stream) offset += chunk.copy(bytes, offset);
+  return bytes;
+}
 
 /**
  * Lists the members of an archive as `{path, isMetadata, readBytes, verifySize}`. The limit is checked on the declared sizes, and
@@ -25,7 +32,7 @@ export async function listZipMembers(bytes) {
     members.push({
       path: entry.fileName,
       isMetadata: METADATA_PATH.test(entry.fileName),
-      readBytes: async () => buffer(await archive.openReadStreamPromise(entry)),
+      readBytes: async () => readStream(await archive.openReadStreamPromise(entry), entry.uncompressedSize),
       verifySize: async () => finished((await archive.openReadStreamPromise(entry)).resume()),
     });
   }

@@ -11,6 +11,12 @@ export function createSquare(index = 0, { west = -90.75 + index / 500, south = 1
   return [west, west, east, east, west].map((x, corner) => [x, corner === 1 || corner === 2 ? north : south]);
 }
 
+export const createCircle = (vertexCount) =>
+  Array.from({ length: vertexCount }, (_item, index) => (2 * Math.PI * index) / vertexCount).map((angle) => [
+    Math.cos(angle) / 100,
+    Math.sin(angle) / 100,
+  ]);
+
 export const createFeature = (properties, ...rings) => ({
   type: 'Feature',
   properties,
@@ -38,6 +44,13 @@ export const createZip = (contentsByPath, options) =>
       options,
     ),
   );
+
+/** A zip whose directory declares `byteCount` for its one member. */
+export function createMisdeclaredZip(memberPath, byteCount) {
+  const bytes = createZip({ [memberPath]: createGeoJson([createFeature({}, createSquare())]) });
+  bytes.writeUInt32LE(byteCount, bytes.indexOf('PK\x01\x02') + 24);
+  return bytes;
+}
 
 /** `sheets` has, by name, rows of values or SheetJS cells. */
 export function createWorkbook(sheets, { merges = [], bookType = 'xlsx', ...workbookProperties } = {}) {

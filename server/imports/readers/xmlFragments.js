@@ -1,0 +1,49 @@
+// A DOM takes about 30 times the memory of its text, so the features of a file are parsed a few at a time.
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+
+const FEATURE_TAG = '(?:Placemark|trk|rte|wpt)';
+// Comments and CDATA sections are matched so that the tags inside them are skipped.
+const TOKEN_PATTERN = new RegExp(
+  String.raw`<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)|(<${FEATURE_TAG}(?:\s[^<>]*)?(?<!/)>)|(</${FEATURE_TAG}\s*>)`,
+  'g',
+);
+const NAMESPACE_PATTERN = /xmlns:([\w.-]+)\s*=\s*(?:"[^"<]*"|'[^'<]*')/g;
+const BATCH_LENGTH = 50_000;
+
+const parseDocument = (text) =>
+  new DOMParser({ locator: false, onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
+
+/**
+ * Returns `{outline, iterateBatches}`. `outline` is the document with `<Placemark id="#<index>"/>` in place of each
+ * feature. `iterateBatches(header)` yields documents that hold the XML `header` and the features, in order.
+ */
+export function splitDocument(text) {
+  const fragments = [];
+  let outlineText = '';
+  let [start, end] = [-1, 0];
+  for (const { 1: startTag, 2: endTag, index } of text.matchAll(TOKEN_PATTERN)) {
+    if (startTag) start = index;
+    if (!endTag || start < end) continue;
+    outlineText += `${text.slice(end, start)}<Placemark id="#${fragments.length}"/>`;
+    end = index + endTag.length;
+    fragments.push(text.slice(start, end));
+  }
+  outlineText += text.slice(end);
+  const outline = parseDocument(outlineText);
+  const tagName = outline.documentElement.tagName === 'gpx' ? 'gpx' : 'kml';
+  const declarations = new Map(
+    Array.from(outlineText.matchAll(NAMESPACE_PATTERN), ([match, prefix]) => [prefix, match]),
+  );
+  const rootStartTag = `<${tagName} ${[...declarations.values()].join(' ')}>`;
+
+  function* iterateBatches(header = '') {
+    let batchText = '';
+    for (const [index, fragment] of fragments.entries()) {
+      batchText += fragment;
+      if (batchText.length < BATCH_LENGTH && index < fragments.length - 1) continue;
+      yield parseDocument(`${rootStartTag}${header}${batchText}</${tagName}>`);
+      batchText = '';
+    }
+  }
+  return { outline, iterateBatches };
+}
