@@ -2,9 +2,9 @@ import { groupBy } from '../collections.js';
 import { countDaysBetween } from '../dates.js';
 import { HARVESTED_STAGE_DAYS } from '../fields/cropCycle.js';
 import { listAllCuts } from '../fields/cuts.js';
+import { getVarietyKey } from '../fields/varieties.js';
 import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
-import { normalizeName } from '../text.js';
 import { findCutEstimate } from '../yield/cycleEstimates.js';
 import { KILOGRAMS_PER_TONNE, toTonnes } from '../yield/estimate.js';
 
@@ -88,7 +88,7 @@ export function sumCutResults(results) {
 
 /** Returns the totals for each `value` of `property`: 'plotId', 'variety' or 'ratoon'. */
 export function groupCutResults(results, property) {
-  const getKey = (result) => (property === 'variety' ? normalizeName(result.variety) : result[property]);
+  const getKey = (result) => (property === 'variety' ? getVarietyKey(result.variety) : result[property]);
   return [...groupBy(results, getKey).values()].map((groupResults) => ({
     value: groupResults[0][property],
     ...sumCutResults(groupResults),

@@ -53,6 +53,14 @@ test('totals are weighted by area, and a cut in progress adds only its tonnes', 
   );
 });
 
+test('the spellings of one variety make one total', () => {
+  const cuts = ['CP 72-2086', 'CP72-2086', 'cp722086'].map((variety) => ({ variety, netKg: 100_000, areaHa: 1 }));
+  assert.deepEqual(
+    groupCutResults(cuts, 'variety').map(({ value, tonnes }) => [value, tonnes]),
+    [['CP 72-2086', 300]],
+  );
+});
+
 test('a cut is in progress until its front closes, or for 14 days after its last delivery', async () => {
   const farm = await createHarvestFarm();
   await farm.addDelivery('2026-03-01', 500);
