@@ -48,6 +48,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
       lastSyncedAt: manifest.lastSyncedAt,
       pendingCount: queue.entries.length - queue.rootIds.size - queue.superseded.length,
       rejectedCount: queue.rejected.length,
+      unsyncedCount: queue.entries.length,
       conflictCount: queue.superseded.length + getRecords('conflict', { authorId: member.id }).length,
     });
   }
@@ -110,6 +111,9 @@ export function createRecordStore({ storage, member, clock, generateId }) {
     listHistoryPages: (typeNames) => listHistoryPages({ getView: () => replica.view, runExclusively }, typeNames),
     watchRecords: (typeName, query, listener) => watchRecords({ state, queryRecords }, typeName, query, listener),
     getSyncState: (typeName, id) => replica.queue.syncStates.get(getRecordKey(typeName, id)) ?? 'synced',
+
+    /** The view is no evidence: it lacks a queued photo whose field or inspection was deleted on the server. */
+    isFileQueued: (fileKey) => replica.queue.entries.some((entry) => entry.fileKey === fileKey),
 
     save: bindEnqueue(saveChanges),
     retryRecord: bindEnqueue(retryRecord),

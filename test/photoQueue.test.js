@@ -4,6 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { startTestServer } from '../server/test/support/startTestServer.js';
+import { createDraftPhotos } from '../services/photos/createDraftPhotos.js';
 import { MAX_UPLOAD_ATTEMPT_COUNT } from '../services/sync/createPhotoUploader.js';
 import { dropReply, dropRequest } from './support/createTestDevice.js';
 import { buildInspectionValues, createSyncedTeam, INSPECTED_AT } from './support/farmFixtures.js';
@@ -134,4 +135,24 @@ test('a photo waits for its rejected inspection, and follows it to another field
     (await downloadPhotos(owner)).map(({ fieldId }) => fieldId),
     [otherField.id],
   );
+});
+
+test('the sweep at start keeps the photo of an inspection whose field was deleted', async () => {
+  const { owner, technician, field, otherField } = await createSyncedTeam(server);
+  const device = { files: technician.files, generateId: randomUUID, camera: { compressPhoto: async () => JPEG_BYTES } };
+  const openDraftPhotos = () => createDraftPhotos({ device, store: technician.store, memberId: 'member' });
+  const capture = { draftKey: 'inspection-new', source: 'camera', fix: null, now: Date.parse(INSPECTED_AT) };
+  const values = buildInspectionValues(field, { id: randomUUID() });
+  const photo = { ...(await openDraftPhotos().importPhoto({ uri: 'camera' }, capture)), inspectionId: values.id };
+  await technician.createRecord('inspection', values, { photos: [photo] });
+  await owner.deleteRecord('field', field.id);
+  await owner.sync();
+  await technician.sync();
+
+  await technician.restart();
+  await openDraftPhotos().removeOrphanedFiles({ savedBefore: Infinity, isDraftObsolete: () => true });
+  assert.equal(await hasFile(technician, photo), true);
+  await technician.store.moveEntry(technician.getStatus().queue.rejected[0].id, { fieldId: otherField.id });
+  await technician.sync();
+  assert.equal((await downloadPhotos(owner)).length, 1);
 });

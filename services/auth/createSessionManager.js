@@ -120,15 +120,15 @@ export function createSessionManager({ device, createClient }) {
         await endSession({ reason: 'signOut', shouldErase: true });
       }),
 
-    /** Erases the member's data from the device, unless it holds unsynced work and `discardUnsyncedWork` is false. */
-    signOut: ({ discardUnsyncedWork = false } = {}) =>
+    /** Erases the member's data from the device, unless it holds unsynced work. */
+    signOut: () =>
       runTransition(async () => {
         const { services } = state.getState();
         if (!services) return;
         const tokenPromise = sessionStorage.getToken();
         revokeToken(tokenPromise);
         await Promise.allSettled([tokenPromise]);
-        await endSession({ reason: 'signOut', shouldErase: discardUnsyncedWork || !services.hasUnsyncedWork() });
+        await endSession({ reason: 'signOut', shouldErase: !services.hasUnsyncedWork() });
       }),
   };
 }

@@ -30,10 +30,7 @@ export async function openMemberServices({ device, member, httpClient }) {
     httpClient,
     forecastCache: createForecastCache({ store, httpClient, clock }),
 
-    hasUnsyncedWork() {
-      const { pendingCount, rejectedCount } = store.state.getState();
-      return pendingCount + rejectedCount > 0;
-    },
+    hasUnsyncedWork: () => store.state.getState().unsyncedCount > 0,
 
     async close() {
       await stopSync();

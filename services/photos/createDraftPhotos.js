@@ -21,8 +21,8 @@ export function createDraftPhotos({ device: { camera, files, generateId }, store
     return { id, fileKey, caption: '', ...getPhotoTags(exif, capture) };
   }
 
-  async function removeUnlessQueued({ id, fileKey }) {
-    if (!store.getRecord('photo', id)?.fileKey) await files.remove(fileKey);
+  async function removeUnlessQueued({ fileKey }) {
+    if (!store.isFileQueued(fileKey)) await files.remove(fileKey);
   }
 
   return {
@@ -65,7 +65,7 @@ export function createDraftPhotos({ device: { camera, files, generateId }, store
         if ((await store.drafts.get(draftKey)) && (await isDraftObsolete(draftKey)))
           await store.drafts.remove(draftKey);
         const draft = await store.drafts.get(draftKey);
-        if (!draft?.values.newPhotos.some((photo) => photo.id === id)) await removeUnlessQueued({ id, fileKey });
+        if (!draft?.values.newPhotos.some((photo) => photo.id === id)) await removeUnlessQueued({ fileKey });
       }
     },
   };

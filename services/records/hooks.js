@@ -67,16 +67,11 @@ export function useSyncState(typeName, id) {
   return useStore(store.state, () => store.getSyncState(typeName, id));
 }
 
-const selectQueueStatus = ({ isDownloading, pendingCount, rejectedCount, conflictCount, lastSyncedAt }) => ({
-  isDownloading,
-  pendingCount,
-  rejectedCount,
-  conflictCount,
-  lastSyncedAt,
-});
+const selectQueueStatus = ({ queue, lastChange, enqueueCount, ...status }) => status;
 
 /**
- * Returns `{isOnline, isSyncing, error, isDownloading, pendingCount, rejectedCount, conflictCount, lastSyncedAt}`.
+ * Returns `{isOnline, isSyncing, error, isDownloading, pendingCount, rejectedCount, conflictCount, unsyncedCount,
+ * lastSyncedAt}`. `unsyncedCount` covers every change that exists only on this device.
  * `isDownloading` is true until the first download is complete; `lastSyncedAt` is epoch milliseconds or null.
  */
 export function useSyncStatus() {

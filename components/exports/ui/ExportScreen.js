@@ -13,9 +13,8 @@ const FORMAT_LABELS = { xlsx: 'Excel', csv: 'CSV', kml: 'KML', geojson: 'GeoJSON
 function ExportForm({ farm }) {
   const { t } = useTranslation('reports');
   const today = useToday(farm.timeZone);
-  const { pendingCount, rejectedCount } = useSyncStatus();
+  const { unsyncedCount } = useSyncStatus();
   const { name, format, formats, dates, isDated, decimalSeparator, updateChoices, request } = useExportOptions(today);
-  const unsyncedCount = pendingCount + rejectedCount;
 
   return (
     <Screen

@@ -8,10 +8,9 @@ import { useAccountDeletionForm } from '../hooks/useAccountDeletionForm.js';
 export function AccountDeletionSheet({ onClose }) {
   const { t } = useTranslation('privacy', { keyPrefix: 'deletion' });
   const { member, organization } = useSession();
-  const { pendingCount, rejectedCount } = useSyncStatus();
+  const { unsyncedCount } = useSyncStatus();
   const { form, scope, confirmationText, otherMemberCount } = useAccountDeletionForm();
   const deletesOrganization = scope === 'organization';
-  const unsyncedCount = pendingCount + rejectedCount;
   const deletedItems = [
     t('items.account', { email: member.email }),
     deletesOrganization ? t('items.organization', { name: organization.name }) : t('items.personalData'),

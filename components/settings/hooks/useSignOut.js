@@ -7,9 +7,8 @@ import { useConfirm } from '../../ui/index.js';
 export function useSignOut() {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
   const { signOut } = useSession();
-  const { pendingCount, rejectedCount } = useSyncStatus();
+  const { unsyncedCount: count } = useSyncStatus();
   const confirm = useConfirm();
-  const count = pendingCount + rejectedCount;
 
   return async function confirmSignOut() {
     const question =

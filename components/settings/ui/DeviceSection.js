@@ -9,8 +9,7 @@ import { Card, Column, ListGroup, ListRow, Section, SegmentedControl } from '../
 export function DeviceSection() {
   const { t } = useTranslation('settings', { keyPrefix: 'device' });
   const { language, setLanguage, themePreference, setThemePreference } = usePreferences();
-  const { pendingCount, rejectedCount } = useSyncStatus();
-  const count = pendingCount + rejectedCount;
+  const { unsyncedCount: count } = useSyncStatus();
   const themeOptions = THEME_PREFERENCES.map((value) => ({ value, label: t(`themes.${value}`) }));
   return (
     <Section title={t('title')}>

@@ -1,4 +1,4 @@
-import { createRecord } from '@zafral/domain/mutations/changes.js';
+import { createRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
 import { AxiosError } from 'axios';
 import { AppState } from 'react-native';
 import { createSignedInServices, createTestServices } from '../../../test/app/createTestServices.js';
@@ -95,6 +95,20 @@ test('signing out with nothing queued revokes the token and erases the records a
   expect(adapter.mock.lastCall[0]).toMatchObject({ url: '/auth/logout', bearerToken: 'test-token' });
   expect(await device.storage.getAllKeys()).toEqual([]);
   expect(await device.files.list(member.id)).toEqual([]);
+});
+
+test('signing out keeps an edit of a deleted record, whose values exist only on the device', async () => {
+  const services = await createSignedInServices({ changes: [createRecord('crew', { name: 'Crew 1' })] });
+  const { store, sessionManager, member, organization, records } = services;
+  const [{ version }] = await store.save([updateRecord('crew', records.crew[0], { name: 'Crew 2' })]);
+  const results = [{ mutationId: version, status: 'superseded', hasConflict: false, record: null }];
+  await store.sync.applyReply({ results, cursor: 'next', hasMore: false });
+  await sessionManager.signOut();
+
+  await sessionManager.startSession({ token: 'second', member, organization });
+  const { queue, unsyncedCount } = getState(services).services.store.state.getState();
+  expect(queue.superseded.map(({ mutation }) => mutation.record.name)).toEqual(['Crew 2']);
+  expect(unsyncedCount).toBe(1);
 });
 
 test('returning to the foreground syncs, and a network change reaches the engine', async () => {
