@@ -1,6 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { HERMES_RULES, PHONE_SYNTAX_RESTRICTIONS } from './scripts/phoneLintRules.js';
 
 const APP_LAYERS = ['app', 'components', 'services', 'db', 'domain'];
 const PRODUCTION_DIRECTORIES = [...APP_LAYERS, 'styles', 'locales', 'server'];
@@ -44,6 +45,25 @@ export default defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] },
   },
   {
+    files: [...APP_LAYERS, 'styles'].map((directory) => `${directory}/**`),
+    ignores: [...TEST_FILES, 'services/device/browser/**'],
+    rules: { ...HERMES_RULES, 'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RESTRICTIONS] },
+  },
+  {
+    files: ['app/**', 'components/**'],
+    ignores: [...TEST_FILES, 'components/ui/{Overlay,KeyboardArea}.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal', 'KeyboardAvoidingView'],
+          message: 'Use Overlay or KeyboardArea.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**', 'db/**', 'services/sync/**', 'services/api/**'],
     ignores: TEST_FILES,
     rules: {
@@ -56,6 +76,7 @@ export default defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...PHONE_SYNTAX_RESTRICTIONS,
         { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: 'Take the time as a parameter.' },
         {
           selector: "MemberExpression[object.name='Date'][property.name='now']",
@@ -70,6 +91,7 @@ export default defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...PHONE_SYNTAX_RESTRICTIONS,
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a colour token from styles/.' },
       ],
     },

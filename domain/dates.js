@@ -20,7 +20,8 @@ function getFormatter(timeZone) {
 /** Returns the wall-clock time of `instant` in `timeZone` as 'YYYY-MM-DDTHH:mm'. */
 export function getLocalDateTime(instant, timeZone) {
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Hermes on Android formats every 24-hour cycle as 1 to 24.
+  return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 export const getLocalDate = (instant, timeZone) => getLocalDateTime(instant, timeZone).slice(0, 10);

@@ -5,6 +5,7 @@ import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
 import { TextField } from './TextField.js';
+import { getOpenOverlayIds, TopLayer } from './TopLayer.js';
 
 const ConfirmContext = createContext(null);
 
@@ -57,17 +58,23 @@ function ConfirmDialog({
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
-  const confirm = useCallback((options) => new Promise((resolve) => setRequest({ options, resolve })), []);
+  const confirm = useCallback(
+    (options) => new Promise((resolve) => setRequest({ options, resolve, overlayIds: getOpenOverlayIds() })),
+    [],
+  );
 
   function answerRequest(isConfirmed) {
     setRequest(null);
     request.resolve(isConfirmed);
   }
 
+  const renderDialog = (isHost) => isHost && request && <ConfirmDialog {...request.options} onAnswer={answerRequest} />;
+
   return (
     <ConfirmContext value={confirm}>
-      {children}
-      {request && <ConfirmDialog {...request.options} onAnswer={answerRequest} />}
+      <TopLayer overlayIds={request?.overlayIds} renderContent={renderDialog}>
+        {children}
+      </TopLayer>
     </ConfirmContext>
   );
 }

@@ -1,4 +1,4 @@
-import { formatNumberInput, parseNumberInput } from '@zafral/domain/input/parseNumberInput.js';
+import { formatNumberInput, getDecimalSeparator, parseNumberInput } from '@zafral/domain/input/parseNumberInput.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -17,6 +17,15 @@ function getKeyboardProps({ isInteger, min }) {
     });
   }
   return { inputMode: isInteger ? 'numeric' : 'decimal' };
+}
+
+/**
+ * An iPhone's decimal keypad has one separator key, that of its region: a point in Mexico, even in Spanish. Replaces a
+ * first separator that was typed, not pasted, with that of `locale`, so that it is never read as grouping thousands.
+ */
+function localizeSeparatorKey(typedText, previousText, locale) {
+  const isSeparatorKey = !/[.,]/.test(previousText) && typedText.replace(/[.,]/, '') === previousText;
+  return isSeparatorKey ? typedText.replace(/[.,]/, getDecimalSeparator(locale)) : typedText;
 }
 
 /**
@@ -43,7 +52,9 @@ export function NumberInput({
   const canonicalText = toText(value, locale);
   const text = typedEntry && Object.is(typedEntry.value, value) ? typedEntry.text : canonicalText;
 
-  function handleChange(typedText) {
+  function handleChange(rawText) {
+    const hasOneSeparatorKey = Platform.OS === 'ios' && !Platform.isPad && !isInteger && min >= 0;
+    const typedText = hasOneSeparatorKey ? localizeSeparatorKey(rawText, text, locale) : rawText;
     const number = parseNumberInput(typedText, { locale, isInteger, max });
     const nextValue = Number.isNaN(number) ? typedText : number;
     setTypedEntry({ text: typedText, value: nextValue });

@@ -2,12 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { Children, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, Platform, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesktop, useStyles, useTheme } from '../../services/theme/index.js';
 import { sizes, spacing } from '../../styles/tokens.js';
 import { Button } from './Button.js';
 import { Hero, HeroToolbar } from './Hero.js';
+import { KeyboardArea } from './KeyboardArea.js';
 import { goBack, useIsScreenFocused } from './navigation.js';
 import { ScreenHeader } from './ScreenHeader.js';
 import { SCROLL_PROPS, ScrollArea } from './ScrollArea.js';
@@ -33,6 +34,8 @@ function ScreenList({ renderItem, gap = spacing.md, empty, footer, header, colum
     <FlatList
       initialNumToRender={10}
       windowSize={7}
+      // Android would detach a row that the keyboard covers, which dismisses the row's open sheet.
+      removeClippedSubviews={false}
       {...SCROLL_PROPS}
       ListHeaderComponent={header}
       ListEmptyComponent={empty ? <View style={columnStyle}>{empty}</View> : null}
@@ -135,11 +138,7 @@ export function Screen({
   }
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
+    <KeyboardArea role="main" style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <ScreenChrome title={documentTitle} hasHero={Boolean(hero)} />
       <View style={[{ paddingTop: insets.top }, hero && styles.heroTop]}>{isToolbarFixed && heroToolbar}</View>
       {!hero && <ScreenHeader {...headerProps} style={columnStyle} />}
@@ -157,7 +156,7 @@ export function Screen({
           <View style={[columnStyle, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardArea>
   );
 }
 

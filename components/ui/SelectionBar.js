@@ -3,10 +3,12 @@ import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
+import { useHardwareBack } from './useHardwareBack.js';
 
 /** The first row of a list's footer while `selection` (see useSelection) is active. */
 export function SelectionBar({ selection: { isAllSelected, toggleAll, stopSelecting }, countLabel }) {
   const { t } = useTranslation('common', { keyPrefix: 'selection' });
+  useHardwareBack(stopSelecting);
   return (
     <Row wrap gap={0}>
       <IconButton icon="close" label={t('stop')} onPress={stopSelecting} />

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesktop, useStyles } from '../../services/theme/index.js';
 import { spacing } from '../../styles/tokens.js';
 import { IconButton, IconButtonVariantContext } from './IconButton.js';
+import { KeyboardArea } from './KeyboardArea.js';
+import { Overlay } from './Overlay.js';
 import { ScrollArea } from './ScrollArea.js';
 import { Text } from './Text.js';
 
@@ -16,18 +18,8 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, fullHeig
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, isDesktop && styles.centered, { paddingTop: insets.top + spacing.xl }]}
-      >
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardArea style={[styles.backdrop, isDesktop && styles.centered, { paddingTop: insets.top + spacing.xl }]}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
@@ -53,8 +45,8 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, fullHeig
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </IconButtonVariantContext>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardArea>
+    </Overlay>
   );
 }
 

@@ -6,6 +6,7 @@ import { TONE_ICONS } from './Banner.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { getOpenOverlayIds, TopLayer } from './TopLayer.js';
 import { useSpring } from './useSpring.js';
 
 const SHORT_DURATION_MS = 3000;
@@ -47,7 +48,8 @@ export function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const showToast = useCallback(
-    (message, { tone = 'success', action } = {}) => setToast({ message, tone, action }),
+    (message, { tone = 'success', action } = {}) =>
+      setToast({ message, tone, action, overlayIds: getOpenOverlayIds() }),
     [],
   );
 
@@ -59,12 +61,17 @@ export function ToastProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const renderRegion = (isHost) => (
+    <View role="status" style={[styles.region, { top: insets.top }]}>
+      {isHost && toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+    </View>
+  );
+
   return (
     <ToastContext value={showToast}>
-      {children}
-      <View role="status" style={[styles.region, { top: insets.top }]}>
-        {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
-      </View>
+      <TopLayer overlayIds={toast?.overlayIds} renderContent={renderRegion}>
+        {children}
+      </TopLayer>
     </ToastContext>
   );
 }

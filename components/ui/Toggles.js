@@ -35,7 +35,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled, style
           <ToggleLabel label={label} hint={hint} />
         </Pressable>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={Boolean(value)}
           onValueChange={onChange}
           disabled={disabled}

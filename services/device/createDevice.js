@@ -12,8 +12,8 @@ import { documentPicker } from './documentPicker.js';
  * - `tokenStore`: `get()`, `set(token)`, `remove()`. `get` rejects on a read error, which is not a sign-out.
  * - `network.subscribe(listener)` (sync) reports `isConnected` at once and on each change; returns `unsubscribe`.
  * - `openSettings()` shows the app's system permissions. It is null in the browser.
- * - `location`: `getPermission()`, `requestPermission()`, and `watch(onFix, onError)`, which resolves to `stop`.
- *   A fix is `{lat, lng, accuracyM, timestamp}`.
+ * - `location`: `getPermission()`, `requestPermission()`, and `watch(onFix, onError, {shouldPrompt})`, which resolves to
+ *   `stop`. A fix is `{lat, lng, accuracyM, timestamp}`.
  * - `camera`: `getPermission()`, `requestPermission()`; `takePhoto()`, `pickPhotos()` and `getPendingPhotos()` resolve
  *   to `[{uri, exif}]`, empty when cancelled; `compressPhoto(uri)` consumes that temporary `uri` and resolves to JPEG bytes.
  * - `documentPicker.pickFile()`: `{name, byteCount, uploadPart}` (a FormData value), or null when cancelled.

@@ -14,7 +14,8 @@ export function usePosition({ shouldPrompt = true, isEnabled = true } = {}) {
   const [position, setPosition] = useState(null);
   const [watchError, setWatchError] = useState(null);
 
-  const shouldRequest = isEnabled && shouldPrompt && permission === 'undetermined';
+  // Android reports an expired "Only this time" as denied, and would ask again. After a final denial nothing is shown.
+  const shouldRequest = isEnabled && shouldPrompt && permission !== null && permission !== 'granted';
   useEffect(() => {
     if (shouldRequest) requestPermission();
   }, [shouldRequest, requestPermission]);
@@ -27,11 +28,11 @@ export function usePosition({ shouldPrompt = true, isEnabled = true } = {}) {
       setPosition(fix);
       setWatchError(null);
     };
-    const watch = location.watch(handleFix, setWatchError).catch(setWatchError);
+    const watch = location.watch(handleFix, setWatchError, { shouldPrompt }).catch(setWatchError);
     return () => {
       watch.then((stop) => stop?.());
     };
-  }, [shouldWatch, location, clock]);
+  }, [shouldWatch, shouldPrompt, location, clock]);
 
   useEffect(() => {
     if (!position) return undefined;

@@ -1,3 +1,5 @@
+import { roundTo } from '@zafral/domain/numbers.js';
+
 const MISSING_VALUE = '—';
 const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 1440;
@@ -26,16 +28,20 @@ const allowMissing =
 
 /** Builds the formatters of one language. Each returns a dash for a null, undefined or NaN value. */
 export function createFormat(language, t) {
+  // Rounded first: Hermes on iOS rounds a half to the even digit.
   const formatNumber = (value, { decimals, maxDecimals = 2 } = {}) =>
     getFormatter('NumberFormat', language, {
       minimumFractionDigits: decimals ?? 0,
       maximumFractionDigits: decimals ?? maxDecimals,
-    }).format(value);
+    }).format(roundTo(value, decimals ?? maxDecimals));
   const formatQuantity = (value, unit, options) => `${formatNumber(value, options)}\u00A0${unit}`;
   const createDateFormatter = (options) => (calendarDate) =>
     getFormatter('DateTimeFormat', language, options).format(toDeviceDate(calendarDate));
+  // Hermes on Android formats every 24-hour cycle as 1 to 24.
   const createInstantFormatter = (options) => (instant, timeZone) =>
-    getFormatter('DateTimeFormat', language, { ...options, timeZone }).format(new Date(instant));
+    getFormatter('DateTimeFormat', language, { ...options, timeZone })
+      .format(new Date(instant))
+      .replace(/\b24:/, '0:');
 
   function formatDayOffset(dayCount) {
     if (dayCount === 0) return t('common:time.today');

@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from './createFormat.js';
 
-const STORAGE_FULL_PATTERN = /QuotaExceeded|SQLITE_FULL|disk is full|ENOSPC|No space left/i;
+const STORAGE_FULL_PATTERN = /QuotaExceeded|SQLITE_FULL|disk is full|ENOSPC|No space left|out of space|enough space/i;
 
 export function useFormat() {
   const { t, i18n } = useTranslation();

@@ -11,7 +11,7 @@ import { addCleanup } from './cleanups.js';
 const rejectAsOffline = () => Promise.reject(new Error('Network Error'));
 
 /** Returns the records, by type, of an organisation with a member of each role after the server applied `changes`. */
-async function buildRecords({ changes, role, now }) {
+export async function buildRecords({ changes, role, now }) {
   const orgId = randomUUID();
   const members = ROLES.map((memberRole) => ({
     id: randomUUID(),
@@ -58,11 +58,14 @@ export async function createTestServices({
   return { device, preferencesStore, sessionManager };
 }
 
-/** Like `createTestServices`, signed in as `role`, with `changes` downloaded. `records` holds the results by type. */
-export async function createSignedInServices({ role = 'owner', changes = [], ...options } = {}) {
+/**
+ * Like `createTestServices`, signed in as `role`, with `changes` downloaded. `records` holds the results by type.
+ * `builtRecords`, a result of `buildRecords`, replaces `changes` where many tests share a large seed.
+ */
+export async function createSignedInServices({ role = 'owner', changes = [], builtRecords, ...options } = {}) {
   const appServices = await createTestServices(options);
   const { device, sessionManager } = appServices;
-  const records = await buildRecords({ changes, role, now: device.clock.now() });
+  const records = builtRecords ?? (await buildRecords({ changes, role, now: device.clock.now() }));
   const [organization] = records.organization;
   const member = {
     ...records.member.find((candidate) => candidate.role === role),

@@ -1,5 +1,12 @@
 import { format } from 'node:util';
+import { MISSING_STATIC_MEMBERS } from '../../scripts/phoneLintRules.js';
 import { runCleanups } from './cleanups.js';
+
+// Libraries, which ESLint does not check, must also run without the built-ins that Hermes lacks.
+for (const [objectName, memberNames] of Object.entries(MISSING_STATIC_MEMBERS)) {
+  for (const memberName of memberNames) delete globalThis[objectName][memberName];
+}
+delete Array.prototype.toSorted;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

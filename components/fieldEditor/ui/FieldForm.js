@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { bindInput, DraftNotice, Form, SubmitButton } from '../../forms/index.js';
-import { Button, Screen, ScrollArea, SegmentedControl, Skeleton, useIsDesktop } from '../../ui/index.js';
+import {
+  Button,
+  Screen,
+  ScrollArea,
+  SegmentedControl,
+  Skeleton,
+  useHardwareBack,
+  useIsDesktop,
+} from '../../ui/index.js';
 import { getFieldEditorBackHref, useFieldForm } from '../hooks/useFieldForm.js';
 import { BoundaryEditor } from './BoundaryEditor.js';
 import { FieldDetails } from './FieldDetails.js';
@@ -23,6 +31,7 @@ export function FieldForm({ title, field, plot, farm }) {
   const form = useFieldForm({ field, plot, neighbors });
   const hasName = useWatch({ control: form.control, name: 'name', compute: Boolean });
   const getVisibility = (paneStep) => !isDesktop && step !== paneStep && styles.hidden;
+  useHardwareBack(!isDesktop && step === 'details' && (() => setStep('boundary')));
 
   async function submitForm() {
     await form.submit();

@@ -24,7 +24,7 @@ export function UploadStep({ flow }) {
       <Card feature>
         <EmptyState icon="file-upload-outline" title={flow.file.name} message={message}>
           {isSent ? (
-            <ActivityIndicator aria-label={message} color={colors.primary} />
+            <ActivityIndicator accessibilityLabel={message} color={colors.primary} />
           ) : (
             <ProgressBar percent={percent} label={t('upload.label')} style={{ alignSelf: 'stretch' }} />
           )}

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsDesktop, useStyles } from '../../../services/theme/index.js';
+import { View } from 'react-native';
+import { useIsDesktop, useStyles, useTheme } from '../../../services/theme/index.js';
+import { FullScreenOverlay } from '../../ui/index.js';
 import { useMapCamera } from '../hooks/useMapCamera.js';
 import { useMapLocation } from '../hooks/useMapLocation.js';
 import { computeFieldsBox, findFieldAtPixel } from '../rendering/fieldShapes.js';
@@ -94,24 +94,16 @@ function FarmMapContent({
 export function FarmMap({ style, ...contentProps }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const exitFullScreen = () => setIsFullScreen(false);
   return (
     <View style={[styles.card, style]}>
       <FarmMapContent {...contentProps} isCovered={isFullScreen} onToggleFullScreen={() => setIsFullScreen(true)} />
       {isFullScreen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          aria-label={t('controls.enterFullScreen')}
-          onRequestClose={exitFullScreen}
-        >
-          <View style={[styles.fullScreen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-            <FarmMapContent {...contentProps} isFullScreen onToggleFullScreen={exitFullScreen} />
-          </View>
-        </Modal>
+        <FullScreenOverlay label={t('controls.enterFullScreen')} backgroundColor={colors.card} onClose={exitFullScreen}>
+          <FarmMapContent {...contentProps} isFullScreen onToggleFullScreen={exitFullScreen} />
+        </FullScreenOverlay>
       )}
     </View>
   );
@@ -127,5 +119,4 @@ const createStyles = ({ colors, radius }) => ({
     backgroundColor: colors.card,
   },
   inlineMap: { flexBasis: 280, flexShrink: 1 },
-  fullScreen: { flex: 1, backgroundColor: colors.card },
 });

@@ -1,12 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUri } from '../../../services/photos/hooks.js';
 import { useStyles, useTheme } from '../../../services/theme/index.js';
-import { Banner, Column, IconButton, Row, Text } from '../../ui/index.js';
+import { Banner, Column, FullScreenOverlay, IconButton, Row, Text } from '../../ui/index.js';
 import { PhotoTags } from './PhotoTags.js';
 import { ZoomableImage } from './ZoomableImage.js';
 
@@ -21,7 +20,9 @@ function FullPhoto({ photo, ...imageProps }) {
   return (
     <Column flex justify="center">
       {uri && <ZoomableImage uri={uri} {...imageProps} />}
-      {!uri && !full.error && <ActivityIndicator size="large" aria-label={t('common:loading')} color={colors.onHero} />}
+      {!uri && !full.error && (
+        <ActivityIndicator size="large" accessibilityLabel={t('common:loading')} color={colors.onHero} />
+      )}
       {full.error && (
         <Banner
           tone="warning"
@@ -38,7 +39,7 @@ function FullPhoto({ photo, ...imageProps }) {
 export function PhotoViewer({ photos, index, timeZone, onIndexChange }) {
   const { t } = useTranslation('inspections');
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   const imageRef = useRef(null);
   const photo = photos[index];
   if (!photo) return null;
@@ -58,14 +59,8 @@ export function PhotoViewer({ photos, index, timeZone, onIndexChange }) {
     );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={closeViewer}
-    >
-      <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <FullScreenOverlay label={title} backgroundColor={colors.viewerGround} onClose={closeViewer}>
+      <GestureHandlerRootView>
         <StatusBar style="light" />
         <Row justify="space-between" style={styles.bar}>
           <IconButton variant="hero" icon="close" label={t('common:actions.close')} onPress={closeViewer} />
@@ -93,12 +88,11 @@ export function PhotoViewer({ photos, index, timeZone, onIndexChange }) {
           {renderArrow('chevron-right', t('photos.next'), 1)}
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenOverlay>
   );
 }
 
-const createStyles = ({ colors, spacing }) => ({
-  viewer: { flex: 1, backgroundColor: colors.viewerGround },
+const createStyles = ({ spacing }) => ({
   bar: { padding: spacing.lg },
   banner: { marginHorizontal: spacing.lg },
 });

@@ -8,7 +8,8 @@ import { SyncNotices } from '../../sync/ui/SyncNotices.js';
 import { useAccountLanguageSync } from '../hooks/useAccountLanguageSync.js';
 import { useCurrentHref } from '../hooks/useCurrentHref.js';
 
-const SCREEN_OPTIONS = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning a map. The edge swipe remains.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function SignInRedirect({ shouldReturn }) {
   const [returnHref] = useState(useCurrentHref());

@@ -6,12 +6,6 @@ import { renderWithProviders } from '../../../test/app/renderWithProviders.js';
 import { computeTicks } from '../charts/scales.js';
 import { BarChart, DateInput, LineChart, NumberInput, Select, Stepper } from '../index.js';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** Renders `Input` with its value in state, and returns the mock that receives each change. */
 async function renderInput(Input, { initialValue = null, language, ...inputProps }) {
   const onChange = jest.fn();
@@ -41,6 +35,15 @@ test('NumberInput keeps the typed text and shows the value that it understood', 
   expect(onChange).toHaveBeenLastCalledWith(30000);
   expect(screen.getByDisplayValue('30.000')).toBeOnTheScreen();
   expect(screen.getByText('Se leyó como 30000 kg')).toBeOnTheScreen();
+});
+
+test("the only separator key of an iPhone's keypad is decimal in any language", async () => {
+  const onChange = await renderInput(NumberInput, { language: 'es' });
+  for (const key of '1.125') {
+    const input = screen.getByLabelText('Value');
+    fireEvent.changeText(input, input.props.value + key);
+  }
+  expect(onChange).toHaveBeenLastCalledWith(Platform.OS === 'ios' ? 1.125 : 1125);
 });
 
 test('NumberInput reports unparsable text after it loses focus', async () => {

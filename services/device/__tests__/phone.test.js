@@ -12,7 +12,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), getPendingResultAsync: jest.fn() }));
-jest.mock('expo-location', () => ({ Accuracy: {}, watchPositionAsync: jest.fn() }));
+jest.mock('expo-location', () => ({ Accuracy: {}, hasServicesEnabledAsync: jest.fn(), watchPositionAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK: 0, getItemAsync: jest.fn(), setItemAsync: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
@@ -126,6 +126,16 @@ test('a fix carries the accuracy and the timestamp of the receiver', async () =>
   stopWatch();
   expect(onFix).toHaveBeenCalledWith({ lat: 9.5, lng: -69.2, accuracyM: 4, timestamp: 7 });
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+test.each([
+  { isLocationOn: true, shouldPrompt: true, expected: false },
+  { isLocationOn: false, shouldPrompt: false, expected: false },
+  { isLocationOn: false, shouldPrompt: true, expected: true },
+])("Android's location dialog for %j", async ({ isLocationOn, shouldPrompt, expected }) => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(isLocationOn);
+  await location.watch(jest.fn(), jest.fn(), { shouldPrompt });
+  expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(expected);
 });
 
 test('the network state needs no request, and an unknown state counts as connected', () => {

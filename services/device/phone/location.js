@@ -8,9 +8,11 @@ export const location = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
-  async watch(onFix, onError) {
+  async watch(onFix, onError, { shouldPrompt = true } = {}) {
+    // By default Android prompts whenever network location is off, and a refusal then withholds GPS fixes too.
+    const mayShowUserSettingsDialog = shouldPrompt && !(await Location.hasServicesEnabledAsync());
     const subscription = await Location.watchPositionAsync(
-      WATCH_OPTIONS,
+      { ...WATCH_OPTIONS, mayShowUserSettingsDialog },
       (position) => onFix(toFix(position)),
       (reason) => onError(new Error(reason)),
     );
