@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { addDaysToDate, countDaysBetween, getLocalDateTime, toInstant } from '../dates.js';
 import { normalizeCell, normalizeCsvCell, parseDateCell, parseNumberCell, splitUnit } from '../imports/cells.js';
 import { DELIVERY_COLUMNS, FIELD_COLUMNS, matchColumns } from '../imports/columns.js';
-import { formatRatoon, parseRatoon } from '../imports/ratoonLabels.js';
 import { buildTable, makeNamesUnique } from '../imports/table.js';
 import { formatCoordinates, parseCoordinatesInput } from '../input/parseCoordinatesInput.js';
 import { parseDateInput } from '../input/parseDateInput.js';
 import { formatNumberInput, parseNumberInput } from '../input/parseNumberInput.js';
 import { instantSchema } from '../records/schemaParts.js';
+import { formatRatoon, parseRatoon } from '../vocabulary/ratoonLabels.js';
 import { testProperty } from './support/properties.js';
 
 const TOKENS = [
