@@ -73,7 +73,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
   const queryRecords = (typeName, query = {}) => runExclusively(() => replica.view.queryRecords(typeName, query));
 
   /** Resolves when earlier writes are on disk. Later writes are refused; reads still answer. */
-  async function close() {
+  async function closeStore() {
     await runExclusively(() => {
       isWritable = false;
     });
@@ -89,7 +89,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
     /** The member's values that are not records, such as forecasts. `destroy` erases them too. */
     cache,
     member,
-    close,
+    close: closeStore,
     open: () =>
       runExclusively(async () => {
         replica = await openReplica({ documents, member, clock, generateId, onChange: publishChange });
@@ -99,7 +99,7 @@ export function createRecordStore({ storage, member, clock, generateId }) {
 
     /** Closes the store and removes everything that it holds for this member. */
     async destroy() {
-      await close();
+      await closeStore();
       await Promise.all([drafts.disableWrites(), cache.disableWrites()]);
       await documents.removeByPrefix('');
     },

@@ -87,7 +87,7 @@ export async function saveChanges(replica, changes, { photos = [], resolvedEntry
   const layer = createLayer();
 
   async function evaluateIntoLayer(mutations, source) {
-    const evaluation = await replica.view.evaluate({ ...batch, mutations, source, extraLayers: [layer] });
+    const evaluation = await replica.view.evaluateBatch({ ...batch, mutations, source, extraLayers: [layer] });
     throwFirstRefusal(mutations, evaluation);
     layer.addEvaluation(evaluation);
     return evaluation;

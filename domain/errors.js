@@ -32,7 +32,7 @@ function classifyMinimum({ origin, minimum, inclusive }) {
  * Maps a zod issue, parsed with `reportInput`, to `{code, params}`.
  * A custom check names its own code in the issue's `params.code`.
  */
-export function classifyIssue(issue) {
+function classifyIssue(issue) {
   if (issue.code === 'custom') {
     const { code = 'invalid_value', ...params } = issue.params ?? {};
     return { code, params };

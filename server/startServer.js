@@ -1,5 +1,5 @@
 import { createApp } from './createApp.js';
-import { listen } from './http/listen.js';
+import { serveApp } from './http/serveApp.js';
 import { JOBS } from './jobs/jobs.js';
 import { scheduleJobs } from './jobs/scheduleJobs.js';
 import { StartupError } from './runCommand.js';
@@ -10,7 +10,7 @@ import { StartupError } from './runCommand.js';
  */
 export async function startServer(dependencies, jobs = JOBS) {
   const { config } = dependencies;
-  const { url, port, close } = await listen(createApp(dependencies), config).catch((error) => {
+  const { url, port, close } = await serveApp(createApp(dependencies), config).catch((error) => {
     throw new StartupError(`PORT is unusable: cannot listen on ${config.port} (${error.code}). Set another PORT.`);
   });
   const scheduler = scheduleJobs(jobs, dependencies);

@@ -63,13 +63,13 @@ const DEVICE_ACTIONS = {
 async function runStep(devices, { deviceIndex, action, isDiskFull, choices }) {
   const device = devices[deviceIndex];
   let choiceCount = 0;
-  const random = (count) => choices[choiceCount++ % choices.length] % count;
+  const pickIndex = (count) => choices[choiceCount++ % choices.length] % count;
   const protectedIds = devices.map(({ session }) => session.member.id);
   server.clock.advanceTime(60_000);
-  if (isDiskFull) device.storage.failWritesAfter(random(2));
+  if (isDiskFull) device.storage.failWritesAfter(pickIndex(2));
   try {
     if (DEVICE_ACTIONS[action]) await DEVICE_ACTIONS[action](device);
-    else await device.ledger.trackAction(() => USER_ACTIONS[action](device, { random, protectedIds }));
+    else await device.ledger.trackAction(() => USER_ACTIONS[action](device, { pickIndex, protectedIds }));
   } catch (error) {
     if (!(error instanceof RuleError || (isDiskFull && error instanceof StorageError))) throw error;
   }

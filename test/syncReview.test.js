@@ -175,9 +175,9 @@ describe('superseded work', () => {
 test('the sync screen has a label for every writable property', () => {
   const properties = new Set();
   for (const { schema } of Object.values(RECORD_TYPES)) {
-    const override = ({ jsonSchema }) =>
+    const collectProperties = ({ jsonSchema }) =>
       Object.keys(jsonSchema.properties ?? {}).forEach((name) => properties.add(name));
-    z.toJSONSchema(schema, { unrepresentable: 'any', override });
+    z.toJSONSchema(schema, { unrepresentable: 'any', override: collectProperties });
   }
   assert.ok(properties.has('stemsSampled'));
   assert.deepEqual(

@@ -3,7 +3,7 @@ import { parseWithSchema, RuleError } from '@zafral/domain/errors.js';
 import { z } from 'zod';
 
 /** The error path of a detail that concerns no single input. */
-export const FORM_ERROR_PATH = 'wholeForm';
+const FORM_ERROR_PATH = 'wholeForm';
 
 /** Wraps `schema` so that each issue carries its translated message: zodResolver drops an issue's code parameters. */
 export function createResolver(schema, getErrorMessage) {

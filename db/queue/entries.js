@@ -32,7 +32,7 @@ export const getRecordKey = (recordType, recordId) => `${recordType}/${recordId}
 export const getEntryKey = ({ mutation }) => getRecordKey(mutation.recordType, mutation.recordId);
 
 /** Returns the keys of the records that `values` refers to; with `onDelete`, only through references with that rule. */
-export function listReferencedKeys(typeName, values, onDelete) {
+function listReferencedKeys(typeName, values, onDelete) {
   const keys = [];
   for (const [property, reference] of Object.entries(getRecordType(typeName).references)) {
     if (!values?.[property] || (onDelete && reference.onDelete !== onDelete)) continue;

@@ -23,7 +23,7 @@ export async function buildView({ confirmed, queue, actor, now, previousView }) 
   const heldLayer = createLayer();
 
   /** Evaluates mutations against the view, and against `extraLayers` above it. Writes nothing. */
-  function evaluate({ extraLayers = [], ...batch }) {
+  function evaluateBatch({ extraLayers = [], ...batch }) {
     const reader = createRecordReader(confirmed, [...extraLayers, heldLayer, pendingLayer]);
     const ruleReader = createRecordReader(confirmed, [...extraLayers, pendingLayer]);
     const newIds = new Set(batch.mutations.filter(createsRandomId).map(({ recordId }) => recordId));
@@ -40,7 +40,7 @@ export async function buildView({ confirmed, queue, actor, now, previousView }) 
   }
 
   const replayEntries = (entries) =>
-    evaluate({ mutations: entries.map(toReplayMutation), source: 'replay', actor, now });
+    evaluateBatch({ mutations: entries.map(toReplayMutation), source: 'replay', actor, now });
   const isHeld = (entry) => queue.rootIds.has(entry.id);
 
   const pendingEntries = queue.entries.filter((entry) => entry.status === 'pending' && !isHeld(entry));
@@ -52,5 +52,5 @@ export async function buildView({ confirmed, queue, actor, now, previousView }) 
   const ownWrites = writes.filter(({ recordType, record }) => heldKeys.has(getRecordKey(recordType, record.id)));
   heldLayer.addEvaluation({ writes: ownWrites, deletions: [] }, previousView?.heldLayer);
 
-  return { ...createRecordReader(confirmed, [heldLayer, pendingLayer]), pendingLayer, heldLayer, evaluate };
+  return { ...createRecordReader(confirmed, [heldLayer, pendingLayer]), pendingLayer, heldLayer, evaluateBatch };
 }

@@ -4,16 +4,16 @@ import { createMemoryStorage } from './createMemoryStorage.js';
 /** `setPermission(permission, answer)` sets the current state, and the user's answer if that is 'undetermined'. */
 function createFakePermission() {
   let permission = 'granted';
-  let answer = 'granted';
+  let requestResult = 'granted';
   return {
     getPermission: async () => permission,
     async requestPermission() {
-      if (permission === 'undetermined') permission = answer;
+      if (permission === 'undetermined') permission = requestResult;
       return permission;
     },
-    setPermission(nextPermission, nextAnswer = 'granted') {
+    setPermission(nextPermission, nextRequestResult = 'granted') {
       permission = nextPermission;
-      answer = nextAnswer;
+      requestResult = nextRequestResult;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { addDaysToDate, getLocalDate } from '@zafral/domain/dates.js';
 
 /** From today: two fair days, a rainy one, a rainy and windy one, a windy one, and two more fair days. */
-export const FIXED_READINGS = [
+const FIXED_READINGS = [
   { tMax: 33.2, tMin: 22.1, rainProbPct: 10, windMs: 2.4 },
   { tMax: 32.4, tMin: 22.8, rainProbPct: 35, windMs: 3.1 },
   { tMax: 29.1, tMin: 21.9, rainProbPct: 80, windMs: 3.6 },

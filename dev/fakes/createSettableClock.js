@@ -1,16 +1,16 @@
 /** A clock that follows the system's until `setTime` or `advanceTime` fixes it at another instant. */
 export function createSettableClock() {
   let fixedTime = null;
-  const now = () => fixedTime ?? Date.now();
+  const getTime = () => fixedTime ?? Date.now();
 
   return {
-    now,
+    now: getTime,
     /** `time` is epoch milliseconds or an ISO 8601 string. Null returns to the system's time. */
     setTime(time) {
       fixedTime = time === null ? null : new Date(time).getTime();
     },
     advanceTime(durationMs) {
-      fixedTime = now() + durationMs;
+      fixedTime = getTime() + durationMs;
     },
   };
 }

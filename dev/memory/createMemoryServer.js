@@ -5,7 +5,7 @@ import { createMemoryPushRepository } from './pushRepository.js';
 import { createMemoryRecordRepository } from './recordRepository.js';
 
 /** The in-memory counterpart of `createRepositories`. Transactions run one at a time, and are not rolled back. */
-export function createMemoryRepositories() {
+function createMemoryRepositories() {
   const records = createMemoryRecordRepository();
   const repositories = {
     records,

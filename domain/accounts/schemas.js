@@ -5,8 +5,8 @@ import { nameSchema, optionalNameSchema, withCode } from '../records/schemaParts
 import { normalizeName } from '../text.js';
 
 export const DEFAULT_LANGUAGE = 'en';
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
@@ -15,7 +15,7 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN =
   /^[^\0- \x7f"(),:;<>@[\\\]\ud800-\udfff]+@(?:[a-z0-9\u00c0-\ud7ff-]+\.)+[a-z0-9\u00c0-\ud7ff-]{2,}$/;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .overwrite(normalizeName)
   .max(MAX_EMAIL_LENGTH, { abort: true })

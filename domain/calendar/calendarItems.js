@@ -6,8 +6,8 @@ import { compareValues } from '../text.js';
 import { listFieldOccurrences } from './occurrences.js';
 
 /** A decision also covers an occurrence of its template item that is due within this many days of it. */
-export const DECISION_RANGE_DAYS = 120;
-export const PAST_ACTIVITY_DAYS = 30;
+const DECISION_RANGE_DAYS = 120;
+const PAST_ACTIVITY_DAYS = 30;
 
 /** An item due before this date is a past activity, which no bulk acceptance includes. */
 export const getFirstCurrentDate = (today) => addDaysToDate(today, -PAST_ACTIVITY_DAYS);

@@ -5,7 +5,7 @@ import { compareNames } from '../text.js';
 const LIST_MARKER = /^(\d{1,3}[.)]-?|[-*•])(\s+|$)/;
 
 /** One name per line. Blank lines, and the numbers or bullets of a pasted list, are dropped. */
-export const parseWorkerNames = (text) =>
+const parseWorkerNames = (text) =>
   text
     .split(/[\r\n]/)
     .map((line) => line.trim().replace(LIST_MARKER, '').replace(/\s+/g, ' '))

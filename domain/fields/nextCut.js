@@ -2,7 +2,7 @@ import { addDaysToDate, countDaysBetween } from '../dates.js';
 import { getCycleStartDate } from './cropCycle.js';
 import { MAX_CUT_GAP_DAYS } from './cuts.js';
 
-export const DEFAULT_CYCLE_DAYS = 365;
+const DEFAULT_CYCLE_DAYS = 365;
 
 /** The date of `plan`, which may be missing, while it is more than 120 days into the cycle; else null. */
 export function getPlannedCutDate(field, plan) {

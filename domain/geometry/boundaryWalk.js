@@ -2,7 +2,7 @@ import { computeDistanceM } from './distance.js';
 import { unwrapRing } from './rings.js';
 import { findSelfIntersection } from './selfIntersection.js';
 
-export const MAX_WALK_ACCURACY_M = 15;
+const MAX_WALK_ACCURACY_M = 15;
 const MIN_WALK_STEP_M = 5;
 const MAX_OVERSHOOT_M = 30;
 

@@ -66,7 +66,7 @@ export const listCutResults = (field, { from, to, today }) =>
   listAllCutResults(field, today).filter(({ startDate }) => (!from || startDate >= from) && (!to || startDate <= to));
 
 /** `tonnes` covers all `results`. The area and the yields, which are weighted by area, cover the finished cuts. */
-export function sumCutResults(results) {
+function sumCutResults(results) {
   const sumNetKg = (items) => sumBy(items, (result) => result.netKg);
   const finishedResults = results.filter((result) => !result.isInProgress);
   const agedResults = finishedResults.filter((result) => result.ageDays > 0);

@@ -35,16 +35,17 @@ export function listPolygons(geometry) {
 
 /** Returns `{error}`, or `{polygons}` with each ring as JSON. */
 function readPolygons(geometry, projectPosition) {
-  const refuse = (code, message) => ({ error: createDetail(code, 'boundary', message) });
+  const createRefusal = (code, message) => ({ error: createDetail(code, 'boundary', message) });
   const sourcePolygons = listPolygons(geometry);
-  if (sourcePolygons.length === 0) return refuse('no_polygon', 'The feature has no polygon or closed line');
-  if (!sourcePolygons.flat(2).every(isPosition)) return refuse('invalid_coordinates', 'A coordinate is not a number');
+  if (sourcePolygons.length === 0) return createRefusal('no_polygon', 'The feature has no polygon or closed line');
+  if (!sourcePolygons.flat(2).every(isPosition))
+    return createRefusal('invalid_coordinates', 'A coordinate is not a number');
   const polygons = sourcePolygons.map((rings) =>
     rings.map((ring) => normalizeRing(ring.map(([x, y]) => projectPosition([Number(x), Number(y)])))),
   );
   if (polygons.flat(2).every(isGeographic))
     return { polygons: polygons.map((rings) => rings.map((ring) => JSON.stringify(ring))) };
-  return refuse('projected_coordinates', 'The coordinates are not longitudes and latitudes');
+  return createRefusal('projected_coordinates', 'The coordinates are not longitudes and latitudes');
 }
 
 /** `projectPosition` converts a position of the file to [lng, lat]. */

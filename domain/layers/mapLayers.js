@@ -7,7 +7,7 @@ import { PEST_HIGH_DAMAGE_GRADE, PEST_HIGH_INCIDENCE_PCT } from '../inspections/
 import { FIELD_STAGES, FIELD_STATUSES, PRIORITIES } from '../records/enums.js';
 import { findLastYield, findOpenFrontProgress } from './measures.js';
 
-export const MAX_VARIETY_CLASS_COUNT = 5;
+const MAX_VARIETY_CLASS_COUNT = 5;
 const RATOON_BREAKS = [1, 2, 3, 4];
 const INCIDENCE_BREAKS_PCT = [5, 10, PEST_HIGH_INCIDENCE_PCT];
 const YIELD_BREAKS_T_PER_HA = [60, 80, 100, 120];

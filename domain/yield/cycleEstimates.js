@@ -2,7 +2,7 @@
 import { countDaysBetween } from '../dates.js';
 
 /** An estimate dated later than this after a delivery is of the next crop. */
-export const MAX_ESTIMATE_DELAY_DAYS = 60;
+const MAX_ESTIMATE_DELAY_DAYS = 60;
 
 const isInCycle = ({ date }, plantingDate, previousCutDate) =>
   date >= (plantingDate ?? '') && date > (previousCutDate ?? '');

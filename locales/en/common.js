@@ -1,7 +1,6 @@
 export default {
   appName: 'Zafral',
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
@@ -68,8 +67,6 @@ export default {
   time: {
     today: 'today',
     justNow: 'just now',
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
     pastDays_one: 'yesterday',
     pastDays_other: '{{count}} days ago',
     futureDays_one: 'tomorrow',

@@ -1,7 +1,6 @@
 export default {
   appName: 'Zafral',
   actions: {
-    add: 'Agregar',
     back: 'Atrás',
     cancel: 'Cancelar',
     clear: 'Borrar',
@@ -68,8 +67,6 @@ export default {
   time: {
     today: 'hoy',
     justNow: 'hace un momento',
-    days_one: '{{count}} día',
-    days_other: '{{count}} días',
     pastDays_one: 'ayer',
     pastDays_other: 'hace {{count}} días',
     futureDays_one: 'mañana',

@@ -44,7 +44,7 @@ function formatResult({ mutationId, status, hasConflict, error, record }, mutati
   };
 }
 
-/** Returns the JSON text of a reply of `synchronize`. Rows that the database serialised are copied without parsing. */
+/** Returns the JSON text of a reply of `synchronizeDevice`. Rows that the database serialised are copied without parsing. */
 export function serializeReply(reply, { mutations, acceptsPatches, sentAt }, now) {
   const { changes, patches } = mergeChanges(reply, mutations, acceptsPatches && reply.isDeviceCurrent, now);
   const changeLists = [];

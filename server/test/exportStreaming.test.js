@@ -11,7 +11,7 @@ import express from 'express';
 
 import { createFarmReader, PAGE_ROW_COUNT } from '../exports/createFarmReader.js';
 import { writeXlsx } from '../exports/writers/xlsx.js';
-import { listen } from '../http/listen.js';
+import { serveApp } from '../http/serveApp.js';
 import { streamResponse } from '../http/streamResponse.js';
 import { createLogger } from '../logger.js';
 import { writeCsv } from '../exports/writers/csv.js';
@@ -88,7 +88,7 @@ for (const writeFile of [writeCsv, writeXlsx]) {
     const app = express().get('/', (_request, response) => {
       completion = streamResponse(response, (signal) => writeFile([table], { language: 'en', signal }));
     });
-    const listener = await listen(app, { host: '127.0.0.1', port: 0 });
+    const listener = await serveApp(app, { host: '127.0.0.1', port: 0 });
     context.after(listener.close);
 
     const [response] = await once(http.get(listener.url), 'response');

@@ -8,7 +8,7 @@ const server = await startTestServer({ config: { publicUrl: 'https://zafral.exam
 after(() => server.stop());
 const { signUp, logIn, requestCode, verifyLastCode, signInWithCode, getAccount, inviteMember } =
   createAccountRequests(server);
-const patch = (session, path, body) => server.createClient(session).patch(path).send(body);
+const sendPatch = (session, path, body) => server.createClient(session).patch(path).send(body);
 const getMailText = (email) => server.mailer.getLastMessage(email).text;
 
 async function createInvitation(ownerValues, email = generateEmail()) {
@@ -95,7 +95,7 @@ describe('members', () => {
   test('a role change applies to the next request', async () => {
     const owner = await server.signUpOwner();
     const technician = await server.addMember(owner, 'technician');
-    await patch(owner, `/members/${technician.member.id}`, { role: 'owner' }).expect(200);
+    await sendPatch(owner, `/members/${technician.member.id}`, { role: 'owner' }).expect(200);
     await inviteMember(technician, generateEmail()).expect(201);
   });
 
@@ -112,8 +112,8 @@ describe('members', () => {
 describe('settings', () => {
   test('PATCH /account changes the given properties and ignores the role', async () => {
     const technician = await server.addMember(await server.signUpOwner(), 'technician');
-    await patch(technician, '/account', { name: ' Technician 2 ', role: 'owner' }).expect(200);
-    const { member, organization } = (await patch(technician, '/account', { language: 'es' }).expect(200)).body;
+    await sendPatch(technician, '/account', { name: ' Technician 2 ', role: 'owner' }).expect(200);
+    const { member, organization } = (await sendPatch(technician, '/account', { language: 'es' }).expect(200)).body;
     assert.deepEqual(
       [member.name, member.language, member.role, organization.language],
       ['Technician 2', 'es', 'technician', 'en'],
@@ -124,9 +124,9 @@ describe('settings', () => {
     const owner = await server.signUpOwner();
     const unverified = (await signUp(generateEmail())).body;
     const email = generateEmail();
-    assertError(await patch(owner, '/account', { email }), 422, 'email_already_verified');
-    assertError(await patch(unverified, '/account', { email: owner.member.email }), 409, 'email_in_use');
-    assert.equal((await patch(unverified, '/account', { email }).expect(200)).body.member.email, email);
+    assertError(await sendPatch(owner, '/account', { email }), 422, 'email_already_verified');
+    assertError(await sendPatch(unverified, '/account', { email: owner.member.email }), 409, 'email_in_use');
+    assert.equal((await sendPatch(unverified, '/account', { email }).expect(200)).body.member.email, email);
     await logIn(email).expect(200);
     await logIn(unverified.member.email).expect(401);
   });
@@ -134,9 +134,9 @@ describe('settings', () => {
   test('only an owner changes the organisation', async () => {
     const owner = await server.signUpOwner({ language: 'es' });
     const supervisor = await server.addMember(owner, 'supervisor');
-    assertError(await patch(supervisor, '/organization', { name: 'Other' }), 403, 'forbidden');
-    await patch(owner, '/organization', { inspectionGapDays: 6 }).expect(422);
-    const { body } = await patch(owner, '/organization', { inspectionGapDays: 7 }).expect(200);
+    assertError(await sendPatch(supervisor, '/organization', { name: 'Other' }), 403, 'forbidden');
+    await sendPatch(owner, '/organization', { inspectionGapDays: 6 }).expect(422);
+    const { body } = await sendPatch(owner, '/organization', { inspectionGapDays: 7 }).expect(200);
     assert.deepEqual([body.inspectionGapDays, body.language, body.name], [7, 'es', owner.organization.name]);
     await server.createClient(supervisor).get('/organization').expect(200, body);
   });

@@ -11,7 +11,7 @@ import { applyChanges } from '../records/applyChanges.js';
 import { iterateRecords } from '../records/listRecords.js';
 import { positionSchema } from '../sync/schemas.js';
 import { serializeReply } from '../sync/serializeReply.js';
-import { synchronize } from '../sync/synchronize.js';
+import { synchronizeDevice } from '../sync/synchronizeDevice.js';
 import { assertError } from './support/accountRequests.js';
 import {
   createSample,
@@ -38,7 +38,7 @@ beforeEach(createFarm);
 
 const createPagedClient = (limits) =>
   createSyncClient(server, owner, async (request) => {
-    const reply = await synchronize(server.dependencies, owner.actor, request, {
+    const reply = await synchronizeDevice(server.dependencies, owner.actor, request, {
       maxRows: 1000,
       maxBytes: 1e6,
       ...limits,

@@ -1,5 +1,5 @@
-export const MAX_PHOTO_SIDE_PX = 2048;
-export const MAX_PHOTO_BYTES = 600_000;
+const MAX_PHOTO_SIDE_PX = 2048;
+const MAX_PHOTO_BYTES = 600_000;
 
 const JPEG_QUALITIES = [0.75, 0.6, 0.45, 0.3, 0.2];
 const DOWNSCALE_FACTOR = 0.75;

@@ -1,7 +1,7 @@
 import { createMutex } from '../../db/mutex.js';
 import { getNotifications, postDeviceToken } from '../api/pushApi.js';
 
-export const MAX_UNGROUPED_COUNT = 3;
+const MAX_UNGROUPED_COUNT = 3;
 const CACHE_KEY = 'pushes';
 
 /** Returns `{id, title, body, href}` for each notification to show. The id of a push is that of its alert. */

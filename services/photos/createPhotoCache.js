@@ -1,5 +1,5 @@
 export const MAX_CACHE_BYTES = 100_000_000;
-export const MAX_CACHE_FILE_COUNT = 500;
+const MAX_CACHE_FILE_COUNT = 500;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Keeps downloaded photos on the device, oldest out first, so that a photo seen once opens offline. */

@@ -31,12 +31,12 @@ export function usePhotoUri({ id, fileKey }, size) {
   const { isOnline } = useSyncStatus();
   const [result, setResult] = useState(LOADING_RESULT);
   const [attemptCount, setAttemptCount] = useState(0);
-  const retry = () => setAttemptCount(attemptCount + 1);
+  const retryLoad = () => setAttemptCount(attemptCount + 1);
 
   const [wasOnline, setWasOnline] = useState(isOnline);
   if (isOnline !== wasOnline) {
     setWasOnline(isOnline);
-    if (isOnline && result.error) retry();
+    if (isOnline && result.error) retryLoad();
   }
 
   useEffect(() => {
@@ -53,5 +53,5 @@ export function usePhotoUri({ id, fileKey }, size) {
     };
   }, [cache, files, id, fileKey, size, attemptCount]);
 
-  return { ...result, retry };
+  return { ...result, retry: retryLoad };
 }

@@ -32,7 +32,7 @@ function isSyncReply(reply, { cursor, sentAt, mutationTexts }) {
 }
 
 /** A result that is only a patch stands for an applied mutation with no conflict. */
-export function expandResult(result, mutation) {
+function expandResult(result, mutation) {
   if (!result.patch) return result;
   const record = Object.assign(getSentRecord(mutation), result.patch);
   return { mutationId: mutation.mutationId, status: 'applied', hasConflict: false, error: null, record };

@@ -2,7 +2,7 @@ import { isForecastFresh } from '@zafral/domain/weather/forecast.js';
 import { createStore } from 'zustand/vanilla';
 import { getForecast } from '../api/weatherApi.js';
 
-export const RETRY_INTERVAL_MS = 300_000;
+const RETRY_INTERVAL_MS = 300_000;
 export const INITIAL_ENTRY = { forecast: null, isFetching: false, error: null, requestedAt: null };
 
 /** Changes when the farm moves, which discards its forecast. */

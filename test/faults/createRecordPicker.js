@@ -15,15 +15,15 @@ export function createRecordPicker(initialRecords) {
   return {
     addRecordId: (typeName, id) => idsByType[typeName].push(id),
 
-    async pickRecord(device, typeName, random) {
+    async pickRecord(device, typeName, pickIndex) {
       const ids = idsByType[typeName];
       for (let lookupCount = 0; lookupCount < Math.min(ids.length, MAX_LOOKUP_COUNT); lookupCount += 1) {
-        const candidateCount = random(2) ? ids.length : Math.min(ids.length, RECENT_ID_COUNT);
-        const record = await device.findRecord(typeName, ids.at(-1 - random(candidateCount)));
+        const candidateCount = pickIndex(2) ? ids.length : Math.min(ids.length, RECENT_ID_COUNT);
+        const record = await device.findRecord(typeName, ids.at(-1 - pickIndex(candidateCount)));
         if (record) return record;
       }
       const residentRecords = device.store.getRecords(typeName, getVisibilityFilter(device, typeName));
-      return residentRecords[random(residentRecords.length)];
+      return residentRecords[pickIndex(residentRecords.length)];
     },
   };
 }

@@ -28,7 +28,7 @@ export async function createSimulatedUser(
   const ledger = createSaveLedger(device);
   const sendWithFaults = network.createInterceptor();
   const actionContext = {
-    random: (count) => random.nextInteger(0, count - 1),
+    pickIndex: (count) => random.nextInteger(0, count - 1),
     protectedIds,
     pickRecord: picker.pickRecord,
   };

@@ -17,8 +17,8 @@ const IMAGE = await sharp({ create: { width: 64, height: 48, channels: 3, backgr
 const createPhotoBytes = (id) => Buffer.concat([IMAGE, Buffer.from(id)]);
 
 /** A user's action like those of `USER_ACTIONS`: adds a photo to an inspection. */
-export async function addPhoto(device, { random, pickRecord }) {
-  const inspection = await pickRecord(device, 'inspection', random);
+export async function addPhoto(device, { pickIndex, pickRecord }) {
+  const inspection = await pickRecord(device, 'inspection', pickIndex);
   if (!inspection) return null;
   const id = randomUUID();
   const photo = { id, inspectionId: inspection.id, takenAt: inspection.at, fileKey: `photos/${id}` };

@@ -7,13 +7,13 @@ import { createHttpClient } from '../../services/api/createHttpClient.js';
 import { createSyncEngine } from '../../services/sync/createSyncEngine.js';
 import { createFaultyStorage } from './createFaultyStorage.js';
 
-// Interceptors for `interceptRequests`. Each receives `send(configOverrides)`, which performs the request, and
+// Interceptors for `interceptRequests`. Each receives `sendRequest(configOverrides)`, which performs the request, and
 // `{path, body, config}`.
 export async function dropRequest() {
   throw new ApiError({ code: NETWORK_ERROR_CODE });
 }
 
-export const dropReply = (send) => send().then(dropRequest);
+export const dropReply = (sendRequest) => sendRequest().then(dropRequest);
 
 /**
  * The app's record store and sync engine on in-memory storage, signed in with `session` at `server` (`{url, clock}`).
@@ -31,9 +31,9 @@ export async function createTestDevice(
 
   const httpClient = {
     post(path, body, config) {
-      const send = (overrides) => client.post(path, body, { ...config, ...overrides });
+      const sendRequest = (overrides) => client.post(path, body, { ...config, ...overrides });
       device.requestCount += 1;
-      return interceptor ? interceptor(send, { path, body, config }) : send();
+      return interceptor ? interceptor(sendRequest, { path, body, config }) : sendRequest();
     },
   };
 

@@ -86,7 +86,7 @@ export function CenterPicker({ value, onChange, error, fields, timeZone }) {
         icon="crosshairs-gps"
         label={t('farm.useMyPosition')}
         loading={location.isLocating}
-        onPress={location.locate}
+        onPress={location.locateUser}
       />
       <TextField
         label={t('farm.coordinates')}

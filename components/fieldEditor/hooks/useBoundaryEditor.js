@@ -68,7 +68,7 @@ export function useBoundaryEditor({ geometry, onChange, farm, plotId, neighbors 
       cameraStore.hold();
       gestures.handleTap(pixel);
     },
-    fitContent: () => cameraStore.fit(computeContentBox()),
+    fitContent: () => cameraStore.fitBox(computeContentBox()),
     toggleGridSnap: () => setIsGridSnapOn(!isGridSnapOn),
     toggleTool(nextTool) {
       walk.stop();
@@ -78,7 +78,7 @@ export function useBoundaryEditor({ geometry, onChange, farm, plotId, neighbors 
     placeTypedVertices(positions) {
       placeVertices(positions);
       const keptPositions = editor.ring.filter((_, index) => index !== editor.selectedIndex);
-      cameraStore.fit(computeVerticesBox([...keptPositions, ...positions]));
+      cameraStore.fitBox(computeVerticesBox([...keptPositions, ...positions]));
     },
     selectNextVertex() {
       const index = ((editor.selectedIndex ?? -1) + 1) % editor.ring.length;

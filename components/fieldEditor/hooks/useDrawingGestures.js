@@ -6,7 +6,7 @@ import { snapPixel } from '../drawing/snapping.js';
 /** Turns taps and drags on the map into edits. `draggedRing` previews a drag, which is one undo step when it ends. */
 export function useDrawingGestures({ editor, cameraStore, snapOptions, canTapAppend }) {
   const [draggedRing, setDraggedRing] = useState(null);
-  const snap = (pixel) => snapPixel(pixel, cameraStore.getViewport(), snapOptions);
+  const getSnappedPosition = (pixel) => snapPixel(pixel, cameraStore.getViewport(), snapOptions);
 
   function handleTap(pixel) {
     const viewport = cameraStore.getViewport();
@@ -14,7 +14,7 @@ export function useDrawingGestures({ editor, cameraStore, snapOptions, canTapApp
     if (handle?.isMidpoint) editor.spliceVertices(handle.index, 0, [viewport.toPosition(handle.pixel)]);
     if (handle) editor.selectVertex(handle.index);
     else if (editor.selectedIndex !== null) editor.selectVertex(null);
-    else if (canTapAppend) editor.appendVertices([snap(pixel)]);
+    else if (canTapAppend) editor.appendVertices([getSnappedPosition(pixel)]);
   }
 
   function beginDrag([startX, startY]) {
@@ -23,7 +23,7 @@ export function useDrawingGestures({ editor, cameraStore, snapOptions, canTapApp
     let ring = null;
     return {
       move([x, y]) {
-        const position = snap([handle.pixel[0] + x - startX, handle.pixel[1] + y - startY]);
+        const position = getSnappedPosition([handle.pixel[0] + x - startX, handle.pixel[1] + y - startY]);
         ring = spliceItems(editor.ring, handle.index, handle.isMidpoint ? 0 : 1, [position]);
         setDraggedRing(ring);
       },
@@ -36,7 +36,7 @@ export function useDrawingGestures({ editor, cameraStore, snapOptions, canTapApp
 
   function getCrosshairPosition() {
     const { width, height } = cameraStore.getViewport();
-    return snap([width / 2, height / 2]);
+    return getSnappedPosition([width / 2, height / 2]);
   }
 
   return { draggedRing, handleTap, beginDrag, getCrosshairPosition };

@@ -13,14 +13,18 @@ const pressButton = (name) => act(async () => void fireEvent.press(screen.getByR
 /** Import requests stay pending in `uploads` until they are aborted. */
 async function openImport({ role, byteCount = 100 } = {}) {
   const uploads = [];
-  const adapter = (config) =>
+  const handleRequest = (config) =>
     new Promise((_resolve, reject) => {
       if (!config.url.includes('/imports/')) throw new Error('Network Error');
       uploads.push(config);
       config.signal.addEventListener('abort', () => reject(new Error('Aborted')));
     });
   const renderScreen = ({ records }) => <ImportScreen farmId={records.farm[0].id} kind="fields" />;
-  const { device } = await renderWithProviders(renderScreen, { role, adapter, changes: [createRecord('farm', FARM)] });
+  const { device } = await renderWithProviders(renderScreen, {
+    role,
+    adapter: handleRequest,
+    changes: [createRecord('farm', FARM)],
+  });
   device.documentPicker.nextFiles.push({ name: 'map.kml', byteCount, uploadPart: 'content' });
   return uploads;
 }

@@ -70,11 +70,11 @@ export function useInspectionForm({ inspection, savedPhotos, fieldId }) {
   const timeZone = field?.timeZone ?? deviceTimeZone ?? 'UTC';
   const photoEditor = useFormPhotos({ form, draftKey, savedPhotos, timeZone, getFix });
 
-  function submit() {
+  function submitForm() {
     pinField();
     return form.submit();
   }
 
   const isSubmitting = form.isSubmitting || photoEditor.capture.importCount > 0;
-  return { form: { ...form, submit, isSubmitting }, field, timeZone, photoEditor, reportLocation };
+  return { form: { ...form, submit: submitForm, isSubmitting }, field, timeZone, photoEditor, reportLocation };
 }

@@ -8,7 +8,7 @@ import { useStableCallback } from './useStableCallback.js';
 const LOCATE_TIMEOUT_MS = 30_000;
 
 /**
- * Follows the GPS when it is already permitted. `fix` is `{position, accuracyM}` or null. `locate()` asks for the
+ * Follows the GPS when it is already permitted. `fix` is `{position, accuracyM}` or null. `locateUser()` asks for the
  * permission if necessary, then calls `onLocated(position)` with the first fix, or explains the failure in a toast.
  */
 export function useMapLocation(onLocated) {
@@ -35,11 +35,11 @@ export function useMapLocation(onLocated) {
     return () => clearTimeout(timer);
   }, [status, isSettled, finishLocating]);
 
-  async function locate() {
+  async function locateUser() {
     setStatus('requesting');
     if (permission !== 'granted') await requestPermission();
     setStatus('waiting');
   }
 
-  return { fix, permission, requestPermission, locate, isLocating: status !== 'idle' };
+  return { fix, permission, requestPermission, locateUser, isLocating: status !== 'idle' };
 }

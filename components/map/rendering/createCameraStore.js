@@ -21,7 +21,7 @@ export function createCameraStore(initialBox, padding = FIT_PADDING) {
   let contentBox = initialBox;
   let isFitted = true;
 
-  function fit(box = contentBox) {
+  function fitBox(box = contentBox) {
     contentBox = box;
     isFitted = true;
     const { size } = getState();
@@ -43,9 +43,9 @@ export function createCameraStore(initialBox, padding = FIT_PADDING) {
 
   return {
     ...store,
-    fit,
+    fitBox,
     /** Fits `box` only if the camera has not been moved or held since the last fit. */
-    followContent: (box) => isFitted && fit(box),
+    followContent: (box) => isFitted && fitBox(box),
     /** Stops refitting on changes of size or content. */
     hold() {
       isFitted = false;

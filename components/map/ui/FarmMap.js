@@ -66,7 +66,7 @@ function FarmMapContent({
             location={location}
             leadingButton={fullScreenButton}
             hasZoomButtons={isFullScreen || isDesktop}
-            onFit={() => cameraStore.fit(contentBox)}
+            onFit={() => cameraStore.fitBox(contentBox)}
           />
         }
       >

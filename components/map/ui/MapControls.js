@@ -27,7 +27,7 @@ export function MapControls({ cameraStore, location, onFit, leadingButton, hasZo
     icon: location.fix ? 'crosshairs-gps' : 'crosshairs',
     label: t(location.isLocating ? 'location.searching' : 'controls.locate'),
     disabled: location.isLocating,
-    onPress: location.locate,
+    onPress: location.locateUser,
   };
   const zoomButtons = [
     { icon: 'plus', label: t('controls.zoomIn'), onPress: () => zoomBy(2) },

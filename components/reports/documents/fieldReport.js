@@ -7,7 +7,7 @@ import { toTonnes } from '@zafral/domain/yield/estimate.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
 import { getTaskTitle } from '../../tasks/index.js';
 import { renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';
-import { markup } from './markup.js';
+import { renderMarkup } from './markup.js';
 import { renderMap } from './renderMap.js';
 
 /** `renderTable`, with each header given as its key under `columns` in the locale. */
@@ -30,7 +30,7 @@ function renderOverview({ field, periodLabel, today }, context) {
     [t('reports:columns.status'), t(`vocabulary:fieldStatus.${getFieldStatus(field, today)}`)],
     [t('reports:period.name'), periodLabel],
   ]);
-  return markup`<div class="overview">${renderMap(field, { height: 250 }, context)}${facts}</div>`;
+  return renderMarkup`<div class="overview">${renderMap(field, { height: 250 }, context)}${facts}</div>`;
 }
 
 const renderCuts = (cuts, { t, format }) =>
@@ -47,7 +47,7 @@ const renderCuts = (cuts, { t, format }) =>
     ],
     ['estimate', 'number', (cut) => format.formatTonnes(cut.estimateTonnes, { decimals: 2 })],
     ['delivered', 'number', (cut) => format.formatTonnes(cut.tonnes, { decimals: 2 })],
-    ['yield', 'number', (cut) => markup`<b>${format.formatQuantity(cut.tPerHa, 't/ha', { decimals: 2 })}</b>`],
+    ['yield', 'number', (cut) => renderMarkup`<b>${format.formatQuantity(cut.tPerHa, 't/ha', { decimals: 2 })}</b>`],
   ]);
 
 function renderInputs(inputTotals, { t, format, findRecord }) {
@@ -61,7 +61,7 @@ function renderInputs(inputTotals, { t, format, findRecord }) {
     .sort((first, second) => compareValues(second.input.date, first.input.date));
   const formatAmount = (amount, unit) =>
     format.formatQuantity(amount || null, unit, { maxDecimals: QUANTITY_DECIMAL_COUNT });
-  const productColumn = ['product', 'text', ({ product }) => markup`<b>${product.name}</b>`];
+  const productColumn = ['product', 'text', ({ product }) => renderMarkup`<b>${product.name}</b>`];
   const quantityColumns = ['appliedQty', 'plannedQty'].map((key) => [
     key,
     'number',
@@ -96,7 +96,7 @@ function renderTimeline({ timeline, today }, context) {
     t,
     [
       ['date', 'date', ({ date }) => format.formatDate(date)],
-      ['record', 'text', ({ title }) => markup`<b>${title}</b>`],
+      ['record', 'text', ({ title }) => renderMarkup`<b>${title}</b>`],
       ['details', 'text', ({ details }) => joinDetails(details)],
       ['status', 'number', ({ badge }) => renderBadge(badge)],
     ],
@@ -112,7 +112,10 @@ export function buildFieldReport(report, context) {
     renderOverview(report, context),
     renderSection(t('reports:field.cuts'), renderCuts(cuts, context)),
     renderInputs(inputTotals, context),
-    renderSection(t('history.title'), renderTimeline(report, context) ?? markup`<p>${t('history.emptyTitle')}</p>`),
+    renderSection(
+      t('history.title'),
+      renderTimeline(report, context) ?? renderMarkup`<p>${t('history.emptyTitle')}</p>`,
+    ),
   ];
   return {
     html: renderDocument({ title, field, content }, context),

@@ -10,7 +10,7 @@ import { PRIORITY_TONES, SEVERITY_TONES } from '../../inspections/appearance.js'
 import { describeCandelilla, describeWaterStress } from '../../inspections/readings.js';
 import { getMemberLabel } from '../../members/getMemberLabel.js';
 import { renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';
-import { markup } from './markup.js';
+import { renderMarkup } from './markup.js';
 import { renderMap } from './renderMap.js';
 
 const PHOTOS_PER_ROW = 2;
@@ -37,7 +37,7 @@ function renderOverview(inspection, field, context) {
     ],
   ]);
   const map = renderMap(field, { height: 190, position: getPosition(inspection) }, context);
-  return markup`<div class="overview">${map}${facts}</div>`;
+  return renderMarkup`<div class="overview">${map}${facts}</div>`;
 }
 
 function renderCandelilla(sample, { t, format }) {
@@ -70,7 +70,7 @@ function renderFindings(inspection, { t, format }) {
     })),
   );
   const table = renderTable(rows, [
-    [t('reports:columns.name'), 'text', ({ name }) => markup`<b>${name}</b>`],
+    [t('reports:columns.name'), 'text', ({ name }) => renderMarkup`<b>${name}</b>`],
     [t('reports:columns.kind'), 'text', ({ kind }) => kind],
     [t('reports:columns.extent'), 'text', ({ extent }) => extent],
     [t('findings.severity'), 'number', ({ badge }) => renderBadge(badge)],
@@ -80,10 +80,10 @@ function renderFindings(inspection, { t, format }) {
 
 function renderPhoto(photo, { timeZone }, { t, format }) {
   const image = photo.dataUri
-    ? markup`<img class="photo" src="${photo.dataUri}" alt="${photo.caption}">`
-    : markup`<p class="photo muted">${t('reports:inspection.photoMissing')}</p>`;
+    ? renderMarkup`<img class="photo" src="${photo.dataUri}" alt="${photo.caption}">`
+    : renderMarkup`<p class="photo muted">${t('reports:inspection.photoMissing')}</p>`;
   const tags = joinDetails([format.formatDateTime(photo.takenAt, timeZone), formatPosition(photo, t)]);
-  return markup`<figure>${image}<figcaption><b>${photo.caption}</b><p class="muted">${tags}</p></figcaption></figure>`;
+  return renderMarkup`<figure>${image}<figcaption><b>${photo.caption}</b><p class="muted">${tags}</p></figcaption></figure>`;
 }
 
 /** Returns `{html, fileStem}`. Each of `photos` has a `dataUri`, or null. `context.t` is bound to 'inspections'. */
@@ -91,16 +91,16 @@ export function buildInspectionReport({ inspection, field, photos }, context) {
   const { t } = context;
   const { candelilla, waterStress, notes } = inspection;
   const photoRows = splitIntoBatches(photos, PHOTOS_PER_ROW).map(
-    (row) => markup`<div class="photos">${row.map((photo) => renderPhoto(photo, field, context))}</div>`,
+    (row) => renderMarkup`<div class="photos">${row.map((photo) => renderPhoto(photo, field, context))}</div>`,
   );
   const content = [
     renderOverview(inspection, field, context),
     !hasFindings(inspection) &&
-      renderSection(t('detail.nothingFound'), markup`<p>${t('detail.nothingFoundMessage')}</p>`),
+      renderSection(t('detail.nothingFound'), renderMarkup`<p>${t('detail.nothingFoundMessage')}</p>`),
     candelilla && renderCandelilla(candelilla, context),
     waterStress && renderWaterStress(waterStress, context),
     renderFindings(inspection, context),
-    notes && renderSection(t('sections.notes'), markup`<p class="notes">${notes}</p>`),
+    notes && renderSection(t('sections.notes'), renderMarkup`<p class="notes">${notes}</p>`),
     photos.length > 0 && renderSection(t('sections.photos'), photoRows),
   ];
   return {

@@ -16,5 +16,5 @@ function renderValue(value) {
 export const trustMarkup = (source) => new Markup(source);
 
 /** A template tag that escapes every value but nested markup. Arrays are joined; null and false give nothing. */
-export const markup = (strings, ...values) =>
+export const renderMarkup = (strings, ...values) =>
   new Markup(strings.reduce((source, string, index) => source + renderValue(values[index - 1]) + string));

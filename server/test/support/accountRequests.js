@@ -19,25 +19,25 @@ export async function countStatuses(requestCount, sendRequest) {
 
 /** The account requests as a user makes them, against a server from `startTestServer`. */
 export function createAccountRequests(server) {
-  const post = (path, body, session) => server.createClient(session).post(path).send(body);
+  const sendPost = (path, body, session) => server.createClient(session).post(path).send(body);
 
   async function requestCode(email, values) {
-    await post('/auth/code/request', { email, ...values }).expect(202);
+    await sendPost('/auth/code/request', { email, ...values }).expect(202);
     return server.mailer.getLastCode(email);
   }
 
   const verifyLastCode = (email, values, session) =>
-    post('/auth/code/verify', { email, code: server.mailer.getLastCode(email), ...values }, session);
+    sendPost('/auth/code/verify', { email, code: server.mailer.getLastCode(email), ...values }, session);
 
   return {
-    post,
+    post: sendPost,
     requestCode,
     verifyLastCode,
     signUp: (email, values) =>
-      post('/auth/signup', { email, password: TEST_PASSWORD, organizationName: 'Own farm', ...values }),
-    logIn: (email, password = TEST_PASSWORD) => post('/auth/login', { email, password }),
+      sendPost('/auth/signup', { email, password: TEST_PASSWORD, organizationName: 'Own farm', ...values }),
+    logIn: (email, password = TEST_PASSWORD) => sendPost('/auth/login', { email, password }),
     getAccount: (session) => server.createClient(session).get('/account'),
-    inviteMember: (owner, email, role = 'technician') => post('/members', { email, role }, owner),
+    inviteMember: (owner, email, role = 'technician') => sendPost('/members', { email, role }, owner),
     async signInWithCode(email, values, session) {
       await requestCode(email);
       return (await verifyLastCode(email, values, session).expect(200)).body;

@@ -13,13 +13,13 @@ const PAGE_SIZE = 2;
 async function startApp({ language = 'en', changes } = {}) {
   const pushes = [];
   const registrations = [];
-  async function adapter({ url, data, params }) {
+  async function handleRequest({ url, data, params }) {
     if (url === '/device-tokens') registrations.push(JSON.parse(data));
     const startIndex = Number(params?.cursor ?? 0);
     const items = pushes.slice(startIndex, startIndex + PAGE_SIZE);
     return { status: 200, data: { items, nextCursor: items.length > 0 ? String(startIndex + items.length) : null } };
   }
-  const { device, sessionManager, store } = await createSignedInServices({ adapter, changes });
+  const { device, sessionManager, store } = await createSignedInServices({ adapter: handleRequest, changes });
   await sessionManager.suspend();
   sessionManager.state.setState({ status: 'loading' });
   const delivery = startPushDelivery({ device, sessionManager, getTranslator: () => createI18n(language).t });

@@ -72,7 +72,7 @@ async function exchangeChanges(repositories, { actor, mutations, now, requestedP
  * Applies the mutations of a parsed sync `request` and reads the next page, for `serializeReply`. With mutations, both
  * happen in one transaction, so the reply describes one state. Without, there is no transaction and no lock.
  */
-export async function synchronize(dependencies, actor, request, pageLimits = PAGE_LIMITS) {
+export async function synchronizeDevice(dependencies, actor, request, pageLimits = PAGE_LIMITS) {
   const { repositories, clock } = dependencies;
   const now = clock.now();
   const requestedPosition = request.cursor === null ? null : decodeCursor(positionSchema, request.cursor);

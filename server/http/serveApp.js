@@ -14,7 +14,7 @@ const SERVER_OPTIONS = {
  * Serves `app` over HTTPS when `tls` is given, else over HTTP. `close()` refuses new connections and resolves when
  * the requests in flight have finished, or after `SHUTDOWN_TIMEOUT_MS`.
  */
-export async function listen(app, { host, port, tls }) {
+export async function serveApp(app, { host, port, tls }) {
   const server = tls ? https.createServer({ ...SERVER_OPTIONS, ...tls }) : http.createServer(SERVER_OPTIONS);
   let inFlightCount = 0;
 
