@@ -1,6 +1,6 @@
+import { getOrCreate } from '@zafral/domain/collections.js';
 import { createStore } from 'zustand/vanilla';
 import { applyReply, confirmUpload, forgetFileKeys, rejectEntry } from './applyReplies.js';
-import { getOrCreate } from './collections.js';
 import { createKeyValueStore } from './createKeyValueStore.js';
 import { listHistoryPages } from './listHistoryPages.js';
 import { createMutex } from './mutex.js';

@@ -1,6 +1,5 @@
-import { groupBy } from '@zafral/domain/collections.js';
+import { groupBy, splitIntoBatches } from '@zafral/domain/collections.js';
 import { compareValues } from '@zafral/domain/text.js';
-import { splitIntoBatches } from './collections.js';
 import { getPartitionPeriod } from './storage/partitionKeys.js';
 
 const PAGE_PARTITION_COUNT = 4;

@@ -1,10 +1,25 @@
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy(items, getKey) {
   const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) getOrCreate(groups, getKey(item), () => []).push(item);
   return groups;
 }
+
+/** Returns the value of `key`, first storing `createValue(key)` when `map` has none. */
+export function getOrCreate(map, key, createValue) {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue(key);
+    map.set(key, value);
+  }
+  return value;
+}
+
+export function splitIntoBatches(items, batchSize) {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({ length: batchCount }, (_, index) => items.slice(index * batchSize, (index + 1) * batchSize));
+}
+
+export const indexBy = (items, getKey) => new Map(items.map((item) => [getKey(item), item]));
+
+export const indexById = (records) => indexBy(records, (record) => record.id);

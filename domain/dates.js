@@ -60,3 +60,6 @@ export const countDaysBetween = (startDate, endDate) =>
 
 /** Returns the later of two dates or two UTC instants; either may be null. */
 export const getLaterDate = (first, second) => (first === null || (second !== null && second > first) ? second : first);
+
+/** `from` and `to` are inclusive; a missing one leaves that end open. */
+export const isDateInRange = (date, { from, to }) => (!from || date >= from) && (!to || date <= to);

@@ -66,3 +66,13 @@ export function parseWithSchema(schema, value) {
     details,
   });
 }
+
+/** Returns the result of `action`, or `{error}` when it throws a RuleError. */
+export function catchRuleError(action) {
+  try {
+    return action();
+  } catch (error) {
+    if (error instanceof RuleError) return { error };
+    throw error;
+  }
+}

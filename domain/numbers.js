@@ -5,3 +5,5 @@ export function roundTo(value, decimalCount = 2) {
 }
 
 export const sumBy = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
+
+export const clampValue = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));

@@ -14,3 +14,5 @@ export const compareValues = (first, second) => (first < second ? -1 : Number(fi
 
 /** Joins the truthy `details` into one line. */
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');
+
+export const sortByName = (records) => [...records].sort((first, second) => compareNames(first.name, second.name));

@@ -2,7 +2,7 @@ import { getLocalDate } from '@zafral/domain/dates.js';
 import { FINDING_LISTS } from '@zafral/domain/inspections/findingLists.js';
 import { getIncidencePct, isPestHigh } from '@zafral/domain/inspections/findings.js';
 import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { getTaskBadge, getTaskTitle } from '../tasks/index.js';
 
 function describeInspection(inspection, { t, format }) {

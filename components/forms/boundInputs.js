@@ -2,7 +2,6 @@ import { useContext, useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import {
-  Checkbox,
   ChipGroup,
   DateInput,
   NumberInput,
@@ -48,7 +47,6 @@ export function bindInput(Input) {
   };
 }
 
-export const FormCheckbox = bindInput(Checkbox);
 export const FormChipGroup = bindInput(ChipGroup);
 export const FormDateInput = bindInput(DateInput);
 export const FormNumberInput = bindInput(NumberInput);

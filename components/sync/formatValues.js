@@ -2,8 +2,8 @@ import { computeAreaHa } from '@zafral/domain/geometry/area.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
 import isDeepEqual from 'fast-deep-equal';
+import { MISSING_VALUE } from '../../services/i18n/createFormat.js';
 
-const MISSING_VALUE = '—';
 const DATE_LENGTH = 10;
 const DATE_PROPERTY_PATTERN = /^(at|date)$|(At|Date)$/;
 const MAX_DECIMAL_COUNT = 6;

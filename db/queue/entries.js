@@ -1,5 +1,5 @@
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
-import { toArray } from '../collections.js';
+import { toArray } from '../toArray.js';
 
 /*
  * A queue entry is `{id, sequence, mutation, status, error}`; `id` is the mutation's id and `status` is 'pending',

@@ -1,3 +1,4 @@
+import { indexBy } from '@zafral/domain/collections.js';
 import { pickWritableValues } from '@zafral/domain/mutations/changes.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import isDeepEqual from 'fast-deep-equal';
@@ -23,7 +24,7 @@ function settleEntry(entry, result) {
 
 /** Returns the queue after the `results` of a sync reply. */
 export function settleResults(entries, results, generateId) {
-  const resultsById = new Map(results.map((result) => [result.mutationId, result]));
+  const resultsById = indexBy(results, (result) => result.mutationId);
   const rejectedByKey = new Map();
   const supersededByKey = new Map();
   const obsoleteIds = new Set();

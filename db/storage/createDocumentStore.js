@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../collections.js';
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 
 const MAX_BATCH_KEY_COUNT = 500;
 // A UTF-16 code unit takes at most 3 bytes of UTF-8, so a part stays under 1 MB.

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../collections.js';
+import { getOrCreate } from '@zafral/domain/collections.js';
 import { createPartitionDirectory } from './createPartitionDirectory.js';
 import { openLocator } from './openLocator.js';
 import { getPartitionKey } from './partitionKeys.js';

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../collections.js';
+import { getOrCreate } from '@zafral/domain/collections.js';
 
 const MAX_CACHED_RECORD_COUNT = 20_000;
 

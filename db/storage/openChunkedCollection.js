@@ -1,4 +1,5 @@
-import { getOrCreate } from '../collections.js';
+import { getOrCreate } from '@zafral/domain/collections.js';
+import { sumBy } from '@zafral/domain/numbers.js';
 
 const MAX_FILLED_CHUNK_COUNT = 100;
 
@@ -34,7 +35,7 @@ export async function openChunkedCollection({ documents, name, chunkCount, chunk
     for (const draft of drafts.values()) draft.size = measureSize([...draft.items.values()]);
 
     // A large write makes larger chunks, so that it still fits in one atomic batch.
-    const capacity = 2 * chunkSize + additions.reduce((sum, { size }) => sum + size, 0) / MAX_FILLED_CHUNK_COUNT;
+    const capacity = 2 * chunkSize + sumBy(additions, ({ size }) => size) / MAX_FILLED_CHUNK_COUNT;
     const getSize = (index) => (drafts.get(index) ?? chunks[index])?.size ?? 0;
     const findOpenChunk = (startIndex) => {
       let index = startIndex;

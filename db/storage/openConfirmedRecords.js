@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 import { isResident } from '@zafral/domain/records/partitions.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
-import { splitIntoBatches } from '../collections.js';
 import { createRecordTable } from '../view/createRecordTable.js';
 import { createHistoryTable } from './createHistoryTable.js';
 import { createPartitionCache } from './createPartitionCache.js';

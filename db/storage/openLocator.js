@@ -1,4 +1,5 @@
-import { getOrCreate, toArray } from '../collections.js';
+import { getOrCreate } from '@zafral/domain/collections.js';
+import { toArray } from '../toArray.js';
 
 const SEGMENT_HASH_COUNT = 1000;
 

@@ -1,5 +1,5 @@
 import { getPartition, getPeriod, resolvePartitionScope } from '@zafral/domain/records/partitions.js';
-import { toArray } from '../collections.js';
+import { toArray } from '../toArray.js';
 
 export function getPartitionKey(typeName, record) {
   const { ownerId, period, shard } = getPartition(typeName, record);

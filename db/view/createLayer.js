@@ -1,5 +1,5 @@
+import { getOrCreate } from '@zafral/domain/collections.js';
 import isDeepEqual from 'fast-deep-equal';
-import { getOrCreate } from '../collections.js';
 import { createRecordTable } from './createRecordTable.js';
 
 export const setChange = (changesByType, typeName, id, record) =>

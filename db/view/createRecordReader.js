@@ -1,7 +1,8 @@
+import { indexById } from '@zafral/domain/collections.js';
 import { getRecordType, RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { isResident } from '@zafral/domain/records/partitions.js';
 import { OUTGOING_REFERENCES } from '@zafral/domain/records/references.js';
-import { toArray } from '../collections.js';
+import { toArray } from '../toArray.js';
 import { createMatcher, createRecordTable } from './createRecordTable.js';
 
 /** By type name, the properties that hold the id of a record whose deletion cascades to this type. */
@@ -65,7 +66,7 @@ export function createRecordReader(confirmed, layers) {
       ...findInMemory(typeName, where).filter(matchesQuery),
     ];
     // After an interrupted write, a moved record is stored twice until that reply is downloaded again.
-    return [...new Map(records.map((record) => [record.id, record])).values()];
+    return [...indexById(records).values()];
   }
 
   /** Implements `loadRecords` of `evaluateMutations` for filters other than by id. */

@@ -1,4 +1,6 @@
-import { getOrCreate, toArray } from '../collections.js';
+import { getOrCreate, indexById } from '@zafral/domain/collections.js';
+import { sumBy } from '@zafral/domain/numbers.js';
+import { toArray } from '../toArray.js';
 
 /** Returns a predicate for `where`. An array in `where` means any of its values; an array property matches by containment. */
 export function createMatcher(where) {
@@ -9,7 +11,7 @@ export function createMatcher(where) {
 
 /** Records of one type by id, with an index for each property that has been queried. */
 export function createRecordTable(initialRecords = []) {
-  const recordsById = new Map(initialRecords.map((record) => [record.id, record]));
+  const recordsById = indexById(initialRecords);
   const indexesByProperty = new Map();
 
   function addToIndex(index, property, record) {
@@ -28,7 +30,7 @@ export function createRecordTable(initialRecords = []) {
     return toArray(value).flatMap((item) => (index.has(item) ? [index.get(item)] : []));
   }
 
-  const countIds = (idSets) => idSets.reduce((count, ids) => count + ids.size, 0);
+  const countIds = (idSets) => sumBy(idSets, (ids) => ids.size);
 
   return {
     getRecord: (id) => recordsById.get(id),

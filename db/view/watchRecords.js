@@ -1,3 +1,4 @@
+import { indexById } from '@zafral/domain/collections.js';
 import isDeepEqual from 'fast-deep-equal';
 import { createQueryMatcher } from './createRecordReader.js';
 
@@ -24,7 +25,7 @@ export function watchRecords({ state, queryRecords }, typeName, query, listener)
       const nextRecords = await queryRecords(typeName, query);
       if (isSameResult(nextRecords)) return null;
       records = nextRecords;
-      recordsById = new Map(records.map((record) => [record.id, record]));
+      recordsById = indexById(records);
       return { records, error: null };
     } catch (error) {
       recordsById = null;

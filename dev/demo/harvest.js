@@ -1,6 +1,7 @@
 import { createRecord } from '@zafral/domain/mutations/changes.js';
 import { roundTo } from '@zafral/domain/numbers.js';
-import { computeYield, KILOGRAMS_PER_TONNE } from '@zafral/domain/yield/estimate.js';
+import { KILOGRAMS_PER_TONNE } from '@zafral/domain/weights.js';
+import { computeYield } from '@zafral/domain/yield/estimate.js';
 import { CUT_DURATION_DAYS } from './land.js';
 
 const TRUCK_COUNT = 7;

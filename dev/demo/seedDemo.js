@@ -1,5 +1,5 @@
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 import sharp from 'sharp';
-import { splitIntoBatches } from '../../db/collections.js';
 import { storePhoto } from '../../server/photos/storePhoto.js';
 import { applyChanges } from '../../server/records/applyChanges.js';
 import { createMemberAccount, createOwnerAccount } from '../accounts.js';

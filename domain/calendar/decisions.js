@@ -1,4 +1,5 @@
 // `storedItems` are the `calendarItem` records of the fields concerned. An item has one after an undone dismissal too.
+import { indexById } from '../collections.js';
 import { deriveId } from '../ids.js';
 import { createRecord, updateRecord } from '../mutations/changes.js';
 
@@ -10,7 +11,7 @@ const buildItemChange = (item, storedItem) =>
 
 /** Returns two changes for each of `items`: the creation of its task, then its acceptance. */
 export function buildAcceptance(items, storedItems, getTaskId = getItemTaskId) {
-  const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
+  const storedItemsById = indexById(storedItems);
   return items.flatMap((item) => {
     const { id, fieldId, templateItemId, dueDate, taskType, title } = item;
     const taskId = getTaskId(id);

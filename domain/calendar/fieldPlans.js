@@ -1,3 +1,4 @@
+import { indexBy } from '../collections.js';
 import { createRecord, updateRecord } from '../mutations/changes.js';
 
 /**
@@ -12,6 +13,6 @@ export function buildPlanChanges(fieldId, plan, values) {
 
 /** Returns the changes that make `fields` follow the template `templateId`. Planned cut dates are kept. */
 export function buildTemplateAssignment(templateId, fields, plans) {
-  const plansByFieldId = new Map(plans.map((plan) => [plan.fieldId, plan]));
+  const plansByFieldId = indexBy(plans, (plan) => plan.fieldId);
   return fields.flatMap(({ id }) => buildPlanChanges(id, plansByFieldId.get(id), { templateId }));
 }

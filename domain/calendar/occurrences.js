@@ -1,5 +1,6 @@
 // An occurrence is a template item placed on a field's dates: `{field, templateItem, dueDate}`. It is a suggestion
 // unless a decision covers it (see calendarItems.js).
+import { getOrCreate, indexBy, indexById } from '../collections.js';
 import { addDaysToDate } from '../dates.js';
 import { getNextCutDate } from '../fields/nextCut.js';
 
@@ -29,8 +30,8 @@ export function listFieldOccurrences({ field, plan, template }) {
 
 /** Returns `{field, template, anchorDates}` for each of `fields` that follows a template. */
 export function listPlannedFields({ fields, plans, templates }) {
-  const plansByFieldId = new Map(plans.map((plan) => [plan.fieldId, plan]));
-  const templatesById = new Map(templates.map((template) => [template.id, template]));
+  const plansByFieldId = indexBy(plans, (plan) => plan.fieldId);
+  const templatesById = indexById(templates);
   return fields.flatMap((field) => {
     const plan = plansByFieldId.get(field.id);
     const template = templatesById.get(plan?.templateId);
@@ -49,8 +50,8 @@ export function listOccurrencesInRange(plannedFields, { from, to }) {
   const rangesByTemplate = new Map();
   const occurrences = [];
   for (const { field, template, anchorDates } of plannedFields) {
-    if (!rangesByTemplate.has(template)) rangesByTemplate.set(template, template.items.map(shiftRange));
-    for (const { templateItem, firstDate, lastDate } of rangesByTemplate.get(template)) {
+    const ranges = getOrCreate(rangesByTemplate, template, ({ items }) => items.map(shiftRange));
+    for (const { templateItem, firstDate, lastDate } of ranges) {
       const anchorDate = anchorDates[templateItem.anchor];
       if (anchorDate && anchorDate >= firstDate && anchorDate <= lastDate) {
         occurrences.push(createOccurrence(field, templateItem, anchorDates));

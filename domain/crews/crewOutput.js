@@ -1,3 +1,4 @@
+import { isDateInRange } from '../dates.js';
 import { buildDateSeries } from '../dateSeries.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { computeRate } from '../rates.js';
@@ -9,7 +10,7 @@ import { computeRate } from '../rates.js';
 export function summarizeCrewOutput(tasks, { from, to, today }) {
   const days = tasks
     .flatMap((task) => task.summary.progressDays)
-    .filter(({ date }) => (!from || date >= from) && (!to || date <= to));
+    .filter(({ date }) => isDateInRange(date, { from, to }));
   const totalHa = sumBy(days, (day) => day.ha);
   const workedDayCount = new Set(days.map((day) => day.date)).size;
   return {

@@ -1,5 +1,6 @@
 import { countDaysBetween, getLaterDate } from '../dates.js';
-import { roundTo, sumBy } from '../numbers.js';
+import { roundTo } from '../numbers.js';
+import { sumNetKg } from '../weights.js';
 
 /** Days further apart than this belong to different cuts. */
 export const MAX_CUT_GAP_DAYS = 120;
@@ -29,7 +30,7 @@ function listPlantingCuts(planting, nextPlantingDate, deliveryDays) {
     return {
       startDate,
       endDate,
-      netKg: roundTo(sumBy(cycleDays, (day) => day.netKg)),
+      netKg: roundTo(sumNetKg(cycleDays)),
       ratoon: baselineRatoon === null ? null : Math.max(0, baselineRatoon + index - baselineCutCount),
       variety,
       areaHa,

@@ -1,11 +1,9 @@
 import { roundTo, sumBy } from '../numbers.js';
-import { compareNames, compareValues } from '../text.js';
+import { compareValues } from '../text.js';
 
 const IRRIGATION_PRIORITIES = ['high', 'medium'];
 
 export const sumAreaHa = (fields) => roundTo(sumBy(fields, (field) => field.areaHa));
-
-export const sortByName = (records) => [...records].sort((first, second) => compareNames(first.name, second.name));
 
 /** The fields that need water: high priority before medium, and within each the oldest reading first. */
 export function listFieldsToIrrigate(fields) {
@@ -18,3 +16,5 @@ export function listFieldsToIrrigate(fields) {
         getRank(first) - getRank(second) || compareValues(getReadingTime(first), getReadingTime(second)),
     );
 }
+
+export { sortByName } from '../text.js';

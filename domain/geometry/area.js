@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers.js';
 import { ECCENTRICITY_SQUARED, RADIANS_PER_DEGREE, SEMI_MAJOR_AXIS_M, wrapLongitude } from './ellipsoid.js';
 import { getInnerRings, getOuterRings } from './rings.js';
 
@@ -34,7 +35,7 @@ export function computeSignedRingAreaM2(ring) {
   return excess * AUTHALIC_RADIUS_SQUARED;
 }
 
-const sumRingAreasM2 = (rings) => rings.reduce((sum, ring) => sum + Math.abs(computeSignedRingAreaM2(ring)), 0);
+const sumRingAreasM2 = (rings) => sumBy(rings, (ring) => Math.abs(computeSignedRingAreaM2(ring)));
 
 /** Returns the unrounded area of `geometry` in square metres: parts added, holes subtracted, either winding. */
 export function computeAreaM2(geometry) {

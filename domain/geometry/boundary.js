@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers.js';
 import { computeAreaM2 } from './area.js';
 import { findLabelPosition } from './center.js';
 import { isPositionInRing } from './containment.js';
@@ -48,7 +49,7 @@ export function findGeometryDefect(geometry) {
     ...outerRings.map((ring, index) => [ring, index === 0 ? 'boundary' : `additionalOuterRings.${index - 1}`]),
     ...innerRings.map((ring, index) => [ring, `innerRings.${index}`]),
   ];
-  if (ringEntries.reduce((count, [ring]) => count + ring.length, 0) > MAX_VERTEX_COUNT) {
+  if (sumBy(ringEntries, ([ring]) => ring.length) > MAX_VERTEX_COUNT) {
     return { code: 'too_many_vertices', path: 'boundary', position: null };
   }
   for (const [ring, path] of ringEntries) {

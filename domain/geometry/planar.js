@@ -1,4 +1,5 @@
 // Cartesian primitives on points [x, y], in any unit.
+import { clampValue } from '../numbers.js';
 
 /** Positive when `point` is left of the line from `start` to `end`, negative when right of it, 0 when on it. */
 export function computeOrientation(start, end, point) {
@@ -18,5 +19,5 @@ export function findNearestPointOnSegment(point, start, end) {
   const lengthSquared = deltaX ** 2 + deltaY ** 2;
   if (lengthSquared === 0) return start;
   const fraction = ((point[0] - start[0]) * deltaX + (point[1] - start[1]) * deltaY) / lengthSquared;
-  return interpolatePoint(start, end, Math.min(1, Math.max(0, fraction)));
+  return interpolatePoint(start, end, clampValue(fraction, 0, 1));
 }

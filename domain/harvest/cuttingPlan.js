@@ -1,5 +1,5 @@
 import { buildPlanChanges } from '../calendar/fieldPlans.js';
-import { groupBy } from '../collections.js';
+import { groupBy, indexBy } from '../collections.js';
 import { getLaterDate } from '../dates.js';
 import { createRuleError } from '../errors.js';
 import { getFieldAgeDays, getFieldStage } from '../fields/cropCycle.js';
@@ -8,8 +8,8 @@ import { getNextCutDate, getPlannedCutDate } from '../fields/nextCut.js';
 import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { compareNames, compareValues } from '../text.js';
+import { toTonnes } from '../weights.js';
 import { findCurrentEstimate } from '../yield/cycleEstimates.js';
-import { toTonnes } from '../yield/estimate.js';
 
 function getExpectation(field) {
   const estimate = findCurrentEstimate(field);
@@ -39,7 +39,7 @@ const buildEntry = memoizeByRecord((field, plan, today) => {
  * expectedTonnes}`. `month` is that of `cutDate`, or the present one when that date has passed.
  */
 export function listCuttingPlan(fields, plans, today) {
-  const plansByFieldId = new Map(plans.map((plan) => [plan.fieldId, plan]));
+  const plansByFieldId = indexBy(plans, (plan) => plan.fieldId);
   return fields
     .map((field) => buildEntry(field, plansByFieldId.get(field.id) ?? null, today))
     .filter(Boolean)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { delivery } from '../records/types/harvest.js';
 import { compareNames, compareValues, normalizeName } from '../text.js';
-import { KILOGRAMS_PER_TONNE } from '../yield/estimate.js';
+import { KILOGRAMS_PER_TONNE } from '../weights.js';
 
 /** The lightest and heaviest usual load. A net weight outside them was probably typed in another unit. */
 export const USUAL_LOAD_TONNES = { minimum: 1, maximum: 130 };

@@ -4,10 +4,8 @@ import { listAllCuts, MAX_CUT_GAP_DAYS } from '../fields/cuts.js';
 import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { compareValues } from '../text.js';
+import { KILOGRAMS_PER_TONNE, sumNetKg, toTonnes } from '../weights.js';
 import { findCurrentEstimate, findCutEstimate } from '../yield/cycleEstimates.js';
-import { KILOGRAMS_PER_TONNE, toTonnes } from '../yield/estimate.js';
-
-const sumNetKg = (entries) => sumBy(entries, (entry) => entry.netKg);
 
 /** The cycle of a partial cut on `date` that no full cut has ended. */
 function buildUncutCycle(field, cuts, date) {

@@ -1,7 +1,7 @@
 import { harvestFront } from '../records/types/harvest.js';
 import { withCode } from '../records/schemaParts.js';
 import { compareNames, compareValues } from '../text.js';
-import { toTonnes } from '../yield/estimate.js';
+import { toTonnes } from '../weights.js';
 
 export const frontFormSchema = harvestFront.schema.pick({ name: true }).extend({
   fieldIds: harvestFront.schema.shape.fieldIds.refine(

@@ -1,12 +1,12 @@
 import { groupBy } from '../collections.js';
-import { countDaysBetween } from '../dates.js';
+import { countDaysBetween, isDateInRange } from '../dates.js';
 import { HARVESTED_STAGE_DAYS } from '../fields/cropCycle.js';
 import { listAllCuts } from '../fields/cuts.js';
 import { getVarietyKey } from '../fields/varieties.js';
 import { memoizeByRecord } from '../memoize.js';
 import { roundTo, sumBy } from '../numbers.js';
+import { KILOGRAMS_PER_TONNE, sumNetKg, toTonnes } from '../weights.js';
 import { findCutEstimate } from '../yield/cycleEstimates.js';
-import { KILOGRAMS_PER_TONNE, toTonnes } from '../yield/estimate.js';
 
 export const DAYS_PER_MONTH = 365.25 / 12;
 
@@ -63,11 +63,10 @@ const listAllCutResults = memoizeByRecord((field, today) =>
 
 /** Lists, in date order, the result of each delivered cut of `field` that began from `from` to `to` (both optional). */
 export const listCutResults = (field, { from, to, today }) =>
-  listAllCutResults(field, today).filter(({ startDate }) => (!from || startDate >= from) && (!to || startDate <= to));
+  listAllCutResults(field, today).filter(({ startDate }) => isDateInRange(startDate, { from, to }));
 
 /** `tonnes` covers all `results`. The area and the yields, which are weighted by area, cover the finished cuts. */
 function sumCutResults(results) {
-  const sumNetKg = (items) => sumBy(items, (result) => result.netKg);
   const finishedResults = results.filter((result) => !result.isInProgress);
   const agedResults = finishedResults.filter((result) => result.ageDays > 0);
   const estimatedResults = finishedResults.filter((result) => result.estimateTonnes > 0);

@@ -1,5 +1,6 @@
 import { createRuleError } from '../errors.js';
 import { roundTo } from '../numbers.js';
+import { KILOGRAMS_PER_TONNE } from '../weights.js';
 import { parseDateCell, splitUnit } from './cells.js';
 import { DELIVERY_COLUMNS, findUnit } from './columns.js';
 import { createDetail, createQuestionError } from './details.js';
@@ -65,7 +66,7 @@ function createParsers(options, columnUnits, givenSeparator) {
     errorCode: 'unreadable_number',
     parseCell(cell) {
       const { amount, unit = columnUnits[property] ?? options.weightUnit } = splitUnit(cell);
-      if (unit === 't') return roundTo(parseTonnes(amount, options.decimalSeparator) * 1000);
+      if (unit === 't') return roundTo(parseTonnes(amount, options.decimalSeparator) * KILOGRAMS_PER_TONNE);
       return unit === 'kg' ? parseKilograms(amount, givenSeparator) : null;
     },
   });

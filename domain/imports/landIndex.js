@@ -1,3 +1,4 @@
+import { groupBy, indexById } from '../collections.js';
 import { normalizeName } from '../text.js';
 import { createDetail } from './details.js';
 
@@ -6,20 +7,18 @@ export const getNameKey = (name) => normalizeName(name).replace(/\s+/g, ' ');
 
 /** Looks up the `plots` and `fields` of one farm by name. */
 export function createLandIndex({ plots, fields }) {
-  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
-  const fieldsByName = new Map();
-  for (const field of fields) {
-    const key = getNameKey(field.name);
-    if (!fieldsByName.has(key)) fieldsByName.set(key, []);
-    fieldsByName.get(key).push({ field, plotKey: getNameKey(plotsById.get(field.plotId).name) });
-  }
+  const plotsById = indexById(plots);
+  const entriesByName = groupBy(
+    fields.map((field) => ({ field, plotKey: getNameKey(plotsById.get(field.plotId).name) })),
+    ({ field }) => getNameKey(field.name),
+  );
   return {
     getPlotName: (field) => plotsById.get(field.plotId).name,
 
     /** Lists the fields called `name`, in every plot unless `plotName` is given. */
     findFields(name, plotName) {
       const plotKey = plotName && getNameKey(plotName);
-      const entries = fieldsByName.get(getNameKey(name)) ?? [];
+      const entries = entriesByName.get(getNameKey(name)) ?? [];
       return entries.filter((entry) => !plotKey || entry.plotKey === plotKey).map(({ field }) => field);
     },
   };

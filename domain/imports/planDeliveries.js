@@ -1,3 +1,4 @@
+import { indexBy } from '../collections.js';
 import { countDaysBetween, getLocalDate, toInstant } from '../dates.js';
 import { MAX_CUT_GAP_DAYS } from '../fields/cuts.js';
 import { createRecord, updateRecord } from '../mutations/changes.js';
@@ -140,7 +141,7 @@ export function createDeliveryPlanner({ farm, plots, fields, fronts, frontId: gi
   return async function planRows(rows, loadDeliveries) {
     const routes = rows.map(routeRow);
     const deliveries = await loadDeliveries(routes.flatMap(({ filters = [] }) => filters));
-    const storedByTicket = new Map(deliveries.map((delivery) => [getTicketKey(delivery), delivery]));
+    const storedByTicket = indexBy(deliveries, getTicketKey);
     return routes.map((route) => (route.action ? route : planRoute(route, storedByTicket)));
   };
 }

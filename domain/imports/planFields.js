@@ -1,10 +1,11 @@
 import isEqual from 'fast-deep-equal';
+import { indexBy } from '../collections.js';
+import { catchRuleError } from '../errors.js';
 import { computeAreaHa } from '../geometry/area.js';
 import { computeBounds } from '../geometry/center.js';
 import { isFarFromFarm } from '../geometry/distance.js';
 import { getOuterRings, getRings } from '../geometry/rings.js';
 import { createRecord, pickWritableValues, updateRecord } from '../mutations/changes.js';
-import { catchRuleError } from '../mutations/parseMutation.js';
 import { DEFAULT_ROW_SPACING_M } from '../records/types/land.js';
 import { createDetail, rejectRow } from './details.js';
 import { createLandIndex, describeFieldMismatch, getNameKey } from './landIndex.js';
@@ -55,7 +56,7 @@ function planUpdate(row, stored, { values, geometry, defaultValues }) {
  */
 export function createFieldPlanner({ farm, plots, fields, fileStem, defaultValues, generateId }) {
   const land = createLandIndex({ plots, fields });
-  const plotsByName = new Map(plots.map((plot) => [getNameKey(plot.name), plot]));
+  const plotsByName = indexBy(plots, (plot) => getNameKey(plot.name));
   const rowNumbersByField = new Map();
 
   function resolvePlot(name) {

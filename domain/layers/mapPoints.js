@@ -1,3 +1,4 @@
+import { indexById } from '../collections.js';
 import { addDaysToDate, toInstant } from '../dates.js';
 
 export const POINT_PERIOD_DAYS = 30;
@@ -15,7 +16,7 @@ export const selectRecentlyInspected = (fields, periodStart) =>
  */
 export function listMapPoints({ fields, inspections = [], photos = [] }) {
   const allInspections = [...fields.map((field) => field.summary.lastInspection), ...inspections];
-  const inspectionsById = new Map(allInspections.map((inspection) => [inspection.id, inspection]));
+  const inspectionsById = indexById(allInspections);
   const toPoints = ({ lat, lng }, properties) => (lat === null ? [] : [{ ...properties, position: [lng, lat] }]);
   return [
     ...[...inspectionsById].flatMap(([inspectionId, inspection]) =>

@@ -1,10 +1,9 @@
 import { computeFrontProgress } from '../harvest/frontProgress.js';
-import { listCutResults } from '../harvest/seasonResults.js';
+import { findLastCutResult } from '../harvest/seasonResults.js';
 import { compareValues } from '../text.js';
 
 /** The t/ha of the latest finished cut, or null. A cut in progress would read as a poor yield. */
-export const findLastYield = (field, today) =>
-  listCutResults(field, { today }).findLast((result) => !result.isInProgress)?.tPerHa ?? null;
+export const findLastYield = (field, today) => findLastCutResult(field, today)?.tPerHa ?? null;
 
 /** The progress of `field` on the open front that received its latest delivery; null when it is in no open front. */
 export function findOpenFrontProgress(field, today) {

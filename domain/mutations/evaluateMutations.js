@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
+import { catchRuleError } from '../errors.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
 import { listReferencedIds, OUTGOING_REFERENCES } from '../records/references.js';
 import { applyMutation } from './applyMutation.js';
 import { findAlertsWithoutCause, findConflictsWithoutRecord } from './obsoleteRecords.js';
-import { catchRuleError, parseMutation } from './parseMutation.js';
+import { parseMutation } from './parseMutation.js';
 import { createWorkingSet } from './workingSet.js';
 
 /** Requests what nearly every mutation reads, so that a typical batch is applied in one pass. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseWithSchema, RuleError } from '../errors.js';
+import { catchRuleError, parseWithSchema } from '../errors.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
 import { idSchema, instantSchema } from '../records/schemaParts.js';
 
@@ -12,16 +12,6 @@ export const mutationSchema = z.object({
   editedAt: instantSchema,
   baseVersion: z.string().toLowerCase().nullish(),
 });
-
-/** Returns the result of `action`, or `{error}` when it throws a RuleError. */
-export function catchRuleError(action) {
-  try {
-    return action();
-  } catch (error) {
-    if (error instanceof RuleError) return { error };
-    throw error;
-  }
-}
 
 // An update by the server keeps the server-only properties that it leaves out, in place of their defaults.
 function parseSystemValues({ systemSchema, writableProperties }, { operation, record }) {

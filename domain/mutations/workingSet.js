@@ -1,12 +1,8 @@
+import { getOrCreate } from '../collections.js';
 import { createRuleError } from '../errors.js';
 import { matchesFilter } from '../records/filters.js';
 
-function getOrCreate(map, key, createValue) {
-  if (!map.has(key)) map.set(key, createValue());
-  return map.get(key);
-}
-
-const createMap = () => new Map();
+const createArray = () => [];
 const createSet = () => new Set();
 
 const createTable = () => ({
@@ -39,20 +35,20 @@ export function createWorkingSet(loadRecords) {
     const keys = getOrCreate(table.requestedKeys, signature, createSet);
     if (keys.has(key)) return;
     keys.add(key);
-    getOrCreate(table.missingFilters, signature, Array).push(where);
+    getOrCreate(table.missingFilters, signature, createArray).push(where);
   }
 
   function getRecord(typeName, id) {
     const table = getTable(typeName);
     if (!table.stored.has(id)) {
       table.stored.set(id, undefined);
-      getOrCreate(table.missingFilters, 'id', Array).push({ id });
+      getOrCreate(table.missingFilters, 'id', createArray).push({ id });
     }
     return readRecord(table, id);
   }
 
   function buildIndex(table, properties) {
-    const index = { properties, idsByKey: createMap() };
+    const index = { properties, idsByKey: new Map() };
     for (const record of [...table.stored.values(), ...table.changed.values()]) if (record) addToIndex(index, record);
     return index;
   }

@@ -1,6 +1,8 @@
 import { computeBounds } from '../geometry/center.js';
 import { computeDistanceM, computeDistanceToFieldM } from '../geometry/distance.js';
 import { getOuterRings, unwrapLongitude } from '../geometry/rings.js';
+import { memoizeByRecord } from '../memoize.js';
+import { clampValue } from '../numbers.js';
 
 /** A less accurate fix cannot tell neighbouring fields apart. */
 export const MAX_LOCATING_ACCURACY_M = 100;
@@ -8,13 +10,11 @@ export const MAX_LOCATING_ACCURACY_M = 100;
 export const HEADLAND_WIDTH_M = 25;
 const EXACT_DISTANCE_RANGE_M = 1000;
 
-const boundsByField = new WeakMap();
-const clampValue = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
+const getFieldBounds = memoizeByRecord((field) => computeBounds(getOuterRings(field).flat()));
 
 /** Metres from `point` (`{lat, lng}`) to `field`: exact nearby, and to its bounding box beyond EXACT_DISTANCE_RANGE_M. */
 export function estimateFieldDistanceM({ lat, lng }, field) {
-  if (!boundsByField.has(field)) boundsByField.set(field, computeBounds(getOuterRings(field).flat()));
-  const { west, south, east, north } = boundsByField.get(field);
+  const { west, south, east, north } = getFieldBounds(field);
   const nearestPosition = [clampValue(unwrapLongitude(lng, west), west, east), clampValue(lat, south, north)];
   const boundsDistanceM = computeDistanceM([lng, lat], nearestPosition);
   return boundsDistanceM > EXACT_DISTANCE_RANGE_M ? boundsDistanceM : computeDistanceToFieldM([lng, lat], field);

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections.js';
 import { isTaskOpen } from '../tasks/taskStatus.js';
 import { toSearchKey } from './ranking.js';
 
@@ -8,7 +9,7 @@ import { toSearchKey } from './ranking.js';
 export function createEntryBuilder({ getRecord, getLabel }) {
   const memoizeByText = (compute) => {
     const results = new Map();
-    return (text) => results.get(text) ?? results.set(text, compute(text)).get(text);
+    return (text) => getOrCreate(results, text, compute);
   };
   const getKey = memoizeByText(toSearchKey);
   const getCachedLabel = memoizeByText(getLabel);

@@ -1,3 +1,4 @@
+import { indexById } from '../collections.js';
 import { compareNames, compareValues, normalizeSearchText } from '../text.js';
 
 /** The searchable record types, in the order that breaks a tie. */
@@ -77,5 +78,5 @@ export function selectBestEntries(entries, query, limit = MAX_RESULT_COUNT) {
 
 /** Ranks several short lists of entries together. Of two entries with one id, that of the later list is kept. */
 export function mergeEntries(entryLists, query) {
-  return selectBestEntries(new Map(entryLists.flat().map((entry) => [entry.id, entry])).values(), query);
+  return selectBestEntries(indexById(entryLists.flat()).values(), query);
 }

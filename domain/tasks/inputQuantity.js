@@ -2,7 +2,9 @@ import { roundTo } from '../numbers.js';
 
 export const QUANTITY_DECIMAL_COUNT = 3;
 
-export const computeTotalQuantity = (ratePerHa, areaHa) => roundTo(ratePerHa * areaHa, QUANTITY_DECIMAL_COUNT);
+export const roundQuantity = (quantity) => roundTo(quantity, QUANTITY_DECIMAL_COUNT);
+
+export const computeTotalQuantity = (ratePerHa, areaHa) => roundQuantity(ratePerHa * areaHa);
 
 /**
  * Where the total of a form's input line comes from: rate × the field's area, rate × the planned area, the user's

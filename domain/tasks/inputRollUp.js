@@ -1,8 +1,6 @@
-import { roundTo } from '../numbers.js';
-import { QUANTITY_DECIMAL_COUNT } from './inputQuantity.js';
+import { indexById } from '../collections.js';
+import { roundQuantity } from './inputQuantity.js';
 import { getDoneFraction, isTaskOpen } from './taskStatus.js';
-
-const roundQuantity = (quantity) => roundTo(quantity, QUANTITY_DECIMAL_COUNT);
 
 /** A done task applied all of `totalQty`; any other, the share of its planned area that is done. */
 export const getAppliedQuantity = ({ totalQty }, task) =>
@@ -17,7 +15,7 @@ export const getPlannedQuantity = (input, task) =>
  * `lines` is `{input, task, appliedQty, plannedQty}`. An input whose task is not among `tasks` is left out.
  */
 export function rollUpInputs(inputs, tasks) {
-  const tasksById = new Map(tasks.map((task) => [task.id, task]));
+  const tasksById = indexById(tasks);
   const rows = new Map();
   for (const input of inputs) {
     const { productId, taskId } = input;

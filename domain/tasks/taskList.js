@@ -1,4 +1,4 @@
-import { addDaysToDate } from '../dates.js';
+import { addDaysToDate, isDateInRange } from '../dates.js';
 import { OPEN_TASK_STATUSES, TASK_STATUSES } from '../records/enums.js';
 import { compareValues } from '../text.js';
 import { isTaskOpen, isTaskOverdue } from './taskStatus.js';
@@ -17,8 +17,7 @@ export function filterTasks(tasks, { status, from, to, type, crewId, fieldIds },
     (task) =>
       STATUS_FILTERS[status].includes(task.status) &&
       (status !== 'overdue' || isTaskOverdue(task, today)) &&
-      (!from || task.dueDate >= from) &&
-      (!to || task.dueDate <= to) &&
+      isDateInRange(task.dueDate, { from, to }) &&
       (!type || task.type === type) &&
       (!crewId || task.crewId === crewId) &&
       (!fieldIds || fieldIds.has(task.fieldId)),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listFieldsToIrrigate, sortByName, sumAreaHa } from '../fields/fieldLists.js';
+import { listFieldsToIrrigate, sumAreaHa } from '../fields/fieldLists.js';
+import { sortByName } from '../text.js';
 
 const createField = (name, irrigationPriority, at) => ({
   name,

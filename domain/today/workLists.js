@@ -1,10 +1,10 @@
 import { countDaysBetween } from '../dates.js';
-import { listFieldsToIrrigate, sortByName } from '../fields/fieldLists.js';
+import { listFieldsToIrrigate } from '../fields/fieldLists.js';
 import { sumBy } from '../numbers.js';
 import { compareByDueDate } from '../tasks/taskList.js';
 import { isTaskOverdue } from '../tasks/taskStatus.js';
-import { compareNames } from '../text.js';
-import { toTonnes } from '../yield/estimate.js';
+import { compareNames, sortByName } from '../text.js';
+import { sumNetKg, toTonnes } from '../weights.js';
 
 /** A task due later than this does not count as the response to a finding. */
 const RESPONSE_DAY_COUNT = 7;
@@ -50,7 +50,7 @@ export const listIrrigationEntries = (fields, openTasks, todayByFarmId) =>
   attachOpenTasks(listFieldsToIrrigate(fields), openTasks, { taskType: 'irrigation', todayByFarmId });
 
 const sumDays = (days) => ({
-  tonnes: toTonnes(sumBy(days, (day) => day.netKg)),
+  tonnes: toTonnes(sumNetKg(days)),
   deliveryCount: sumBy(days, (day) => day.count),
 });
 

@@ -1,7 +1,7 @@
 import { roundTo, sumBy } from '../numbers.js';
+import { KILOGRAMS_PER_TONNE } from '../weights.js';
 
 const SQUARE_METRES_PER_HECTARE = 10_000;
-export const KILOGRAMS_PER_TONNE = 1000;
 
 export function computeYield({ stalksPerM, stalkWeightKg, rowSpacingM, areaHa }) {
   const tPerHa = (stalksPerM * (SQUARE_METRES_PER_HECTARE / rowSpacingM) * stalkWeightKg) / KILOGRAMS_PER_TONNE;
@@ -13,4 +13,4 @@ export function averageSamples(samples) {
   return { stalksPerM: getMean('stalksPerM'), stalkWeightKg: getMean('stalkWeightKg') };
 }
 
-export const toTonnes = (weightKg) => roundTo(weightKg / KILOGRAMS_PER_TONNE);
+export { toTonnes } from '../weights.js';

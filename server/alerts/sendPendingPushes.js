@@ -1,3 +1,5 @@
+import { groupBy } from '@zafral/domain/collections.js';
+
 export const PUSH_LEASE_MS = 60_000;
 
 /**
@@ -9,7 +11,7 @@ export async function sendPendingPushes({ repositories: { alertJob, records }, p
   const errors = new Set();
   let pushCount = 0;
 
-  for (const orgId of new Set(pushes.map((push) => push.orgId))) {
+  for (const [orgId, organizationPushes] of groupBy(pushes, (push) => push.orgId)) {
     const userIds = (await records.findRecords(orgId, 'member', [{ status: 'active' }])).map(({ id }) => id);
     const sentAlertIds = [];
     const sendPush = async ({ alertId, title, body }) => {
@@ -20,7 +22,7 @@ export async function sendPendingPushes({ repositories: { alertJob, records }, p
         errors.add(error);
       }
     };
-    await Promise.all(pushes.filter((push) => push.orgId === orgId).map(sendPush));
+    await Promise.all(organizationPushes.map(sendPush));
     await alertJob.dequeuePushes(orgId, sentAlertIds);
     pushCount += sentAlertIds.length;
   }

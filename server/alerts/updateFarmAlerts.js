@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { reconcileAlerts } from '@zafral/domain/alerts/reconcileAlerts.js';
+import { indexById } from '@zafral/domain/collections.js';
 import { getLocalDate } from '@zafral/domain/dates.js';
 import { createRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
 import { OPEN_TASK_STATUSES, UNRESOLVED_ALERT_STATES } from '@zafral/domain/records/enums.js';
@@ -10,8 +11,6 @@ import { applyChanges } from '../records/applyChanges.js';
 import { composePush } from './composePush.js';
 
 const NO_CHANGES = { openedAlertCount: 0, resolvedAlertCount: 0 };
-
-const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 
 async function loadFarmRecords({ records }, { orgId, id: farmId }) {
   const taskFilters = OPEN_TASK_STATUSES.map((status) => ({ farmId, status }));

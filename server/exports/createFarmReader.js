@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 import { addDaysToDate, toInstant } from '@zafral/domain/dates.js';
 import { sumBy } from '@zafral/domain/numbers.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
@@ -47,8 +48,8 @@ export function createFarmReader(repositories, { farm, from, to, signal }) {
   /** Yields the fields, each with its `plot`, by plot and name. */
   async function* iterateFields() {
     const labels = await listLabels('field');
-    for (let start = 0; start < labels.length; start += FIELD_PAGE_ROW_COUNT) {
-      const filters = labels.slice(start, start + FIELD_PAGE_ROW_COUNT).map(({ id }) => ({ id }));
+    for (const page of splitIntoBatches(labels, FIELD_PAGE_ROW_COUNT)) {
+      const filters = page.map(({ id }) => ({ id }));
       yield (await attachRelations(await findRecords('field', filters), ['plot'])).sort(compareLabels);
     }
   }

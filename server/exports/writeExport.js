@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 import { EXPORTS } from '@zafral/domain/exports/catalog.js';
 
 import { createFarmReader } from './createFarmReader.js';
@@ -31,11 +32,9 @@ const WRITERS = { csv: writeCsv, xlsx: writeXlsx, geojson: writeGeoJson, kml: wr
 
 async function* iterateBatches({ columns, iteratePages }, reader, request) {
   for await (const records of iteratePages(reader, request)) {
-    for (let start = 0; start < records.length; start += ROWS_PER_BATCH) {
+    for (const batch of splitIntoBatches(records, ROWS_PER_BATCH)) {
       await setImmediate();
-      yield records
-        .slice(start, start + ROWS_PER_BATCH)
-        .map((record) => ({ record, cells: columns.map(({ getCell }) => getCell(record, request)) }));
+      yield batch.map((record) => ({ record, cells: columns.map(({ getCell }) => getCell(record, request)) }));
     }
   }
 }

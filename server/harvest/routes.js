@@ -1,6 +1,6 @@
 import { getLocalDate } from '@zafral/domain/dates.js';
 import { computeFrontProgress } from '@zafral/domain/harvest/frontProgress.js';
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { sortByName } from '@zafral/domain/text.js';
 import { Router } from 'express';
 
 import { requireRecord } from '../records/requireRecord.js';

@@ -1,9 +1,9 @@
 import { createRuleError } from '@zafral/domain/errors.js';
+import { BYTES_PER_MEGABYTE } from '@zafral/domain/imports/limits.js';
 import multer from 'multer';
 
 import { HttpError } from './HttpError.js';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_TEXT_PART_COUNT = 30;
 
 function translateUploadError(error, maxMegabytes) {

@@ -1,3 +1,4 @@
+import { indexBy, indexById } from '@zafral/domain/collections.js';
 import { mutationSchema } from '@zafral/domain/mutations/parseMutation.js';
 
 import { groupByType } from './groupByType.js';
@@ -9,7 +10,7 @@ async function attachRecords(records, orgId, repeats) {
   for (const [typeName, group] of groupByType(repeats)) {
     const filters = group.map(({ recordId }) => ({ id: recordId }));
     const storedRecords = await records.findRecords(orgId, typeName, filters);
-    const recordsById = new Map(storedRecords.map((record) => [record.id, record]));
+    const recordsById = indexById(storedRecords);
     for (const { recordId, result } of group) result.record = recordsById.get(recordId) ?? null;
   }
 }
@@ -21,7 +22,7 @@ async function attachRecords(records, orgId, repeats) {
 export async function separateRepeatedMutations(records, orgId, mutations) {
   const ids = mutations.map((mutation) => mutationSchema.shape.mutationId.safeParse(mutation?.mutationId).data);
   const appliedMutations = await records.findAppliedMutations(orgId, ids.filter(Boolean));
-  const firstResults = new Map(appliedMutations.map((applied) => [applied.mutationId, applied]));
+  const firstResults = indexBy(appliedMutations, (applied) => applied.mutationId);
 
   const seenIds = new Set(firstResults.keys());
   const repeatFlags = ids.map((id) => {

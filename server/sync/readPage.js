@@ -1,7 +1,8 @@
+import { sumBy } from '@zafral/domain/numbers.js';
 import { getSortProperties } from '../records/tables.js';
 import { DOWNLOAD_STEPS, findStepIndex } from './schemas.js';
 
-const countBytes = (rows) => rows.reduce((total, { byteCount }) => total + byteCount, 0);
+const countBytes = (rows) => sumBy(rows, (row) => row.byteCount);
 
 // Each step has its own snapshot. That loses nothing: whatever changes during a download is sent after it.
 async function readDownloadPage(records, position, syncState, limits) {

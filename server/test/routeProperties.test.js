@@ -4,13 +4,13 @@ import 'zod/compile';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 import { EXPORTS } from '@zafral/domain/exports/catalog.js';
 import { updateRecord } from '@zafral/domain/mutations/changes.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { createPropertyOptions } from '@zafral/domain/test/support/properties.js';
 import fc from 'fast-check';
 
-import { splitIntoBatches } from '../../db/collections.js';
 import { encodeCursor } from '../http/cursor.js';
 import { COLLECTION_TYPES } from '../records/routes.js';
 import {

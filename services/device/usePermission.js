@@ -1,13 +1,11 @@
+import { getOrCreate } from '@zafral/domain/collections.js';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 // Every mounted hook of a service learns the answer to a request that any of them made.
 const listenersByService = new WeakMap();
 
-function getListeners(service) {
-  if (!listenersByService.has(service)) listenersByService.set(service, new Set());
-  return listenersByService.get(service);
-}
+const getListeners = (service) => getOrCreate(listenersByService, service, () => new Set());
 
 /**
  * Tracks the permission of `service` (`device.location` or `device.camera`), also after a visit to the system settings.

@@ -1,6 +1,6 @@
 import { roundTo } from '@zafral/domain/numbers.js';
 
-const MISSING_VALUE = '—';
+export const MISSING_VALUE = '—';
 const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 1440;
 const DAY_MONTH = { day: 'numeric', month: 'short' };

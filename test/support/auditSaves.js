@@ -1,9 +1,9 @@
 // Checks the ledgers of devices against the database. No reply of the server is taken as evidence.
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
+import { getOrCreate } from '@zafral/domain/collections.js';
 import { deriveId } from '@zafral/domain/ids.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
-import { getOrCreate } from '../../db/collections.js';
 import { getEntryKey, getRecordKey, isCreate, isDelete, listEntryReferences } from '../../db/queue/entries.js';
 
 const MAX_REPORTED_COUNT = 5;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
+import { getOrCreate } from '@zafral/domain/collections.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { listReferencedIds } from '@zafral/domain/records/references.js';
 import { compareValues } from '@zafral/domain/text.js';
-import { getOrCreate } from '../../db/collections.js';
 import { createDocumentStore } from '../../db/storage/createDocumentStore.js';
 import { openConfirmedRecords } from '../../db/storage/openConfirmedRecords.js';
 

@@ -1,5 +1,6 @@
 import { listPlannedFields } from '@zafral/domain/calendar/occurrences.js';
 import { listCurrentOccurrences, mergeWeekEntries } from '@zafral/domain/calendar/week.js';
+import { indexById } from '@zafral/domain/collections.js';
 import { OPEN_TASK_STATUSES } from '@zafral/domain/records/enums.js';
 import { useMemo } from 'react';
 import { useRecordQuery, useRecords } from '../../../services/records/hooks.js';
@@ -12,7 +13,7 @@ export function useWeek({ farmId, plotId, type, from, to, today }) {
   const fields = useRecords('field', plotId ? { farmId, plotId } : { farmId });
   const plans = useRecords('fieldPlan', { farmId });
   const templates = useRecords('planTemplate');
-  const fieldsById = useMemo(() => new Map(fields.map((field) => [field.id, field])), [fields]);
+  const fieldsById = useMemo(() => indexById(fields), [fields]);
   const plannedFields = useMemo(() => listPlannedFields({ fields, plans, templates }), [fields, plans, templates]);
   const occurrences = useMemo(
     () =>

@@ -1,5 +1,5 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { getNextCutDate } from '@zafral/domain/fields/nextCut.js';
+import { sortByName } from '@zafral/domain/text.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';

@@ -5,7 +5,7 @@ import {
   USUAL_LOAD_TONNES,
 } from '@zafral/domain/harvest/deliveryEntry.js';
 import { createRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device/DeviceProvider.js';

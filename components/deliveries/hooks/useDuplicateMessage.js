@@ -1,5 +1,5 @@
 import { normalizeName } from '@zafral/domain/text.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord, useRecordQuery } from '../../../services/records/hooks.js';

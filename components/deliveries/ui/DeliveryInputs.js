@@ -1,6 +1,6 @@
 import { listRecentTrucks, isNetWeightUnusual, SAVE_TIME } from '@zafral/domain/harvest/deliveryEntry.js';
 import { normalizeName } from '@zafral/domain/text.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

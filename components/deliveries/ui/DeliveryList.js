@@ -1,5 +1,5 @@
 import { joinDetails } from '@zafral/domain/text.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';

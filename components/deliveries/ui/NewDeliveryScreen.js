@@ -1,5 +1,4 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
-import { joinDetails } from '@zafral/domain/text.js';
+import { joinDetails, sortByName } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

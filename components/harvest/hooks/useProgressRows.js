@@ -1,5 +1,5 @@
 import { groupBy } from '@zafral/domain/collections.js';
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { sortByName } from '@zafral/domain/text.js';
 import { useMemo } from 'react';
 import { useRecords } from '../../../services/records/hooks.js';
 

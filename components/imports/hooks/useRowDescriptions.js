@@ -1,6 +1,7 @@
 // A description is `{title, subtitle, changes}`; a change is `{label, from, to}`.
 import { formatRatoon } from '@zafral/domain/vocabulary/ratoonLabels.js';
 import { useTranslation } from 'react-i18next';
+import { MISSING_VALUE } from '../../../services/i18n/createFormat.js';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
 
@@ -20,7 +21,7 @@ function createDescriber(t, formatters, titleProperty, subtitleProperties) {
       changes: changedProperties.map((property) => ({
         label: t(`properties.${formatters[property][0]}`),
         from: formatValue(previous, property),
-        to: formatValue(record, property) ?? '—',
+        to: formatValue(record, property) ?? MISSING_VALUE,
       })),
     };
   };

@@ -1,6 +1,6 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { sumBy } from '@zafral/domain/numbers.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { sortByName } from '@zafral/domain/text.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecords } from '../../../services/records/hooks.js';

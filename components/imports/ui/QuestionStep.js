@@ -1,4 +1,5 @@
 import { parseDateCell, parseNumberCell } from '@zafral/domain/imports/cells.js';
+import { KILOGRAMS_PER_TONNE } from '@zafral/domain/weights.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { Button, Card, Column, ListRow, Text } from '../../ui/index.js';
@@ -28,7 +29,7 @@ export function QuestionStep({ flow }) {
       subtitle: t(`questions.dateOrder.${order}`),
     }),
     decimalSeparator: (separator) => ({
-      title: formatQuantity(parseNumberCell(example, separator) * 1000, 'kg'),
+      title: formatQuantity(parseNumberCell(example, separator) * KILOGRAMS_PER_TONNE, 'kg'),
       subtitle: t(`questions.decimalSeparator.${separator === ',' ? 'comma' : 'point'}`),
     }),
     weightUnit: (unit) => ({ title: t(`questions.weightUnit.${unit}`), subtitle: `${example} ${unit}` }),

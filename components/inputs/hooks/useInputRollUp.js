@@ -1,5 +1,5 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
 import { rollUpInputs } from '@zafral/domain/tasks/inputRollUp.js';
+import { sortByName } from '@zafral/domain/text.js';
 import { useMemo } from 'react';
 import { useRecordQuery, useRecords } from '../../../services/records/hooks.js';
 

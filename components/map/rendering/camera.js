@@ -1,4 +1,5 @@
 // A camera is `{x, y, scale}`: the world point at the centre of the view, and pixels per world unit.
+import { clampValue } from '@zafral/domain/numbers.js';
 import { computeWorldLengthM, fromWorldPoint, toWorldPoint } from './mercator.js';
 import { createPixelBox, doBoxesOverlap } from './pixels.js';
 
@@ -8,19 +9,17 @@ const MAX_SCALE = 2 ** 30;
 /** Pixels drawn beyond each side of the view, so that a pan reveals content without a redraw. */
 export const OVERSCAN = 200;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
-
 export function panCamera(camera, [deltaX, deltaY]) {
-  return { ...camera, x: camera.x - deltaX / camera.scale, y: clamp(camera.y - deltaY / camera.scale, 0, 1) };
+  return { ...camera, x: camera.x - deltaX / camera.scale, y: clampValue(camera.y - deltaY / camera.scale, 0, 1) };
 }
 
 /** Multiplies the scale by `factor`, keeping the ground under the view point `[focusX, focusY]` fixed. */
 export function zoomCamera(camera, size, factor, [focusX, focusY] = [size.width / 2, size.height / 2]) {
-  const scale = clamp(camera.scale * factor, MIN_SCALE, MAX_SCALE);
+  const scale = clampValue(camera.scale * factor, MIN_SCALE, MAX_SCALE);
   const shift = 1 / camera.scale - 1 / scale;
   return {
     x: camera.x + (focusX - size.width / 2) * shift,
-    y: clamp(camera.y + (focusY - size.height / 2) * shift, 0, 1),
+    y: clampValue(camera.y + (focusY - size.height / 2) * shift, 0, 1),
     scale,
   };
 }
@@ -29,7 +28,11 @@ export function zoomCamera(camera, size, factor, [focusX, focusY] = [size.width 
 export function fitCamera(box, size, padding) {
   const width = Math.max(size.width - padding.left - padding.right, size.width / 3);
   const height = Math.max(size.height - padding.top - padding.bottom, size.height / 3);
-  const scale = clamp(Math.min(width / (box.right - box.left), height / (box.bottom - box.top)), MIN_SCALE, MAX_SCALE);
+  const scale = clampValue(
+    Math.min(width / (box.right - box.left), height / (box.bottom - box.top)),
+    MIN_SCALE,
+    MAX_SCALE,
+  );
   return {
     x: (box.left + box.right + (padding.right - padding.left) / scale) / 2,
     y: (box.top + box.bottom + (padding.bottom - padding.top) / scale) / 2,
@@ -40,7 +43,7 @@ export function fitCamera(box, size, padding) {
 /** Centres on `position`, and zooms in if a pixel would cover more than `maxMetersPerPixel`. */
 export function centerCamera(camera, position, maxMetersPerPixel = Infinity) {
   const [x, y] = toWorldPoint(position);
-  return { x, y, scale: clamp(computeWorldLengthM(position[1]) / maxMetersPerPixel, camera.scale, MAX_SCALE) };
+  return { x, y, scale: clampValue(computeWorldLengthM(position[1]) / maxMetersPerPixel, camera.scale, MAX_SCALE) };
 }
 
 /** Returns the style transform that makes a drawing made for `drawnCamera` match `camera`. */

@@ -1,5 +1,4 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
-import { joinDetails, normalizeSearchText } from '@zafral/domain/text.js';
+import { joinDetails, normalizeSearchText, sortByName } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { sumBy } from '@zafral/domain/numbers.js';
 import { compareNames, joinDetails } from '@zafral/domain/text.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
 import { getTaskTitle } from '../../tasks/index.js';
 import { getFieldTitle } from './getFieldTitle.js';

@@ -3,7 +3,7 @@ import { getFieldStage, getFieldStatus } from '@zafral/domain/fields/cropCycle.j
 import { QUANTITY_DECIMAL_COUNT } from '@zafral/domain/tasks/inputQuantity.js';
 import { compareNames, compareValues, joinDetails } from '@zafral/domain/text.js';
 import { formatRatoon } from '@zafral/domain/vocabulary/ratoonLabels.js';
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { HISTORY_ENTRY_TYPES } from '../../fields/historyEntryTypes.js';
 import { getTaskTitle } from '../../tasks/index.js';
 import { renderBadge, renderDocument, renderFacts, renderSection, renderTable } from './layout.js';

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@zafral/domain/collections.js';
 import { getLocalDate } from '@zafral/domain/dates.js';
 import { buildFileStem } from '@zafral/domain/exports/catalog.js';
 import { formatCoordinates } from '@zafral/domain/input/parseCoordinatesInput.js';
@@ -5,7 +6,6 @@ import { FINDING_LISTS, hasFindings } from '@zafral/domain/inspections/findingLi
 import { getIncidencePct, getNymphsPerStem, isPestHigh } from '@zafral/domain/inspections/findings.js';
 import { joinDetails } from '@zafral/domain/text.js';
 import { getPickListLabel } from '@zafral/domain/vocabulary/pickLists.js';
-import { splitIntoBatches } from '../../../db/collections.js';
 import { PRIORITY_TONES, SEVERITY_TONES } from '../../inspections/appearance.js';
 import { describeCandelilla, describeWaterStress } from '../../inspections/readings.js';
 import { getMemberLabel } from '../../members/getMemberLabel.js';

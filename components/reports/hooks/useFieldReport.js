@@ -1,4 +1,5 @@
 import { groupBy } from '@zafral/domain/collections.js';
+import { isDateInRange } from '@zafral/domain/dates.js';
 import { listCutResults } from '@zafral/domain/harvest/seasonResults.js';
 import { sumBy } from '@zafral/domain/numbers.js';
 import { rollUpInputs } from '@zafral/domain/tasks/inputRollUp.js';
@@ -24,7 +25,7 @@ export function useFieldReport(field, { from, to, today }, { isAccepted }) {
   // The whole history is read: a task is stored under its due date, which can lie outside the range.
   const { entries: storedEntries, isLoading, error, reload } = useFieldHistory(field, today, null, { isWhole: true });
   const acceptedEntries = storedEntries.filter(({ typeName, record }) => isAccepted(typeName, record));
-  const entries = acceptedEntries.filter(({ date }) => (!from || date >= from) && (!to || date <= to));
+  const entries = acceptedEntries.filter(({ date }) => isDateInRange(date, { from, to }));
   return {
     isLoading,
     error,

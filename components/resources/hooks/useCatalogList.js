@@ -1,5 +1,4 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
-import { normalizeSearchText } from '@zafral/domain/text.js';
+import { normalizeSearchText, sortByName } from '@zafral/domain/text.js';
 import { useMemo, useState } from 'react';
 import { useRecords } from '../../../services/records/hooks.js';
 

@@ -1,4 +1,4 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { sortByName } from '@zafral/domain/text.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../services/records/hooks.js';

@@ -1,3 +1,4 @@
+import { indexById } from '@zafral/domain/collections.js';
 import { listReplantReasons } from '@zafral/domain/harvest/replanting.js';
 import { computeSeasonResults, groupCutResults } from '@zafral/domain/harvest/seasonResults.js';
 import { listSeasons } from '@zafral/domain/harvest/seasons.js';
@@ -24,7 +25,7 @@ const CUT_GROUPS = ['replant', 'finished', 'inProgress'];
 
 /** Lists the cuts by group, lowest yield first. The first row of each group has its `heading`. */
 function listCutRows({ cuts, total }, fields) {
-  const fieldsById = new Map(fields.map((field) => [field.id, field]));
+  const fieldsById = indexById(fields);
   const rows = cuts.map((result) => {
     const field = fieldsById.get(result.fieldId);
     const reasons = listReplantReasons(field, result, total.tPerHa);

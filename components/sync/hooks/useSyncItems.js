@@ -1,6 +1,6 @@
+import { getOrCreate } from '@zafral/domain/collections.js';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getOrCreate } from '../../../db/collections.js';
 import { getEntryKey } from '../../../db/queue/entries.js';
 import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
 

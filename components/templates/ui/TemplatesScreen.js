@@ -1,4 +1,4 @@
-import { sortByName } from '@zafral/domain/fields/fieldLists.js';
+import { sortByName } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';

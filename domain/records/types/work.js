@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createRuleError } from '../../errors.js';
 import { roundTo, sumBy } from '../../numbers.js';
-import { computeTotalQuantity, QUANTITY_DECIMAL_COUNT } from '../../tasks/inputQuantity.js';
+import { computeTotalQuantity, roundQuantity } from '../../tasks/inputQuantity.js';
 import { isAreaComplete, isTaskOpen } from '../../tasks/taskStatus.js';
 import {
   AUTHOR_EDITS,
@@ -182,7 +182,7 @@ export const inputApplication = defineRecordType({
       record.ratePerHa,
       records.requireRecord('field', record.fieldId, 'taskId').areaHa,
     );
-    const totalQty = roundTo(record.totalQty ?? computedTotal, QUANTITY_DECIMAL_COUNT);
+    const totalQty = roundQuantity(record.totalQty ?? computedTotal);
     return { date, totalQty, isTotalOverridden: totalQty !== computedTotal };
   },
 });
