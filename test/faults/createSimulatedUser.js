@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { RuleError } from '@zafral/domain/errors.js';
 import { millisecondsInDay } from 'date-fns/constants';
 import { isCreate } from '../../db/queue/entries.js';
@@ -58,6 +59,8 @@ export async function createSimulatedUser(
   /** A restart waits for the sync in flight, so it cannot be injected from inside that sync's interceptor. */
   async function runActions(actionCount, { isSyncing }) {
     for (let index = 0; index < actionCount; index += 1) {
+      // An action does no I/O, and the database proxy runs on this event loop.
+      await yieldToEventLoop();
       const runAction = () => random.pickItem(WEIGHTED_ACTIONS)(device, actionContext);
       try {
         const record = await ledger.trackAction(() =>

@@ -110,11 +110,11 @@ async function runOnCluster(cluster, { mutationCount, maxActionCount, seed, sign
   });
 
   const recordsByType = await settleDevices(cluster, devices);
+  await assertPhotosOpen(cluster, sessions[0], recordsByType.photo);
   const outcomeCounts = await auditSaves(cluster.pool, { devices, initialRecords, recordsByType });
   assertDerivedValues(recordsByType);
   for (const device of devices) await assertStoresRecords(device, recordsByType);
   await assertFindsByReference(random.pickItem(devices), recordsByType);
-  await assertPhotosOpen(cluster, sessions[0], recordsByType.photo);
   // A sweep of a running server would hold queue entries that this one must see.
   await Promise.all(cluster.replicas.map((replica) => replica.stop()));
   await assertNoOrphanedMedia(cluster, recordsByType.photo);

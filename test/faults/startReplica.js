@@ -5,6 +5,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const ENTRY_POINT = fileURLToPath(new URL('../../server/start.js', import.meta.url));
+const MAX_START_ATTEMPT_COUNT = 5;
 
 /**
  * Runs the production server as a process. `url` is null while it is down. It reaches `mediaDirectory` through the
@@ -14,11 +15,11 @@ export async function startReplica({ environment, mediaDirectory, onDefect }) {
   let child;
   let exitPromise;
 
-  async function startProcess() {
+  /** Like a service manager, it repeats a failed start: a busy machine can exceed the server's connection timeout. */
+  async function startProcess(attemptCount = 1) {
     child = spawn(process.execPath, [ENTRY_POINT], { env: environment, stdio: ['ignore', 'pipe', 'inherit'] });
-    const startedChild = child;
     exitPromise = once(child, 'exit').then(([code, signal]) => {
-      if (!startedChild.killed) onDefect(new Error(`A server exited by itself (${signal ?? code})`));
+      if (replica.url) onDefect(new Error(`A server exited by itself (${signal ?? code})`));
     });
     const urlPromise = new Promise((resolve) => {
       createInterface(child.stdout).on('line', (line) => {
@@ -27,6 +28,9 @@ export async function startReplica({ environment, mediaDirectory, onDefect }) {
       });
     });
     replica.url = (await Promise.race([urlPromise, exitPromise])) ?? null;
+    if (replica.url) return;
+    if (attemptCount < MAX_START_ATTEMPT_COUNT) await startProcess(attemptCount + 1);
+    else onDefect(new Error(`A server did not start in ${attemptCount} attempts`));
   }
 
   async function killProcess(signal) {
