@@ -185,3 +185,19 @@ test('the sync screen has a label for every writable property', () => {
     [],
   );
 });
+
+test('a record that was moved to another parent outlives its first parent, which is rejected and deleted', async () => {
+  const { owner, technician, field } = await createSyncedTeam(server);
+  const crew = await owner.createRecord('crew', { name: 'Crew 1' });
+  const otherTask = await owner.createRecord('task', buildTaskValues(field));
+  await assertConverged(server, [owner, technician]);
+  await owner.deleteRecord('crew', crew.id);
+  await owner.sync();
+
+  const task = await technician.createRecord('task', buildTaskValues(field, { crewId: crew.id }));
+  const entry = await technician.createRecord('progressEntry', { taskId: task.id, date: '2026-03-05', ha: 0.5 });
+  await technician.updateRecord('progressEntry', entry, { taskId: otherTask.id });
+  await technician.deleteRecord('task', task.id);
+  await assertConverged(server, [technician, owner]);
+  assert.equal((await owner.findRecord('progressEntry', entry.id))?.taskId, otherTask.id);
+});

@@ -27,6 +27,18 @@ function findDependants(entries, root, listReferences) {
   return dependants;
 }
 
+/** Returns a function that lists the parents of a queued create, without those that a later edit moved it away from. */
+function createParentLister(entries) {
+  const lastEditsByKey = new Map(
+    entries.filter((entry) => !isDelete(entry)).map((entry) => [getEntryKey(entry), entry]),
+  );
+  return (entry) => {
+    if (!isCreate(entry)) return [];
+    const lastParentKeys = listEntryReferences(lastEditsByKey.get(getEntryKey(entry)), 'cascade');
+    return listEntryReferences(entry, 'cascade').filter((key) => lastParentKeys.includes(key));
+  };
+}
+
 /**
  * Removes an entry, the later entries of its record and, for a create, the queued children of that record. Other
  * entries that refer to the record become pending, so the server answers each with its own reason.
@@ -34,8 +46,7 @@ function findDependants(entries, root, listReferences) {
 export function discardEntry(entries, entryId) {
   const recordEntries = findRecordEntries(entries, entryId);
   if (recordEntries.length === 0) return entries;
-  const listParents = (entry) => (isCreate(entry) ? listEntryReferences(entry, 'cascade') : []);
-  const children = findDependants(entries, recordEntries[0], listParents);
+  const children = findDependants(entries, recordEntries[0], createParentLister(entries));
   const dependants = findDependants(entries, recordEntries[0], listEntryReferences);
   return entries
     .filter((entry) => !recordEntries.includes(entry) && !children.has(entry))

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { getEntryKey } from '../../db/queue/entries.js';
+import { getEntryKey, isDelete, listEntryReferences } from '../../db/queue/entries.js';
 
 /** Returns the status under which the sync screen lists `entry`, or null while it waits to be sent. */
 function getShownStatus({ rootIds }, entry) {
@@ -10,7 +10,7 @@ function getShownStatus({ rootIds }, entry) {
 /**
  * Records every entry that passes through the queue of `device`, for `auditSaves`. A save has the `entry`
  * as last seen, `isConfirmed` when a user's action reported it saved and, once it has left the queue, `removal`:
- * `{isByUser, shownStatus, isReplaced}`.
+ * `{isByUser, shownStatus, isReplaced}`. It is replaced when the user queued a later save of its record or deleted its parent.
  */
 export function createSaveLedger(device) {
   const saves = new Map();
@@ -26,11 +26,16 @@ export function createSaveLedger(device) {
     if (queue === lastQueue) return;
     const entryIds = new Set(queue.entries.map(({ id }) => id));
     const newEntries = queue.entries.filter(({ id }) => !saves.has(id));
+    let deletedKeys;
 
     for (const [index, entry] of lastQueue.entries.entries()) {
       if (entryIds.has(entry.id)) continue;
+      deletedKeys ??= new Set(lastQueue.entries.filter(isDelete).map(getEntryKey));
+      const isParentDeleted = listEntryReferences(entry, 'cascade').some((key) => deletedKeys.has(key));
+      if (isParentDeleted) deletedKeys.add(getEntryKey(entry));
       const laterEntries = [...lastQueue.entries.slice(index + 1), ...newEntries];
-      const isReplaced = laterEntries.some(({ mutation }) => mutation.recordId === entry.mutation.recordId);
+      const isReplaced =
+        isParentDeleted || laterEntries.some(({ mutation }) => mutation.recordId === entry.mutation.recordId);
       saves.get(entry.id).removal = { isByUser, shownStatus: getShownStatus(lastQueue, entry), isReplaced };
     }
     for (const { id } of newEntries) saves.set(id, { isConfirmed, shownConflictIds });
