@@ -89,6 +89,10 @@ testProperty(
   },
 );
 
+testProperty('an instant needs no seconds, and no colon in its offset', dates, times, (date, time) => {
+  assert.equal(instantSchema.parse(`${date}T${time}-0430`), new Date(`${date}T${time}:00-04:30`).toISOString());
+});
+
 const boundaryDates = fc.constantFrom('1899-12-31', '1900-01-01', '2199-12-31', '2200-01-01');
 testProperty(
   'an accepted instant is accepted again',

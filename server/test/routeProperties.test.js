@@ -201,6 +201,10 @@ test('a cursor with any content is followed or refused', async () => {
     [getOperation('get', '/notifications'), { syncEpoch: syncState.syncEpoch, sequenceNumber: 0 }],
     [getOperation('get', '/fields'), ids.field],
   ];
+  // PostgreSQL has no year 0.
+  const { body } = createSyncRequest(encodeCursor(createSyncPosition('inspection', '0000-01-01T00:00:00Z')));
+  await client.post('/sync').send(body).expect(400);
+
   for (const [operation, position, format, createRequest = (cursor) => ({ query: { cursor } })] of cases) {
     const schema = [1, 'afterKey', 'download', 'position'].reduce((inner, key) => ({ properties: { [key]: inner } }), {
       format,
