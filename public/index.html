@@ -22,6 +22,9 @@
         flex: 1;
         height: 100%;
       }
+      :where(:focus-visible) {
+        outline: 2px solid var(--focus-color);
+      }
     </style>
   </head>
   <body>

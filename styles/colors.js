@@ -1,5 +1,7 @@
 export const brandColors = { green: '#0B5D3F', darkGreen: '#012A20', brightGreen: '#34C759', white: '#FFFFFF' };
 
+export const HOVER_TINT = 'rgba(142, 142, 147, 0.14)';
+
 const sharedColors = {
   accent: brandColors.brightGreen,
   heroStart: brandColors.green,

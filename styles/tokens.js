@@ -8,7 +8,7 @@ export const sizes = {
   tabBar: 64,
   sideRail: 232,
   readableWidth: 720,
-  wideWidth: 1160,
+  wideWidth: 1400,
   desktopBreakpoint: 1024,
 };
 
@@ -16,6 +16,7 @@ const tabularFigures = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '800', letterSpacing: -0.8 },
+  pageTitle: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.5 },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '800', letterSpacing: -0.3 },
   body: { fontSize: 16, lineHeight: 22 },

@@ -1,15 +1,19 @@
 import { createContext } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Screen, Skeleton } from '../ui/index.js';
+import { EnterKeyContext } from '../ui/focus.js';
+import { Banner, Button, Screen, Skeleton, useIsDesktop } from '../ui/index.js';
 
 export const MountedInputsContext = createContext(null);
 
-/** Provides `form` to the bound inputs below it. It adds no layout. */
-export function Form({ form, children }) {
+/** Provides `form` to the bound inputs below it. It adds no layout. On a desktop, Enter calls `onEnter`. */
+export function Form({ form, onEnter = form.submit, children }) {
+  const isDesktop = useIsDesktop();
   return (
     <FormProvider {...form}>
-      <MountedInputsContext value={form.mountedInputs}>{children}</MountedInputsContext>
+      <MountedInputsContext value={form.mountedInputs}>
+        <EnterKeyContext value={isDesktop ? onEnter : null}>{children}</EnterKeyContext>
+      </MountedInputsContext>
     </FormProvider>
   );
 }
@@ -27,12 +31,17 @@ export function DraftNotice({ form }) {
   );
 }
 
-/** The submit button, under a banner for the failures that belong to no input. */
+/** The failures that belong to no input. In a row of buttons, it takes a line of its own. */
+export function FormError({ form }) {
+  return form.formError ? <Banner tone="danger" message={form.formError} style={{ width: '100%' }} /> : null;
+}
+
+/** The submit button, under the FormError. */
 export function SubmitButton({ form, label, disabled = false, ...buttonProps }) {
   const { t } = useTranslation();
   return (
     <>
-      {form.formError ? <Banner tone="danger" message={form.formError} /> : null}
+      <FormError form={form} />
       <Button
         label={label ?? t('actions.save')}
         loading={form.isSubmitting}

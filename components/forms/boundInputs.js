@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { focusFirstControl } from '../ui/focus.js';
 import {
   ChipGroup,
   DateInput,
@@ -10,6 +11,7 @@ import {
   Stepper,
   SwitchRow,
   TextField,
+  useIsDesktop,
 } from '../ui/index.js';
 import { ScrollToViewContext } from '../ui/ScrollArea.js';
 import { MountedInputsContext } from './Form.js';
@@ -20,14 +22,18 @@ export function bindInput(Input) {
     const { field, fieldState } = useController({ name });
     const mountedInputs = useContext(MountedInputsContext);
     const scrollToView = useContext(ScrollToViewContext);
+    const isDesktop = useIsDesktop();
     const viewRef = useRef(null);
 
     useEffect(() => {
-      mountedInputs.set(name, () => scrollToView?.(viewRef.current));
+      mountedInputs.set(name, () => {
+        scrollToView?.(viewRef.current);
+        if (isDesktop) focusFirstControl(viewRef.current);
+      });
       return () => {
         mountedInputs.delete(name);
       };
-    }, [mountedInputs, name, scrollToView]);
+    }, [isDesktop, mountedInputs, name, scrollToView]);
 
     function handleChange(value) {
       field.onChange(value);

@@ -18,6 +18,17 @@ export function Badge({ label, icon, tone = 'neutral', style }) {
   );
 }
 
+/** A Badge for narrow spaces: `label` is its accessible name. */
+export function IconBadge({ label, icon, tone }) {
+  const styles = useStyles(createStyles);
+  const backgroundColor = useTheme().colors.tones[tone].soft;
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.iconBadge, { backgroundColor }]}>
+      <Icon name={icon} size={16} color={tone} />
+    </View>
+  );
+}
+
 /** Hidden from screen readers: the control that carries it includes the count in its name. */
 export function CountBadge({ count, style }) {
   const styles = useStyles(createStyles);
@@ -42,6 +53,7 @@ const createStyles = ({ colors, radius, spacing }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.input,
   },
+  iconBadge: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   label: { flexShrink: 1 },
   counter: {
     minWidth: 18,

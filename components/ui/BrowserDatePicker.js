@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTheme } from '../../services/theme/index.js';
 import { BROWSER_FONT_FAMILY } from '../../styles/tokens.js';
+import { EnterKeyContext } from './focus.js';
 import { InputBox } from './InputFrame.js';
 
 // Without a maximum, browsers accept six-digit years.
@@ -8,6 +9,7 @@ const LATEST_DATE = '9999-12-31';
 
 export function BrowserDatePicker({ mode, label, value, onChange, min, max = LATEST_DATE, hasError, disabled, style }) {
   const { colors, sizes, spacing, typography } = useTheme();
+  const onEnter = useContext(EnterKeyContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <InputBox isFocused={isFocused} hasError={hasError} style={style}>
@@ -19,6 +21,7 @@ export function BrowserDatePicker({ mode, label, value, onChange, min, max = LAT
         {...(mode === 'date' && { min, max })}
         disabled={disabled}
         onChange={(event) => onChange(event.target.value || null)}
+        onKeyDown={(event) => event.key === 'Enter' && onEnter?.()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={{

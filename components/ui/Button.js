@@ -7,6 +7,7 @@ import { Touchable } from './Touchable.js';
 const getVariantColors = (colors) => ({
   primary: [colors.primary, colors.onPrimary],
   secondary: [colors.tones.success.soft, colors.tones.success.text],
+  hero: [colors.accent, colors.heroEnd],
   danger: [colors.danger, colors.onDanger],
   ghost: ['transparent', colors.tones.success.text],
   dangerGhost: ['transparent', colors.tones.danger.text],

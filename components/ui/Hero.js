@@ -18,12 +18,12 @@ const CANE_ROWS_PATH = Array.from({ length: CANE_ROW_COUNT }, (_item, index) => 
 }).join('');
 
 /** The row above a Hero's title: the back button or the wordmark, an optional compact `title`, and `actions`. */
-export function HeroToolbar({ title, actions, onBack, hasWordmark, style }) {
+export function HeroToolbar({ title, actions, onBack, style }) {
   const styles = useStyles(createStyles);
   return (
     <IconButtonVariantContext value="hero">
       <Row gap="md" style={[styles.toolbar, style]}>
-        {onBack ? <BackButton onPress={onBack} /> : hasWordmark && <Wordmark color="onHero" />}
+        {onBack ? <BackButton onPress={onBack} /> : <Wordmark color="onHero" />}
         <Column flex aria-hidden>
           {title ? (
             <Text variant="heading" color="onHero" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -37,24 +37,24 @@ export function HeroToolbar({ title, actions, onBack, hasWordmark, style }) {
   );
 }
 
+export function HeroBackground() {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={StyleSheet.absoluteFill} />
+      <Svg width="100%" height="100%" viewBox="0 0 400 240" preserveAspectRatio="none" style={StyleSheet.absoluteFill}>
+        <Path d={CANE_ROWS_PATH} fill={colors.accent} fillOpacity={0.11} />
+      </Svg>
+    </View>
+  );
+}
+
 /** The deep-green header, ending in the rounded top edge of the sheet that overlaps it. */
 export function Hero({ title, subtitle, toolbar, contentStyle, children }) {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={StyleSheet.absoluteFill} />
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 400 240"
-          preserveAspectRatio="none"
-          style={StyleSheet.absoluteFill}
-        >
-          <Path d={CANE_ROWS_PATH} fill={colors.accent} fillOpacity={0.11} />
-        </Svg>
-      </View>
+      <HeroBackground />
       {toolbar}
       <Column gap="lg" style={[styles.content, contentStyle]}>
         <Column gap={2}>

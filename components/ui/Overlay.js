@@ -1,5 +1,7 @@
 import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsDesktop } from '../../services/theme/index.js';
+import { EnterKeyContext, FocusReturn } from './focus.js';
 import { TopLayerOutlet } from './TopLayer.js';
 import { useSpring } from './useSpring.js';
 
@@ -16,17 +18,22 @@ function FadeIn(viewProps) {
  */
 export function Overlay({ label, onClose, children }) {
   const isIos = Platform.OS === 'ios';
+  // In a browser, a Modal traps focus and answers Escape only after its transition.
+  const isDesktop = useIsDesktop();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={SUPPORTED_ORIENTATIONS}
-      animationType={isIos ? 'none' : 'fade'}
+      animationType={isIos || isDesktop ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onClose}
     >
-      {isIos ? <FadeIn onAccessibilityEscape={onClose}>{children}</FadeIn> : children}
+      <FocusReturn />
+      <EnterKeyContext value={null}>
+        {isIos ? <FadeIn onAccessibilityEscape={onClose}>{children}</FadeIn> : children}
+      </EnterKeyContext>
       <TopLayerOutlet />
     </Modal>
   );

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@zafral/domain/text.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
@@ -79,13 +79,11 @@ function OpenSelectSheet({
       title={title}
       onClose={onClose}
       footer={
-        multiple ? (
+        (multiple || footer) && (
           <>
-            {footer}
-            <Button label={t('actions.done')} onPress={onClose} />
+            {footer ? <View style={{ width: '100%' }}>{footer}</View> : null}
+            {multiple && <Button label={t('actions.done')} onPress={onClose} />}
           </>
-        ) : (
-          footer
         )
       }
     >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsDesktop } from '../../services/theme/index.js';
 import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';
@@ -10,7 +11,7 @@ export function SelectionBar({ selection: { isAllSelected, toggleAll, stopSelect
   const { t } = useTranslation('common', { keyPrefix: 'selection' });
   useHardwareBack(stopSelecting);
   return (
-    <Row wrap gap={0}>
+    <Row wrap gap={0} flex={useIsDesktop()}>
       <IconButton icon="close" label={t('stop')} onPress={stopSelecting} />
       <Text aria-live="polite" variant="bodyStrong" style={{ flexGrow: 1 }}>
         {countLabel}

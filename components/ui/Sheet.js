@@ -30,8 +30,8 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, fullHeig
           style={[
             styles.panel,
             fullHeight && styles.fullHeight,
-            isDesktop && styles.dialog,
-            { paddingBottom: insets.bottom + spacing.lg },
+            isDesktop ? styles.dialog : styles.bottomSheet,
+            { paddingBottom: isDesktop ? spacing.xl : insets.bottom + spacing.lg },
           ]}
         >
           <IconButtonVariantContext value="plain">
@@ -42,7 +42,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, fullHeig
               <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
             </View>
             {scroll ? <ScrollArea contentStyle={styles.content}>{children}</ScrollArea> : children}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <View style={[styles.footer, isDesktop && styles.dialogFooter]}>{footer}</View> : null}
           </IconButtonVariantContext>
         </View>
       </KeyboardArea>
@@ -57,12 +57,17 @@ const createStyles = ({ colors, radius }) => ({
     width: '100%',
     maxWidth: 560,
     flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
+  bottomSheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   fullHeight: { flex: 1 },
-  dialog: { maxHeight: '85%', borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
+  dialog: {
+    maxHeight: '85%',
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: radius.feature,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,5 +77,6 @@ const createStyles = ({ colors, radius }) => ({
   },
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  dialogFooter: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

@@ -8,7 +8,6 @@ import { useIsDesktop, useStyles, useTheme } from '../../services/theme/index.js
 import { sizes, spacing } from '../../styles/tokens.js';
 import { CountBadge } from './Badge.js';
 import { Icon } from './Icon.js';
-import { Wordmark } from './Logo.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useSpring } from './useSpring.js';
@@ -28,11 +27,12 @@ export function useBottomClearance() {
 
 /** Props for a bottom-tab navigator. Its screens set the options `title`, `tabBarIconName` and `tabBarBadge`. */
 export function useTabNavigatorProps() {
-  const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
-  return { tabBar: (props) => <TabBar {...props} />, screenOptions: { headerShown: false, tabBarPosition } };
+  // A desktop has the side navigation instead.
+  const isDesktop = useIsDesktop();
+  return { tabBar: (props) => !isDesktop && <TabBar {...props} />, screenOptions: { headerShown: false } };
 }
 
-function Tab({ options, isSelected, onPress, labelVariant, style }) {
+function Tab({ options, isSelected, onPress, style }) {
   const styles = useStyles(createStyles);
   const { title, tabBarIconName, tabBarBadge } = options;
   const color = isSelected ? 'success' : 'neutral';
@@ -48,31 +48,10 @@ function Tab({ options, isSelected, onPress, labelVariant, style }) {
         <Icon name={tabBarIconName} size={24} color={color} />
         <CountBadge count={tabBarBadge} style={styles.badge} />
       </View>
-      <Text variant={labelVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {title}
       </Text>
     </Touchable>
-  );
-}
-
-function SideRail({ tabs }) {
-  const { t } = useTranslation();
-  const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  return (
-    <View role="navigation" aria-label={t('navigation')} style={[styles.rail, { paddingTop: insets.top }]}>
-      <Wordmark style={styles.wordmark} />
-      <View role="tablist" style={styles.railTabs}>
-        {tabs.map(({ key, ...tab }) => (
-          <Tab
-            key={key}
-            {...tab}
-            labelVariant="bodyStrong"
-            style={[styles.railTab, tab.isSelected && styles.selected]}
-          />
-        ))}
-      </View>
-    </View>
   );
 }
 
@@ -91,7 +70,7 @@ function Pill({ tabs, selectedIndex }) {
       <Animated.View style={[styles.highlight, styles.selected, { width: tabWidth, transform: [{ translateX }] }]} />
       <View role="tablist" style={styles.pillTabs}>
         {tabs.map(({ key, ...tab }) => (
-          <Tab key={key} {...tab} labelVariant="small" style={[styles.pillTab, { width: tabWidth }]} />
+          <Tab key={key} {...tab} style={[styles.pillTab, { width: tabWidth }]} />
         ))}
       </View>
     </View>
@@ -99,7 +78,6 @@ function Pill({ tabs, selectedIndex }) {
 }
 
 export function TabBar({ state, descriptors, navigation }) {
-  const isDesktop = useIsDesktop();
   const tabs = state.routes.map((route, index) => ({
     key: route.key,
     options: descriptors[route.key].options,
@@ -109,7 +87,7 @@ export function TabBar({ state, descriptors, navigation }) {
       if (index !== state.index && !event.defaultPrevented) navigation.navigate(route.name, route.params);
     },
   }));
-  return isDesktop ? <SideRail tabs={tabs} /> : <Pill tabs={tabs} selectedIndex={state.index} />;
+  return <Pill tabs={tabs} selectedIndex={state.index} />;
 }
 
 const createStyles = ({ colors, radius, shadows }) => ({
@@ -140,21 +118,4 @@ const createStyles = ({ colors, radius, shadows }) => ({
   pillTabs: { flex: 1, flexDirection: 'row' },
   pillTab: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   badge: { position: 'absolute', top: -4, left: 16 },
-  rail: {
-    width: sizes.sideRail,
-    paddingHorizontal: spacing.md,
-    borderRightWidth: 1,
-    borderRightColor: colors.separator,
-    backgroundColor: colors.card,
-  },
-  wordmark: { paddingHorizontal: spacing.sm, paddingVertical: 18 },
-  railTabs: { gap: spacing.xs },
-  railTab: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.button,
-  },
 });

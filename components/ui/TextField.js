@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useStyles, useTheme } from '../../services/theme/index.js';
+import { EnterKeyContext } from './focus.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { InputBox, InputFrame } from './InputFrame.js';
@@ -31,6 +32,7 @@ export function TextField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const onEnter = useContext(EnterKeyContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -57,6 +59,7 @@ export function TextField({
             onBlur?.(event);
           }}
           style={[styles.input, multiline && styles.multiline, inputStyle]}
+          {...(onEnter && !multiline && { onSubmitEditing: onEnter, blurOnSubmit: false })}
           {...inputProps}
         />
         {unit ? (
@@ -88,6 +91,7 @@ export function SearchField({ label, value, onChange, ...fieldProps }) {
       placeholder={accessibleName}
       icon="magnify"
       enterKeyHint="search"
+      onSubmitEditing={undefined}
       autoCapitalize="none"
       autoCorrect={false}
       value={value}

@@ -1,4 +1,5 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { HOVER_TINT } from '../../styles/colors.js';
 
 // react-native-web activates only role="button" on Space; ARIA requires it of these roles too.
 const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
@@ -29,7 +30,8 @@ export function Touchable({ role = 'button', disabled = false, onPress, style, .
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.92 },
+  // Only browsers report hover. An image tints any background colour, and follows the control's corners.
+  hovered: { backgroundImage: `linear-gradient(${HOVER_TINT}, ${HOVER_TINT})` },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -1,11 +1,14 @@
 export default {
   tabs: {
     plots: 'Plots',
+    fields: 'Fields',
     tasks: 'Tasks',
     harvest: 'Harvest',
     weather: 'Weather',
     alerts: 'Alerts',
   },
+  otherFarms: 'Other farms',
+  noFieldsMessage: 'The fields of every plot appear here once an owner adds them.',
   map: 'Map',
   editFarm: 'Edit farm',
   addPlot: 'Add plot',

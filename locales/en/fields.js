@@ -21,6 +21,17 @@ export default {
     harvested: 'Just cut: the next ratoon is starting',
     fallow: 'No cane is growing here',
   },
+  columns: {
+    name: 'Field',
+    plot: 'Plot',
+    area: 'Area (ha)',
+    variety: 'Variety',
+    ratoon: 'Ratoon',
+    age: 'Age (days)',
+    yield: 'Last yield (t/ha)',
+    stage: 'Stage',
+    inspection: 'Last inspection',
+  },
   facts: {
     variety: 'Variety',
     crop: 'Crop',

@@ -61,6 +61,15 @@ export default {
   },
   deliveries: {
     none: 'No deliveries',
+    columns: {
+      ticket: 'Ticket',
+      date: 'Weighed on',
+      field: 'Field',
+      truck: 'Truck',
+      gross: 'Gross (kg)',
+      tare: 'Tare (kg)',
+      net: 'Net (t)',
+    },
     search: 'Search by ticket or truck',
     weights: 'Gross {{gross}} · tare {{tare}}\u00A0kg',
     loadEarlier: 'Show earlier deliveries',
@@ -204,6 +213,7 @@ export default {
       ratoon: 'Ratoon',
     },
     noCandidates: 'No standing ratoon is far enough behind to suggest replanting.',
+    best: { variety: 'Best varieties', plotId: 'Best plots' },
     ratoonChart: 'Yield by ratoon',
     groups: {
       replant: 'Consider replanting',

@@ -31,6 +31,16 @@ export default {
       action: 'Go to Plots',
     },
   },
+  columns: {
+    title: 'Task',
+    field: 'Field',
+    dueDate: 'Due date',
+    status: 'Status',
+    area: 'Area (ha)',
+    done: 'Done',
+    crew: 'Crew',
+    plot: 'Plot',
+  },
   filters: {
     title: 'Filters',
     clear: 'Clear filters',

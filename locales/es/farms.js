@@ -1,11 +1,14 @@
 export default {
   tabs: {
     plots: 'Lotes',
+    fields: 'Tablones',
     tasks: 'Labores',
     harvest: 'Cosecha',
     weather: 'Clima',
     alerts: 'Alertas',
   },
+  otherFarms: 'Otras fincas',
+  noFieldsMessage: 'Los tablones de todos los lotes aparecerán aquí cuando un propietario los agregue.',
   map: 'Mapa',
   editFarm: 'Editar finca',
   addPlot: 'Agregar lote',

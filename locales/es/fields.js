@@ -21,6 +21,17 @@ export default {
     harvested: 'Recién cortado: empieza la siguiente soca',
     fallow: 'Aquí no hay caña en crecimiento',
   },
+  columns: {
+    name: 'Tablón',
+    plot: 'Lote',
+    area: 'Superficie (ha)',
+    variety: 'Variedad',
+    ratoon: 'Soca',
+    age: 'Edad (días)',
+    yield: 'Último corte (t/ha)',
+    stage: 'Etapa',
+    inspection: 'Último monitoreo',
+  },
   facts: {
     variety: 'Variedad',
     crop: 'Ciclo',

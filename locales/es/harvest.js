@@ -61,6 +61,15 @@ export default {
   },
   deliveries: {
     none: 'Sin entregas',
+    columns: {
+      ticket: 'Boleto',
+      date: 'Fecha de pesaje',
+      field: 'Tablón',
+      truck: 'Camión',
+      gross: 'Bruto (kg)',
+      tare: 'Tara (kg)',
+      net: 'Neto (t)',
+    },
     search: 'Buscar por boleto o camión',
     weights: 'Bruto {{gross}} · tara {{tare}}\u00A0kg',
     loadEarlier: 'Ver entregas anteriores',
@@ -207,6 +216,7 @@ export default {
       ratoon: 'Soca',
     },
     noCandidates: 'Ninguna soca en pie está tan rezagada como para sugerir renovarla.',
+    best: { variety: 'Mejores variedades', plotId: 'Mejores lotes' },
     ratoonChart: 'Rendimiento por soca',
     groups: {
       replant: 'Candidatos a renovar',

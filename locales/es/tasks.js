@@ -31,6 +31,16 @@ export default {
       action: 'Ir a Lotes',
     },
   },
+  columns: {
+    title: 'Labor',
+    field: 'Tablón',
+    dueDate: 'Fecha prevista',
+    status: 'Estado',
+    area: 'Superficie (ha)',
+    done: 'Avance',
+    crew: 'Cuadrilla',
+    plot: 'Lote',
+  },
   filters: {
     title: 'Filtros',
     clear: 'Quitar filtros',

@@ -22,6 +22,7 @@ export function ThemeProvider({ preference = 'system', children }) {
     if (Platform.OS === 'web') {
       document.documentElement.style.colorScheme = theme.isDark ? 'dark' : 'light';
       document.documentElement.style.backgroundColor = theme.colors.ground;
+      document.documentElement.style.setProperty('--focus-color', theme.colors.tones.info.fill);
     } else {
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
     }

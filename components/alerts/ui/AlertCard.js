@@ -10,7 +10,7 @@ import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { getTaskTitle } from '../../tasks/index.js';
-import { Badge, Button, Card, Divider, ListRow, Row, Text } from '../../ui/index.js';
+import { Badge, Button, Card, Divider, ListRow, Row, Text, useIsDesktop } from '../../ui/index.js';
 import { CheckMark } from '../../ui/Toggles.js';
 import { useAcknowledgeAlerts } from '../hooks/useAcknowledgeAlerts.js';
 
@@ -33,7 +33,7 @@ function useReason({ kind, state, taskId }, field) {
   return count ? t(field.lastInspectionAt ? 'reason.gap' : 'reason.neverInspected', { count }) : null;
 }
 
-function AlertActions({ alert, fieldName }) {
+function AlertActions({ alert, fieldName, isInline = false }) {
   const { t } = useTranslation('alerts');
   const acknowledgeAlerts = useAcknowledgeAlerts();
   const actions = [
@@ -43,27 +43,25 @@ function AlertActions({ alert, fieldName }) {
     alert.state === 'open' && { label: t('acknowledge'), icon: 'check', onPress: () => acknowledgeAlerts([alert]) },
   ];
   return (
-    <>
-      <Divider />
-      <Row wrap gap={0}>
-        {actions.filter(Boolean).map((action) => (
-          <Button
-            key={action.label}
-            compact
-            variant="ghost"
-            aria-label={`${action.label}: ${fieldName}`}
-            style={styles.action}
-            {...action}
-          />
-        ))}
-      </Row>
-    </>
+    <Row wrap={!isInline} gap={0}>
+      {actions.filter(Boolean).map((action) => (
+        <Button
+          key={action.label}
+          compact
+          variant="ghost"
+          aria-label={`${action.label}: ${fieldName}`}
+          style={!isInline && styles.action}
+          {...action}
+        />
+      ))}
+    </Row>
   );
 }
 
 /** Opens the alert's field. While `isSelecting` it is a checkbox; with `onToggle`, a long press starts the selection. */
 export const AlertCard = memo(function AlertCard({ alert, showsFarm, isSelecting, isSelected, onToggle }) {
   const { t } = useTranslation('vocabulary');
+  const isDesktop = useIsDesktop();
   const field = useRecord('field', alert.fieldId);
   const plot = useRecord('plot', field?.plotId);
   const farm = useRecord('farm', alert.farmId);
@@ -80,6 +78,7 @@ export const AlertCard = memo(function AlertCard({ alert, showsFarm, isSelecting
         onPress: toggleAlert,
       }
     : { onPress: () => router.push(`/fields/${alert.fieldId}`), onLongPress: toggleAlert };
+  const actions = !isSelecting && <AlertActions alert={alert} fieldName={fieldName} isInline={isDesktop} />;
 
   return (
     <Card padded={false}>
@@ -88,13 +87,19 @@ export const AlertCard = memo(function AlertCard({ alert, showsFarm, isSelecting
         tone={tone}
         title={fieldName}
         subtitle={joinDetails([plot?.name, showsFarm && farm?.name])}
-        hasChevron={!isSelecting}
+        hasChevron={!isSelecting && !isDesktop}
+        action={isDesktop && actions}
         {...pressProps}
       >
         {reason && <Text variant="caption">{reason}</Text>}
         <Badge tone={tone} label={t(`alertKind.${alert.kind}`)} style={styles.badge} />
       </ListRow>
-      {!isSelecting && <AlertActions alert={alert} fieldName={fieldName} />}
+      {!isDesktop && actions && (
+        <>
+          <Divider />
+          {actions}
+        </>
+      )}
     </Card>
   );
 });

@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
 import { useIsDownloadRunning, useRecords } from '../../../services/records/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Button, EmptyState, Row, SegmentedControl, SelectionBar, Skeleton, useSelection } from '../../ui/index.js';
+import {
+  Button,
+  EmptyState,
+  Row,
+  SegmentedControl,
+  SelectionBar,
+  Skeleton,
+  Toolbar,
+  useSelection,
+} from '../../ui/index.js';
 import { useAcknowledgeAlerts } from '../hooks/useAcknowledgeAlerts.js';
 import { useAlertList } from '../hooks/useAlertList.js';
 import { AlertCard } from './AlertCard.js';
@@ -96,19 +105,21 @@ export function AlertListScreen({ ScreenComponent, farmId, excludedAlertId, chil
     >
       {children}
       <NotificationPrompt />
-      <SegmentedControl aria-label={t('states.label')} options={stateOptions} value={state} onChange={changeState} />
-      {state === 'open' && alerts.length > 1 && (
-        <Row justify="flex-end" style={{ marginTop: -spacing.md, marginBottom: -spacing.sm }}>
-          <Button
-            compact
-            variant="ghost"
-            icon="checkbox-multiple-marked-outline"
-            label={t('select')}
-            disabled={isSelecting}
-            onPress={startSelecting}
-          />
-        </Row>
-      )}
+      <Toolbar>
+        <SegmentedControl aria-label={t('states.label')} options={stateOptions} value={state} onChange={changeState} />
+        {state === 'open' && alerts.length > 1 && (
+          <Row justify="flex-end" style={{ marginTop: -spacing.md, marginBottom: -spacing.sm }}>
+            <Button
+              compact
+              variant="ghost"
+              icon="checkbox-multiple-marked-outline"
+              label={t('select')}
+              disabled={isSelecting}
+              onPress={startSelecting}
+            />
+          </Row>
+        )}
+      </Toolbar>
     </ScreenComponent>
   );
 }

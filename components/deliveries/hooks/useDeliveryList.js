@@ -7,13 +7,14 @@ const PAGE_DELIVERY_COUNT = 50;
 
 /**
  * The latest deliveries of `front`, or all those that match the search, as `{id, delivery}`. The first of each day also
- * has `day`: its entry of `days`, or just its date. Nothing is read unless `isEnabled`.
+ * has `day`: its entry of `days`, or just its date. Nothing is read unless `isEnabled`. With `isSorted`, all are read,
+ * since any of them can come first.
  */
-export function useDeliveryList(front, days, isEnabled) {
+export function useDeliveryList(front, days, { isEnabled, isSorted }) {
   const [minimumCount, setMinimumCount] = useState(PAGE_DELIVERY_COUNT);
   const [searchText, setSearchText] = useState('');
   const searchKey = normalizeSearchText(searchText);
-  const from = searchKey ? null : findRecentStartDate(days, minimumCount);
+  const from = searchKey || isSorted ? null : findRecentStartDate(days, minimumCount);
   const query = useRecordQuery('delivery', isEnabled ? { where: { frontId: front.id }, from } : null);
   // The shown rows stay while a longer range loads, so that the list keeps its scroll position.
   const [deliveries, setDeliveries] = useState(query.records);

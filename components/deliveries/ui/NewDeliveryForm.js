@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../services/auth/hooks.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
-import { DraftNotice, Form } from '../../forms/index.js';
+import { DraftNotice, Form, FormError } from '../../forms/index.js';
 import { HarvestProgress } from '../../harvest/ui/HarvestProgress.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
-import { Banner, Button, goBack, Row, Screen, Skeleton } from '../../ui/index.js';
+import { Button, goBack, Row, Screen, Skeleton } from '../../ui/index.js';
 import { useNewDeliveryForm } from '../hooks/useDeliveryForms.js';
 import { useRecentDeliveries } from '../hooks/useRecentDeliveries.js';
 import { DeliveryInputs } from './DeliveryInputs.js';
@@ -27,7 +27,7 @@ function SaveButtons({ form }) {
   const disabled = !form.isReady || form.isSubmitting;
   return (
     <>
-      {form.formError ? <Banner tone="danger" message={form.formError} /> : null}
+      <FormError form={form} />
       <Row wrap>
         <Button
           variant="secondary"
@@ -57,7 +57,7 @@ function DeliveryEntry({ front, timeZone, recentDeliveries, onNext, ...formOptio
   });
   const inputProps = { front, timeZone, deliveryId, recentDeliveries };
   return (
-    <Form form={form}>
+    <Form form={form} onEnter={() => form.submit('next')}>
       <Screen title={t('delivery.add')} subtitle={front.name} backHref={backHref} footer={<SaveButtons form={form} />}>
         <DraftNotice form={form} />
         {form.isReady ? (

@@ -7,7 +7,7 @@ import { FarmContext } from '../hooks/useFarm.js';
 import { useOpenAlertCount } from '../hooks/useOpenAlertCount.js';
 
 // Each entry has a route file of its name, and a title under `tabs` in the farms locale.
-const FARM_TABS = [
+export const FARM_TABS = [
   { name: 'plots', icon: 'map' },
   { name: 'tasks', icon: 'clipboard-check' },
   { name: 'harvest', icon: 'truck' },

@@ -39,7 +39,7 @@ export function PlotsTab() {
       <FarmTabScreen
         tab="plots"
         subtitle={summary}
-        floatingAction={hasPlots && addAction}
+        floatingAction={hasPlots && !isDesktop && addAction}
         list={{
           data: sortedPlots,
           initialNumToRender: 5,
@@ -59,7 +59,12 @@ export function PlotsTab() {
       >
         {!isDesktop && <LayeredMap farm={farm} fields={fields} />}
         <IrrigationList fields={fields} />
-        {hasPlots && <Section title={t('tabs.plots')} />}
+        {hasPlots && (
+          <Section
+            title={t('tabs.plots')}
+            action={isDesktop && addAction && <Button compact variant="ghost" {...addAction} />}
+          />
+        )}
       </FarmTabScreen>
     </TwoPane>
   );

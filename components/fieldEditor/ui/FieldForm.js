@@ -46,7 +46,7 @@ export function FieldForm({ title, field, plot, farm }) {
       <SubmitButton form={form} onPress={submitForm} style={isDesktop && styles.desktopSubmit} />
     );
   return (
-    <Form form={form}>
+    <Form form={form} onEnter={submitForm}>
       <Screen
         title={title}
         subtitle={`${farm.name} · ${plot.name}`}
@@ -55,7 +55,7 @@ export function FieldForm({ title, field, plot, farm }) {
         width="full"
         footer={footer}
       >
-        <View style={styles.header}>
+        <View style={[styles.header, isDesktop && styles.desktopPanes]}>
           {!isDesktop && (
             <SegmentedControl
               aria-label={t('field.steps')}
@@ -68,7 +68,7 @@ export function FieldForm({ title, field, plot, farm }) {
           {!form.isReady && <Skeleton />}
         </View>
         {form.isReady && (
-          <View style={styles.panes}>
+          <View style={[styles.panes, isDesktop && styles.desktopPanes]}>
             <ScrollArea style={[styles.pane, getVisibility('boundary')]} contentStyle={styles.paneContent}>
               <FormBoundaryEditor
                 name="geometry"
@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
   paneContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   editor: { flexGrow: 1 },
   hidden: { display: 'none' },
-  desktopSubmit: { alignSelf: 'flex-end', width: SIDE_PANE_WIDTH - 2 * spacing.lg },
+  desktopSubmit: { marginLeft: 'auto', width: SIDE_PANE_WIDTH - 2 * spacing.lg },
+  desktopPanes: { marginHorizontal: spacing.sm },
 });

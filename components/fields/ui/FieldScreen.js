@@ -12,7 +12,7 @@ import { FieldMiniMap } from '../../map/index.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { RatoonChart } from '../../seasons/ui/RatoonChart.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { ActionMenu, ChipGroup, goBack, HeroStats, Screen, Section } from '../../ui/index.js';
+import { ActionMenu, ChipGroup, goBack, HeroStats, Screen, Section, useIsDesktop } from '../../ui/index.js';
 import { HISTORY_ENTRY_TYPES } from '../historyEntryTypes.js';
 import { useFieldHistory } from '../hooks/useFieldHistory.js';
 import { useFieldMenu } from '../hooks/useFieldMenu.js';
@@ -42,6 +42,7 @@ function FieldSummary({ field, today }) {
 
 function FieldDetail({ field }) {
   const { t } = useTranslation('fields');
+  const isDesktop = useIsDesktop();
   const today = useToday(field.timeZone);
   const farm = useRecord('farm', field.farmId);
   const plot = useRecord('plot', field.plotId);
@@ -54,6 +55,14 @@ function FieldDetail({ field }) {
     { value: null, label: t('history.filters.all') },
     ...Object.keys(HISTORY_ENTRY_TYPES).map((value) => ({ value, label: t(`history.filters.${value}`) })),
   ];
+  const overview = (
+    <>
+      <FieldMiniMap field={field} color={getStatusColor(field)} />
+      <StageTimeline field={field} today={today} />
+      <FieldFacts field={field} today={today} />
+      <RatoonChart field={field} />
+    </>
+  );
 
   return (
     <Screen
@@ -67,6 +76,7 @@ function FieldDetail({ field }) {
         icon: HISTORY_ENTRY_TYPES.inspection.icon,
         onPress: () => router.push(`/inspections/new?fieldId=${field.id}`),
       }}
+      aside={overview}
       list={{
         data: history.entries,
         gap: 0,
@@ -76,10 +86,7 @@ function FieldDetail({ field }) {
     >
       <SyncBar />
       <FieldActions field={field} />
-      <FieldMiniMap field={field} color={getStatusColor(field)} />
-      <StageTimeline field={field} today={today} />
-      <FieldFacts field={field} today={today} />
-      <RatoonChart field={field} />
+      {!isDesktop && overview}
       <CandelillaTrend field={field} today={today} />
       <Section title={t('history.title')}>
         <ChipGroup

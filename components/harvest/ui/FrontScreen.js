@@ -8,6 +8,7 @@ import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { useDeliveryList } from '../../deliveries/hooks/useDeliveryList.js';
 import { DeliveryListFooter, DeliveryListRow } from '../../deliveries/ui/DeliveryList.js';
+import { DeliveryTable } from '../../deliveries/ui/DeliveryTable.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import {
@@ -16,9 +17,12 @@ import {
   ChartCard,
   goBack,
   HeroStats,
+  Row,
   Screen,
   SearchField,
   SegmentedControl,
+  Toolbar,
+  useIsDesktop,
 } from '../../ui/index.js';
 import { useFrontMenu } from '../hooks/useFrontMenu.js';
 import { useFrontDays, useFrontProgress } from '../hooks/useFrontProgress.js';
@@ -36,7 +40,9 @@ function FrontSummary({ front, fields, days }) {
   const tonnes = sumBy(days, (day) => day.tonnes);
   return (
     <>
-      <Badge {...STATUS_BADGES[front.status]} label={t(`vocabulary:frontStatus.${front.status}`)} />
+      <Row>
+        <Badge {...STATUS_BADGES[front.status]} label={t(`vocabulary:frontStatus.${front.status}`)} />
+      </Row>
       <HeroStats
         stats={[
           { label: t('delivered'), value: formatNumber(tonnes, { maxDecimals: tonnes < 1000 ? 1 : 0 }), unit: 't' },
@@ -48,13 +54,15 @@ function FrontSummary({ front, fields, days }) {
   );
 }
 
-function FrontDetail({ front, farm, view }) {
+function FrontDetail({ front, farm, view, isSorted }) {
   const { t } = useTranslation('harvest');
+  const isDesktop = useIsDesktop();
   const today = useToday(farm.timeZone);
   const { fields, progress } = useFrontProgress(front, today);
   const progressRows = useProgressRows(farm.id, { fields, progress });
   const days = useFrontDays(front);
-  const deliveryList = useDeliveryList(front, days, view === 'deliveries');
+  const showsDeliveries = view === 'deliveries';
+  const deliveryList = useDeliveryList(front, days, { isEnabled: showsDeliveries, isSorted });
   const backHref = `/farms/${farm.id}/harvest`;
   const menuActions = useFrontMenu(front, { hasDeliveries: days.length > 0, onDeleted: () => goBack(backHref) });
   const addDelivery = { label: t('delivery.add'), onPress: () => router.push(`/deliveries/new?frontId=${front.id}`) };
@@ -70,6 +78,12 @@ function FrontDetail({ front, farm, view }) {
       footer: <DeliveryListFooter list={deliveryList} />,
     },
   };
+  const progressCard = (
+    <ChartCard title={t('progress.title')}>
+      <HarvestProgress name={front.name} progress={progress} barHeight={12} />
+    </ChartCard>
+  );
+  const dailyChart = days.length > 0 && <DailyTonnesChart days={days} today={today} />;
 
   return (
     <Screen
@@ -80,34 +94,49 @@ function FrontDetail({ front, farm, view }) {
       actions={<ActionMenu title={front.name} actions={menuActions} />}
       floatingAction={front.status === 'open' && fields.length > 0 && addDelivery}
       list={{ ...lists[view], gap: spacing.sm, initialNumToRender: 5, windowSize: 3 }}
+      table={showsDeliveries && <DeliveryTable farm={farm} list={deliveryList} />}
+      aside={
+        !showsDeliveries && (
+          <>
+            {progressCard}
+            {dailyChart}
+          </>
+        )
+      }
     >
       <SyncBar />
-      <ChartCard title={t('progress.title')}>
-        <HarvestProgress name={front.name} progress={progress} barHeight={12} />
-      </ChartCard>
-      <SegmentedControl
-        aria-label={t('front.view')}
-        options={Object.keys(lists).map((value) => ({ value, label: t(`front.views.${value}`) }))}
-        value={view}
-        onChange={(value) => router.setParams({ view: value })}
-      />
-      {view === 'deliveries' && days.length > 0 && (
-        <>
-          <DailyTonnesChart days={days} today={today} />
+      {!isDesktop && progressCard}
+      <Toolbar>
+        <SegmentedControl
+          aria-label={t('front.view')}
+          options={Object.keys(lists).map((value) => ({ value, label: t(`front.views.${value}`) }))}
+          value={view}
+          onChange={(value) => router.setParams({ view: value })}
+        />
+        {showsDeliveries && !isDesktop && dailyChart}
+        {showsDeliveries && days.length > 0 && (
           <SearchField
             label={t('deliveries.search')}
             value={deliveryList.searchText}
             onChange={deliveryList.setSearchText}
           />
-        </>
-      )}
+        )}
+      </Toolbar>
     </Screen>
   );
 }
 
-export function FrontScreen({ frontId, view }) {
+export function FrontScreen({ frontId, view, isSorted }) {
   const front = useRecord('harvestFront', frontId);
   const farm = useRecord('farm', front?.farmId);
   if (!farm) return <MissingRecordScreen typeName="harvestFront" />;
-  return <FrontDetail key={frontId} front={front} farm={farm} view={view === 'deliveries' ? view : 'fields'} />;
+  return (
+    <FrontDetail
+      key={frontId}
+      front={front}
+      farm={farm}
+      isSorted={isSorted}
+      view={view === 'deliveries' ? view : 'fields'}
+    />
+  );
 }

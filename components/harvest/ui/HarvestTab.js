@@ -9,7 +9,7 @@ import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { useFarm } from '../../farms/hooks/useFarm.js';
 import { FarmTabScreen } from '../../farms/ui/FarmTabScreen.js';
-import { ActionTiles, Button, Column, Section } from '../../ui/index.js';
+import { ActionTiles, Button, Column, Section, useIsDesktop } from '../../ui/index.js';
 import { CHART_DAY_COUNT, DailyTonnesChart } from './DailyTonnesChart.js';
 import { EmptyList } from './EmptyList.js';
 import { ClosedFrontCard, OpenFrontCard } from './FrontCards.js';
@@ -23,6 +23,7 @@ const FARM_LINKS = [
 export function HarvestTab() {
   const { t } = useTranslation('harvest');
   const { id: farmId, timeZone } = useFarm();
+  const isDesktop = useIsDesktop();
   const today = useToday(timeZone);
   const fields = useRecords('field', { farmId });
   const fronts = useRecords('harvestFront', { farmId });
@@ -45,6 +46,7 @@ export function HarvestTab() {
     onPress: () => router.push(`/farms/${farmId}/${segment}`),
   }));
 
+  const dailyChart = <DailyTonnesChart days={recentDays} today={today} />;
   const renderFront = ({ item, index }) =>
     index < openCount ? (
       <Column gap="xs">
@@ -53,7 +55,7 @@ export function HarvestTab() {
       </Column>
     ) : (
       <Column>
-        {index === openCount && <DailyTonnesChart days={recentDays} today={today} />}
+        {index === openCount && !isDesktop && dailyChart}
         {index === openCount && <Section title={t('tab.closed')} style={{ marginTop: spacing.sm }} />}
         <ClosedFrontCard totals={item} />
       </Column>
@@ -63,12 +65,20 @@ export function HarvestTab() {
     <FarmTabScreen
       tab="harvest"
       floatingAction={hasFields && (openCount > 0 ? addDelivery : newFront)}
+      aside={
+        hasFields && (
+          <>
+            <ActionTiles actions={links} />
+            {dailyChart}
+          </>
+        )
+      }
       list={{
         data: frontTotals,
         initialNumToRender: 4,
         keyExtractor: ({ front }) => front.id,
         renderItem: renderFront,
-        footer: openCount === fronts.length && <DailyTonnesChart days={recentDays} today={today} />,
+        footer: openCount === fronts.length && !isDesktop && dailyChart,
         empty: (
           <EmptyList
             icon="truck-outline"
@@ -78,7 +88,7 @@ export function HarvestTab() {
         ),
       }}
     >
-      {hasFields && <ActionTiles actions={links} />}
+      {hasFields && !isDesktop && <ActionTiles actions={links} />}
     </FarmTabScreen>
   );
 }

@@ -57,7 +57,7 @@ export function HomeScreen() {
       width={isDesktop && hasFields ? 'wide' : 'readable'}
       actions={
         <>
-          {farms.length > 0 && <SearchButton />}
+          {farms.length > 0 && !isDesktop && <SearchButton />}
           <AlertBell />
         </>
       }

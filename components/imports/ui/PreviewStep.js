@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Banner, Button, ChipGroup, Column, Text } from '../../ui/index.js';
+import { Banner, Button, ChipGroup, Text } from '../../ui/index.js';
 import { OutcomeRow } from './OutcomeRow.js';
 import { StepScreen } from './StepScreen.js';
 
@@ -44,7 +44,7 @@ export function PreviewStep({ flow, rows, describeRow, onImported, children }) {
       }}
       footer={
         writeCount > 0 ? (
-          <Column>
+          <>
             <Text variant="caption" color={hasRejections ? 'warning' : 'muted'} align="center">
               {summary}
             </Text>
@@ -53,7 +53,7 @@ export function PreviewStep({ flow, rows, describeRow, onImported, children }) {
               label={t(`${flow.kind}.confirm`, { count: writeCount })}
               onPress={() => flow.confirmImport(onImported)}
             />
-          </Column>
+          </>
         ) : (
           <Button variant="secondary" label={t('chooseAnother')} onPress={flow.pickFile} />
         )

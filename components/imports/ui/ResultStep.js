@@ -2,7 +2,7 @@ import { ROW_ACTIONS } from '@zafral/domain/imports/options.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
-import { Button, Column, EmptyState, Section, StatTiles } from '../../ui/index.js';
+import { Button, EmptyState, Section, StatTiles } from '../../ui/index.js';
 import { OutcomeRow } from './OutcomeRow.js';
 import { getReturnHref, StepScreen } from './StepScreen.js';
 
@@ -26,10 +26,10 @@ export function ResultStep({ flow }) {
         renderItem: ({ item }) => <OutcomeRow row={item} />,
       }}
       footer={
-        <Column>
+        <>
           <Button label={t(`${kind}.open`)} onPress={() => router.dismissTo(getReturnHref(flow))} />
           <Button variant="ghost" label={t('importAnother')} onPress={flow.pickFile} />
-        </Column>
+        </>
       }
     >
       <EmptyState

@@ -11,7 +11,18 @@ import { PhotoGrid } from '../../photos/ui/PhotoGrid.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { InspectionReportButton } from '../../reports/ui/InspectionReportButton.js';
 import { SYNC_STATE_APPEARANCE } from '../../sync/appearance.js';
-import { Badge, Banner, IconButton, ListGroup, ListRow, Row, Screen, Text, goBack } from '../../ui/index.js';
+import {
+  Badge,
+  Banner,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  Text,
+  goBack,
+  useIsDesktop,
+} from '../../ui/index.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { InspectionFindings } from './InspectionFindings.js';
 import { SectionCard } from './SectionCard.js';
@@ -72,6 +83,7 @@ function InspectionOrigin({ inspection, field }) {
 
 export function InspectionScreen({ inspectionId, photoId }) {
   const { t } = useTranslation('inspections');
+  const isDesktop = useIsDesktop();
   const { formatDateTime } = useFormat();
   const { inspection, field, photos, isLoading, error } = useInspection(inspectionId);
   const author = useRecord('member', inspection?.authorId);
@@ -85,10 +97,12 @@ export function InspectionScreen({ inspectionId, photoId }) {
       {inspection.lat === null && <Badge icon="crosshairs-off" label={t('gps.none')} />}
     </Row>
   );
+  const origin = <InspectionOrigin inspection={inspection} field={field} />;
 
   return (
     <Screen
       hero={badges}
+      aside={origin}
       title={t('detail.title')}
       subtitle={`${field.name} · ${formatDateTime(inspection.at, field.timeZone)}`}
       actions={<InspectionActions inspection={inspection} />}
@@ -113,7 +127,7 @@ export function InspectionScreen({ inspectionId, photoId }) {
           <Text selectable>{inspection.notes}</Text>
         </SectionCard>
       ) : null}
-      <InspectionOrigin inspection={inspection} field={field} />
+      {!isDesktop && origin}
     </Screen>
   );
 }

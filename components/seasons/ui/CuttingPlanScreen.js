@@ -10,7 +10,7 @@ import { EmptyList } from '../../harvest/ui/EmptyList.js';
 import { useNameOptions } from '../../records/hooks/useNameOptions.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { BarChart, Button, ChartCard, Row, Screen, Section, SelectFilter } from '../../ui/index.js';
+import { BarChart, Button, ChartCard, Row, Screen, Section, SelectFilter, useIsDesktop } from '../../ui/index.js';
 import { useCuttingPlan } from '../hooks/useCuttingPlan.js';
 import { PlanActions } from './PlanActions.js';
 import { PlanRow } from './PlanRow.js';
@@ -75,6 +75,8 @@ function CuttingPlan({ farm, month, plotId }) {
     label: t('common:actions.showAll'),
     onPress: () => router.setParams({ month: undefined, plotId: undefined }),
   };
+  const isDesktop = useIsDesktop();
+  const chart = months.some(({ tonnes }) => tonnes > 0) && <MonthChart months={months} />;
   const selectAllButton = selection.canSelect && !selection.isAllSelected && (
     <Button compact variant="ghost" label={t('common:select.selectAll')} onPress={selection.toggleAll} />
   );
@@ -85,6 +87,7 @@ function CuttingPlan({ farm, month, plotId }) {
       subtitle={farm.name}
       backHref={`/farms/${farm.id}/harvest`}
       footer={hasSelection && <PlanActions selection={selection} today={today} />}
+      aside={chart}
       list={{
         data: entries,
         gap: spacing.sm,
@@ -108,7 +111,7 @@ function CuttingPlan({ farm, month, plotId }) {
       }}
     >
       <SyncBar />
-      {months.some(({ tonnes }) => tonnes > 0) && <MonthChart months={months} />}
+      {!isDesktop && chart}
       {hasStandingCane && (
         <Section
           title={t('plan.standing')}

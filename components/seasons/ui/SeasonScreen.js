@@ -16,13 +16,17 @@ import {
   HeroStats,
   Row,
   Screen,
+  Section,
   SegmentedControl,
   SelectFilter,
   Text,
+  useIsDesktop,
 } from '../../ui/index.js';
 import { useCropFormat } from '../hooks/useCropFormat.js';
 import { SEASON_PERIODS, SEASON_VIEWS, useSeason } from '../hooks/useSeason.js';
 import { CutRow, TotalRow } from './ResultRows.js';
+
+const BEST_GROUP_COUNT = 3;
 
 const setRange = ({ season, period, from, to }) =>
   router.setParams({ season, period, from: from ?? undefined, to: to ?? undefined });
@@ -70,9 +74,28 @@ function RatoonTotalsChart({ rows, total }) {
   );
 }
 
+/** The desktop's second column: yield by ratoon, and the best varieties, or the best plots beside the varieties. */
+function SeasonBreakdown({ farmId, searchParams, today }) {
+  const { t } = useTranslation('harvest');
+  const ratoons = useSeason(farmId, { ...searchParams, view: 'ratoon' }, today);
+  const property = searchParams.view === 'variety' ? 'plotId' : 'variety';
+  const { rows, highestTPerHa } = useSeason(farmId, { ...searchParams, view: property }, today);
+  return (
+    <>
+      <RatoonTotalsChart rows={ratoons.rows} total={ratoons.total} />
+      <Section title={t(`season.best.${property}`)}>
+        {rows.slice(0, BEST_GROUP_COUNT).map(({ result }) => (
+          <TotalRow key={result.value} result={result} property={property} highestTPerHa={highestTPerHa} />
+        ))}
+      </Section>
+    </>
+  );
+}
+
 function SeasonResults({ farm, searchParams }) {
   const { t } = useTranslation('harvest');
   const { formatMonth } = useFormat();
+  const isDesktop = useIsDesktop();
   const today = useToday(farm.timeZone);
   const { filters, seasons, season, total, rows, highestTPerHa } = useSeason(farm.id, searchParams, today);
   const { view } = filters;
@@ -91,6 +114,7 @@ function SeasonResults({ farm, searchParams }) {
       subtitle={farm.name}
       backHref={backHref}
       hero={total.cutCount === 0 || <SeasonSummary total={total} />}
+      aside={total.tPerHa !== null && <SeasonBreakdown farmId={farm.id} searchParams={searchParams} today={today} />}
       list={{
         data: rows,
         gap: spacing.sm,
@@ -141,7 +165,7 @@ function SeasonResults({ farm, searchParams }) {
       {season === seasons[0] && rows[0]?.group === 'finished' && (
         <Banner tone="success" message={t('season.noCandidates')} />
       )}
-      {view === 'ratoon' && total.tPerHa !== null && <RatoonTotalsChart rows={rows} total={total} />}
+      {view === 'ratoon' && !isDesktop && total.tPerHa !== null && <RatoonTotalsChart rows={rows} total={total} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useInspectionRecovery } from '../../inspections/hooks/useInspectionReco
 import { SyncNotices } from '../../sync/ui/SyncNotices.js';
 import { useAccountLanguageSync } from '../hooks/useAccountLanguageSync.js';
 import { useCurrentHref } from '../hooks/useCurrentHref.js';
+import { MainLayout, RecentScreen } from './MainLayout.js';
 
 // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map. The edge swipe remains.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -33,7 +34,11 @@ export function MainNavigator() {
     <SignedInProvider account={account} services={services}>
       <SessionEffects />
       <SyncNotices />
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <Stack
+        screenOptions={SCREEN_OPTIONS}
+        layout={(props) => <MainLayout {...props} />}
+        screenLayout={(props) => <RecentScreen {...props} />}
+      />
     </SignedInProvider>
   );
 }

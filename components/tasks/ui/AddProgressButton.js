@@ -5,7 +5,7 @@ import { IconButton } from '../../ui/index.js';
 import { getTaskTitle } from '../appearance.js';
 
 /** The `action` of an open task's TaskRow: a shortcut to its progress form. */
-export function AddProgressButton({ task }) {
+export function AddProgressButton({ task, ...buttonProps }) {
   const { t } = useTranslation('tasks');
   const field = useRecord('field', task.fieldId);
   return (
@@ -14,6 +14,7 @@ export function AddProgressButton({ task }) {
       variant="tonal"
       label={t('progress.addTo', { title: getTaskTitle(task, t), field: field?.name })}
       onPress={() => router.push(`/tasks/${task.id}/progress`)}
+      {...buttonProps}
     />
   );
 }

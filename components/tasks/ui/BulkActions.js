@@ -6,7 +6,7 @@ import { sizes } from '../../../styles/tokens.js';
 import { FormDateInput, FormSegmentedControl, FormSelect, FormSheet, FormStepper } from '../../forms/index.js';
 import { useMemberOptions } from '../../members/hooks/useMemberOptions.js';
 import { useCatalogOptions } from '../../resources/hooks/useCatalogOptions.js';
-import { Icon, Row, SelectionBar, Text, Touchable } from '../../ui/index.js';
+import { Button, Icon, Row, SelectionBar, Text, Touchable, useIsDesktop } from '../../ui/index.js';
 import { MAX_POSTPONED_DAYS, UNCHANGED, useAssignForm, useRescheduleForm } from '../hooks/useBulkForms.js';
 import { useCancelTasks } from '../hooks/useCancelTasks.js';
 
@@ -57,6 +57,7 @@ export function BulkActions({ selection, today }) {
   const cancelTasks = useCancelTasks();
   const [sheetName, setSheetName] = useState(null);
   const hasSelection = tasks.length > 0;
+  const isDesktop = useIsDesktop();
   const sheetProps = { tasks, onSaved: stopSelecting, onClose: () => setSheetName(null) };
 
   async function cancelSelection() {
@@ -72,22 +73,35 @@ export function BulkActions({ selection, today }) {
   return (
     <>
       <SelectionBar selection={selection} countLabel={t('list.selectedCount', { count: tasks.length })} />
-      <Row gap={0} align="stretch">
-        {actions.map(({ labelKey, icon, color = 'success', onPress }) => (
-          <Touchable
+      {isDesktop ? (
+        actions.map(({ labelKey, color, ...buttonProps }) => (
+          <Button
             key={labelKey}
-            aria-label={t(labelKey)}
+            compact
+            variant={color === 'danger' ? 'dangerGhost' : 'secondary'}
+            label={t(labelKey)}
             disabled={!hasSelection}
-            onPress={onPress}
-            style={styles.action}
-          >
-            <Icon name={icon} size={24} color={color} />
-            <Text variant="small" color={color} align="center" maxFontSizeMultiplier={1.3}>
-              {t(labelKey)}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+            {...buttonProps}
+          />
+        ))
+      ) : (
+        <Row gap={0} align="stretch">
+          {actions.map(({ labelKey, icon, color = 'success', onPress }) => (
+            <Touchable
+              key={labelKey}
+              aria-label={t(labelKey)}
+              disabled={!hasSelection}
+              onPress={onPress}
+              style={styles.action}
+            >
+              <Icon name={icon} size={24} color={color} />
+              <Text variant="small" color={color} align="center" maxFontSizeMultiplier={1.3}>
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      )}
       {hasSelection && sheetName === 'reschedule' && <RescheduleSheet {...sheetProps} today={today} />}
       {hasSelection && sheetName === 'assign' && <AssignSheet {...sheetProps} />}
     </>

@@ -7,9 +7,21 @@ import { useRecord, useSyncState } from '../../../services/records/hooks.js';
 import { useTheme } from '../../../services/theme/index.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { TaskInputs } from '../../inputs/ui/TaskInputs.js';
+import { FieldMiniMap } from '../../map/index.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { ActionMenu, Badge, Banner, Button, HeroStats, IconButton, ProgressBar, Row, Screen } from '../../ui/index.js';
+import {
+  ActionMenu,
+  Badge,
+  Banner,
+  Button,
+  HeroStats,
+  IconButton,
+  ProgressBar,
+  Row,
+  Screen,
+  useIsDesktop,
+} from '../../ui/index.js';
 import { ForecastNote } from '../../weather/ui/ForecastNote.js';
 import { getTaskBadge, getTaskTitle, TASK_TYPE_APPEARANCE } from '../appearance.js';
 import { useTask } from '../hooks/useTask.js';
@@ -45,7 +57,7 @@ function TaskSummary({ task, today }) {
       <ProgressBar
         percent={getDoneFraction(task) * 100}
         label={t('progress.title')}
-        style={{ backgroundColor: colors.heroInset }}
+        style={{ flexGrow: 1, backgroundColor: colors.heroInset }}
       />
     </>
   );
@@ -53,6 +65,7 @@ function TaskSummary({ task, today }) {
 
 function TaskDetail({ saved, field }) {
   const { t } = useTranslation('tasks');
+  const isDesktop = useIsDesktop();
   const { task, inputs } = saved;
   const today = useToday(field.timeZone);
   const plot = useRecord('plot', field.plotId);
@@ -60,6 +73,7 @@ function TaskDetail({ saved, field }) {
   const backHref = `/farms/${task.farmId}/tasks`;
   const { footerActions, menuActions, closeRequest } = useTaskActions(saved, field, backHref);
   const title = getTaskTitle(task, t);
+  const facts = <TaskFacts task={task} field={field} today={today} />;
 
   return (
     <Screen
@@ -75,6 +89,12 @@ function TaskDetail({ saved, field }) {
             onPress={() => router.push(`/tasks/${task.id}/edit`)}
           />
           <ActionMenu title={title} actions={menuActions} />
+        </>
+      }
+      aside={
+        <>
+          {facts}
+          <FieldMiniMap field={field} />
         </>
       }
       footer={footerActions.map((action, index) => (
@@ -94,7 +114,7 @@ function TaskDetail({ saved, field }) {
       <ProgressSection task={task} />
       {inputs.length > 0 && <TaskInputs task={task} inputs={inputs} />}
       <MachineLogSection task={task} />
-      <TaskFacts task={task} field={field} today={today} />
+      {!isDesktop && facts}
       {closeRequest && <CloseSheet {...closeRequest} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useIsDownloadRunning, useRecords } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
@@ -17,6 +18,7 @@ import {
   Row,
   Skeleton,
   Text,
+  useIsDesktop,
   useSelection,
 } from '../../ui/index.js';
 import { useTaskList } from '../hooks/useTaskList.js';
@@ -24,6 +26,7 @@ import { readTaskFilters } from '../taskFilters.js';
 import { BulkActions } from './BulkActions.js';
 import { TaskFilterBar } from './TaskFilterBar.js';
 import { TaskGroupHeading, TaskListRow } from './TaskListRow.js';
+import { TaskTable } from './TaskTable.js';
 
 function EmptyList({ farmId, hasFields, isFiltered }) {
   const { t } = useTranslation('tasks');
@@ -60,12 +63,19 @@ function ListFooter({ list: { isLoading, error, historyStartDate, loadEarlier } 
 export function TasksTab({ searchParams }) {
   const { t } = useTranslation('tasks');
   const { id: farmId, timeZone } = useFarm();
+  const isDesktop = useIsDesktop();
   const today = useToday(timeZone);
   const hasFields = useRecords('field', { farmId }).length > 0;
   const { filters, isFiltered, setFilters, clearFilters } = readTaskFilters(searchParams);
   const list = useTaskList(farmId, filters, today);
   const selection = useSelection(useMemo(() => list.tasks.filter(isTaskOpen), [list.tasks]));
   const { isSelecting, selectedIds, toggleItem } = selection;
+  const listStates = {
+    empty: !list.isLoading && !list.error && (
+      <EmptyList farmId={farmId} hasFields={hasFields} isFiltered={isFiltered} />
+    ),
+    footer: <ListFooter list={list} />,
+  };
 
   const renderRow = ({ item, index }) =>
     item.groupName ? (
@@ -97,21 +107,19 @@ export function TasksTab({ searchParams }) {
         initialNumToRender: 8,
         windowSize: 5,
         renderItem: renderRow,
-        empty: !list.isLoading && !list.error && (
-          <EmptyList farmId={farmId} hasFields={hasFields} isFiltered={isFiltered} />
-        ),
-        footer: <ListFooter list={list} />,
+        ...listStates,
       }}
+      table={<TaskTable farmId={farmId} tasks={list.tasks} today={today} selection={selection} {...listStates} />}
     >
       {hasFields && (
-        <Column gap="xs">
+        <Column gap="xs" style={isDesktop && styles.desktopToolbar}>
           <TaskFilterBar farmId={farmId} filters={filters} today={today} onChange={setFilters} />
-          <Row wrap gap={0} style={{ minHeight: sizes.touchTarget, alignContent: 'center', marginBottom: -spacing.sm }}>
+          <Row wrap gap={0} style={!isDesktop && styles.countRow}>
             <Text aria-live="polite" variant="label" color="muted" style={{ flexGrow: 1 }}>
               {list.isLoading ? '' : t('list.count', { count: list.tasks.length })}
             </Text>
             {isFiltered && <Button compact variant="ghost" label={t('filters.clear')} onPress={clearFilters} />}
-            {selection.canSelect && !isSelecting && (
+            {selection.canSelect && !isSelecting && !isDesktop && (
               <Button
                 compact
                 variant="ghost"
@@ -126,3 +134,8 @@ export function TasksTab({ searchParams }) {
     </FarmTabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  desktopToolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  countRow: { minHeight: sizes.touchTarget, alignContent: 'center', marginBottom: -spacing.sm },
+});

@@ -16,7 +16,7 @@ export const TodayFigures = memo(function TodayFigures({ today: { lists, tonnes 
   const styles = useStyles(createStyles);
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row wrap align="stretch">
+    <Row wrap align="stretch" style={styles.tiles}>
       {figureNames.map((name) => (
         <Touchable key={name} style={[styles.tile, { flexBasis }]} onPress={() => router.push(getListHref(name))}>
           <Stat
@@ -32,6 +32,7 @@ export const TodayFigures = memo(function TodayFigures({ today: { lists, tonnes 
 });
 
 const createStyles = ({ colors, radius, spacing }) => ({
+  tiles: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
     paddingLeft: spacing.md,

@@ -7,10 +7,10 @@ import { useRecord } from '../../../services/records/hooks.js';
 import { useNow } from '../../../services/time/hooks.js';
 import { useForecast } from '../../../services/weather/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Badge, Banner } from '../../ui/index.js';
+import { Badge, Banner, IconBadge } from '../../ui/index.js';
 import { useWeatherFormat } from '../hooks/useWeatherFormat.js';
 
-function RiskNote({ farm, date, isDetailed }) {
+function RiskNote({ farm, date, isDetailed, isIconOnly }) {
   const { t } = useTranslation('weather');
   const { formatAge, formatLongDate } = useFormat();
   const formatDay = useWeatherFormat();
@@ -23,6 +23,7 @@ function RiskNote({ farm, date, isDetailed }) {
   const { icon, rain, wind } = formatDay(day);
   const age = !isForecastFresh(forecast, now) && t('updated', { age: formatAge(forecast.fetchedAt, now) });
   const readings = joinDetails([t('note.readings', { rain, wind }), age]);
+  if (isIconOnly) return <IconBadge tone="warning" icon={icon} label={readings} />;
   if (!isDetailed) return <Badge tone="warning" icon={icon} label={readings} style={{ marginTop: spacing.xs }} />;
   return (
     <Banner
@@ -36,8 +37,8 @@ function RiskNote({ farm, date, isDetailed }) {
 }
 
 /** Shows the forecast of an application's due date when that day is rainy or windy: a badge, or a banner if `isDetailed`. */
-export function ForecastNote({ task, today, isDetailed = false }) {
+export function ForecastNote({ task, today, isDetailed = false, isIconOnly = false }) {
   const farm = useRecord('farm', task.farmId);
   if (!farm || !isForecastRelevant(task, today)) return null;
-  return <RiskNote farm={farm} date={task.dueDate} isDetailed={isDetailed} />;
+  return <RiskNote farm={farm} date={task.dueDate} isDetailed={isDetailed} isIconOnly={isIconOnly} />;
 }

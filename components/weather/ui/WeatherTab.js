@@ -7,7 +7,18 @@ import { spacing } from '../../../styles/tokens.js';
 import { useFarm } from '../../farms/hooks/useFarm.js';
 import { FarmTabScreen } from '../../farms/ui/FarmTabScreen.js';
 import { TaskRow } from '../../tasks/index.js';
-import { Banner, Button, Card, Column, EmptyState, Row, Section, Skeleton, Text } from '../../ui/index.js';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Row,
+  Section,
+  Skeleton,
+  Text,
+  useIsDesktop,
+} from '../../ui/index.js';
 import { useTasksAtRisk } from '../hooks/useTasksAtRisk.js';
 import { ForecastDays } from './ForecastDays.js';
 import { TodayCard } from './TodayCard.js';
@@ -77,19 +88,23 @@ function Forecast({ forecast, isFetching, refreshForecast, today, timeZone }) {
 export function WeatherTab() {
   const { t } = useTranslation('weather');
   const farm = useFarm();
+  const isDesktop = useIsDesktop();
   const today = useToday(farm.timeZone);
   const forecastState = useForecast(farm);
   const tasks = useTasksAtRisk(farm.id, forecastState.forecast, today);
+  const hasAside = isDesktop && tasks.length > 0;
+  const forecast = forecastState.forecast ? (
+    <Forecast {...forecastState} today={today} timeZone={farm.timeZone} />
+  ) : (
+    <MissingForecast {...forecastState} />
+  );
   return (
     <FarmTabScreen
       tab="weather"
+      aside={hasAside && forecast}
       list={{ data: tasks, gap: spacing.sm, initialNumToRender: 3, windowSize: 3, renderItem: renderTask }}
     >
-      {forecastState.forecast ? (
-        <Forecast {...forecastState} today={today} timeZone={farm.timeZone} />
-      ) : (
-        <MissingForecast {...forecastState} />
-      )}
+      {!hasAside && forecast}
       {tasks.length > 0 && <Section title={t('atRisk.title')} description={t('atRisk.description')} />}
     </FarmTabScreen>
   );

@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { FrontScreen } from '../../../../components/harvest/ui/FrontScreen.js';
 
 export default function FrontRoute() {
-  const { frontId, view } = useLocalSearchParams();
-  return <FrontScreen frontId={frontId} view={view} />;
+  const { frontId, view, sort } = useLocalSearchParams();
+  return <FrontScreen frontId={frontId} view={view} isSorted={Boolean(sort)} />;
 }

@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { PlotScreen } from '../../../../components/plots/ui/PlotScreen.js';
 
 export default function PlotRoute() {
-  const { plotId } = useLocalSearchParams();
-  return <PlotScreen key={plotId} plotId={plotId} />;
+  const { plotId, view } = useLocalSearchParams();
+  return <PlotScreen key={plotId} plotId={plotId} view={view} />;
 }

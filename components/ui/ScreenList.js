@@ -1,0 +1,30 @@
+import { FlatList, View } from 'react-native';
+import { spacing } from '../../styles/tokens.js';
+import { SCROLL_PROPS } from './ScrollArea.js';
+
+export function ScreenList({
+  renderItem,
+  gap = spacing.md,
+  empty,
+  footer,
+  header,
+  columnStyle,
+  paddingBottom,
+  ...listProps
+}) {
+  return (
+    <FlatList
+      initialNumToRender={10}
+      windowSize={7}
+      // Android would detach a row that the keyboard covers, which dismisses the row's open sheet.
+      removeClippedSubviews={false}
+      {...SCROLL_PROPS}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty ? <View style={columnStyle}>{empty}</View> : null}
+      ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}
+      renderItem={(row) => <View style={[columnStyle, { paddingBottom: gap }]}>{renderItem(row)}</View>}
+      contentContainerStyle={{ paddingBottom }}
+      {...listProps}
+    />
+  );
+}
