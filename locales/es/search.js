@@ -16,7 +16,7 @@ export default {
   start: {
     title: 'Encuéntralo, incluso sin señal',
     message:
-      'Escribe un tablón, lote, labor, boleto, cuadrilla o máquina. Agrega palabras para afinar, como «riego 12».',
+      'Escribe un tablón, lote, labor, boleto, cuadrilla o máquina. Agrega palabras para afinar, como «riego\u00a012».',
   },
   empty: {
     title: 'No hay resultados para «{{text}}»',

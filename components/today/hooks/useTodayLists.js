@@ -12,6 +12,16 @@ import { useRecords } from '../../../services/records/hooks.js';
 import { useNow } from '../../../services/time/hooks.js';
 import { useFocusedValue } from '../../ui/useHeldValue.js';
 
+/** Returns an object that computes each property on its first read, so a screen pays only for the lists that it shows. */
+function createLazyObject(computersByName) {
+  const values = {};
+  const lazyObject = {};
+  for (const [name, computeValue] of Object.entries(computersByName)) {
+    Object.defineProperty(lazyObject, name, { get: () => (values[name] ??= computeValue()) });
+  }
+  return lazyObject;
+}
+
 /** Returns today's date by farm id, with an identity that changes only when a date does. */
 function useTodayByFarmId(now) {
   const farms = useFocusedValue(useRecords('farm'));
@@ -33,8 +43,8 @@ function useFarmRecords(typeName, todayByFarmId) {
 }
 
 /**
- * Returns `{lists, tonnes}`: the items of each of TODAY_LISTS, and today's delivered tonnes. `position` is the GPS fix
- * or null. A covered screen keeps its last result, so a save elsewhere does not pay for these lists.
+ * Returns `{lists, getTonnes}`: the items of each of TODAY_LISTS, and today's delivered tonnes. `position` is the GPS
+ * fix or null. A covered screen keeps its last result, so a save elsewhere does not pay for these lists.
  */
 export function useTodayLists(position) {
   const { member, organization } = useSession();
@@ -47,16 +57,20 @@ export function useTodayLists(position) {
   const fronts = useFarmRecords('harvestFront', todayByFarmId);
 
   return useMemo(() => {
-    const harvest = summarizeTodayHarvest(fronts, fields, todayByFarmId);
+    const results = createLazyObject({
+      harvest: () => summarizeTodayHarvest(fronts, fields, todayByFarmId),
+      tasks: () => listTodayTasks(openTasks, { todayByFarmId, member }),
+    });
     return {
-      tonnes: harvest.tonnes,
-      lists: {
-        ...listTodayTasks(openTasks, { todayByFarmId, member }),
-        inspections: listFieldsToInspect(fields, { inspectionGapDays, todayByFarmId, origin }),
-        pests: listPestEntries(fields, openTasks, todayByFarmId),
-        irrigation: listIrrigationEntries(fields, openTasks, todayByFarmId),
-        harvest: harvest.fronts,
-      },
+      getTonnes: () => results.harvest.tonnes,
+      lists: createLazyObject({
+        inspections: () => listFieldsToInspect(fields, { inspectionGapDays, todayByFarmId, origin }),
+        due: () => results.tasks.due,
+        overdue: () => results.tasks.overdue,
+        pests: () => listPestEntries(fields, openTasks, todayByFarmId),
+        irrigation: () => listIrrigationEntries(fields, openTasks, todayByFarmId),
+        harvest: () => results.harvest.fronts,
+      }),
     };
   }, [fields, fronts, openTasks, todayByFarmId, member, inspectionGapDays, origin]);
 }

@@ -10,7 +10,7 @@ import { getListHref } from '../todayLists.js';
 const MIN_TILE_WIDTH = 88;
 
 /** Hero tiles for the lists `figureNames` of `today` (see useTodayLists). Each opens its list. */
-export const TodayFigures = memo(function TodayFigures({ today: { lists, tonnes }, figureNames }) {
+export const TodayFigures = memo(function TodayFigures({ today: { lists, getTonnes }, figureNames }) {
   const { t } = useTranslation('today');
   const { formatNumber } = useFormat();
   const styles = useStyles(createStyles);
@@ -22,7 +22,7 @@ export const TodayFigures = memo(function TodayFigures({ today: { lists, tonnes 
           <Stat
             color="onHero"
             label={t(`lists.${name}.figure`)}
-            value={formatNumber(name === 'harvest' ? tonnes : lists[name].length, { maxDecimals: 0 })}
+            value={formatNumber(name === 'harvest' ? getTonnes() : lists[name].length, { maxDecimals: 0 })}
             unit={name === 'harvest' && 't'}
           />
         </Touchable>
