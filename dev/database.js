@@ -11,7 +11,7 @@ export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhos
 
 const getDatabaseName = (databaseUrl) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
-function replaceDatabaseName(databaseUrl, databaseName) {
+export function replaceDatabaseName(databaseUrl, databaseName) {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
