@@ -6,7 +6,11 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
+const MAX_CACHED_OFFSET_COUNT = 10_000;
+
 const formattersByTimeZone = new Map();
+// A call to Intl is slow, and one screen converts an instant for each of thousands of fields.
+const offsetsByDay = new Map();
 
 function getFormatter(timeZone) {
   const key = timeZone.toLowerCase();
@@ -17,11 +21,32 @@ function getFormatter(timeZone) {
   return formattersByTimeZone.get(key);
 }
 
-/** Returns the wall-clock time of `instant` in `timeZone` as 'YYYY-MM-DDTHH:mm'. */
-export function getLocalDateTime(instant, timeZone) {
-  const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
+function formatWallClock(time, timeZone) {
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(time).match(/\d+/g);
   // Hermes on Android formats every 24-hour cycle as 1 to 24.
   return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
+}
+
+/** Returns the milliseconds by which `timeZone` is ahead of UTC at `time`, a whole minute. */
+const getUtcOffset = (time, timeZone) => Date.parse(`${formatWallClock(time, timeZone)}:00Z`) - time;
+
+/** Returns the offset of `timeZone` throughout the UTC day of `time`, or null when it changes on that day. */
+function getDayOffset(time, timeZone) {
+  const dayIndex = Math.floor(time / millisecondsInDay);
+  const key = `${dayIndex} ${timeZone}`;
+  if (!offsetsByDay.has(key)) {
+    if (offsetsByDay.size >= MAX_CACHED_OFFSET_COUNT) offsetsByDay.clear();
+    const [start, end] = [dayIndex, dayIndex + 1].map((index) => getUtcOffset(index * millisecondsInDay, timeZone));
+    offsetsByDay.set(key, start === end ? start : null);
+  }
+  return offsetsByDay.get(key);
+}
+
+/** Returns the wall-clock time of `instant` in `timeZone` as 'YYYY-MM-DDTHH:mm'. */
+export function getLocalDateTime(instant, timeZone) {
+  const time = new Date(instant).getTime();
+  const offset = getDayOffset(time, timeZone);
+  return offset === null ? formatWallClock(time, timeZone) : new Date(time + offset).toISOString().slice(0, 16);
 }
 
 export const getLocalDate = (instant, timeZone) => getLocalDateTime(instant, timeZone).slice(0, 10);
@@ -32,7 +57,7 @@ export const getLocalTime = (instant, timeZone) => getLocalDateTime(instant, tim
 /** Returns the ISO instant at which clocks in `timeZone` read `date` and `time` ('HH:mm' or 'HH:mm:ss'). */
 export function toInstant(date, time, timeZone) {
   const wallClockMinute = Date.parse(`${date}T${time.slice(0, 5)}:00Z`);
-  const getOffset = (instant) => Date.parse(`${getLocalDateTime(instant, timeZone)}:00Z`) - instant;
+  const getOffset = (instant) => getUtcOffset(instant, timeZone);
   const firstOffset = getOffset(wallClockMinute - getOffset(wallClockMinute));
   // The offsets differ only for a time that a daylight-saving change skips; the smaller one moves it forward.
   const offset = Math.min(firstOffset, getOffset(wallClockMinute - firstOffset));

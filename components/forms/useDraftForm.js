@@ -2,8 +2,11 @@ import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '../../services/device/DeviceProvider.js';
 import { useErrorMessage } from '../../services/i18n/index.js';
+import { useToast } from '../ui/index.js';
 import { createResolver, listErrors } from './createResolver.js';
 import { useFormDraft } from './useFormDraft.js';
+
+const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
 /**
  * react-hook-form's `useForm`, with a durable draft and translated errors. Pass the result to `Form` or `FormScreen`.
@@ -12,10 +15,12 @@ import { useFormDraft } from './useFormDraft.js';
  * @param {string} [options.draftKey] Omit it to keep no draft. Remount the form to change it.
  * @param {object} [options.record] The record being edited. `openedRecord` is its version when the draft began.
  * @param {Function} options.onSubmit `(parsedValues, {openedRecord, intent})`. It throws to refuse the values.
+ * @param {Function} [options.getSuccessMessage] `(result, {intent})`. Its toast is painted before `onSaved` runs.
  * @param {Function} [options.onSaved] `(result, {intent})`, called after the draft is removed.
  */
-export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit, onSaved }) {
+export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit, getSuccessMessage, onSaved }) {
   const { haptics } = useDevice();
+  const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const resolver = useMemo(() => createResolver(schema, getErrorMessage), [schema, getErrorMessage]);
   const form = useForm({ resolver, defaultValues, shouldFocusError: false });
@@ -55,6 +60,12 @@ export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit
     if (result === SUBMIT_CANCELLED) return;
     haptics.confirmSave();
     await removeDraft();
+    if (getSuccessMessage) {
+      showToast(getSuccessMessage(result, { intent }));
+      // React would otherwise batch the toast with the whole next screen. The first frame can precede its render.
+      await waitForFrame();
+      await waitForFrame();
+    }
     await onSaved?.(result, { intent });
   }
 

@@ -36,8 +36,16 @@ export function createRecordReader(confirmed, layers) {
         deletedIds.size > 0 && ANCESTOR_PROPERTIES[typeName].some((property) => deletedIds.has(record[property])),
     );
 
-  const selectVisible = (typeName, records, layer) =>
-    records.filter((record) => findMaskingLayer(typeName, record.id) === layer && !isOrphan(typeName, record));
+  /** Selects, among the `records` of `layer` or else the confirmed ones, those that no layer above masks. */
+  function selectVisible(typeName, records, layer) {
+    let visibleRecords = records;
+    for (const upperLayer of layer ? layers.slice(0, layers.indexOf(layer)) : layers) {
+      const changes = upperLayer.changesByType.get(typeName);
+      if (changes) visibleRecords = visibleRecords.filter((record) => !changes.has(record.id));
+    }
+    const hasDeletions = layers.some(({ deletedIds }) => deletedIds.size > 0);
+    return hasDeletions ? visibleRecords.filter((record) => !isOrphan(typeName, record)) : visibleRecords;
+  }
 
   /** Returns a record that is in memory: a resident or an unconfirmed one. */
   function getRecord(typeName, id) {
@@ -49,10 +57,9 @@ export function createRecordReader(confirmed, layers) {
   const findUnconfirmed = (typeName, where) =>
     layers.flatMap((layer) => selectVisible(typeName, layer.findRecords(typeName, where), layer));
 
-  const findInMemory = (typeName, where) => [
-    ...selectVisible(typeName, confirmed.getTable(typeName).findRecords(where)),
-    ...findUnconfirmed(typeName, where),
-  ];
+  const findConfirmed = (typeName, where) => selectVisible(typeName, confirmed.getTable(typeName).findRecords(where));
+
+  const findInMemory = (typeName, where) => findConfirmed(typeName, where).concat(findUnconfirmed(typeName, where));
 
   async function queryRecords(typeName, query) {
     const where = query.where ?? {};
@@ -80,7 +87,10 @@ export function createRecordReader(confirmed, layers) {
 
   return {
     getRecord,
-    findResident: (typeName, where) => findInMemory(typeName, where).filter((record) => isResident(typeName, record)),
+    findResident: (typeName, where) =>
+      findConfirmed(typeName, where).concat(
+        findUnconfirmed(typeName, where).filter((record) => isResident(typeName, record)),
+      ),
     findUnconfirmedHistory: (typeName) => findUnconfirmed(typeName).filter((record) => !isResident(typeName, record)),
     listPartitionKeys: confirmed.listPartitionKeys,
     scanPartitions: async (typeName, keys) => selectVisible(typeName, await confirmed.scanPartitions(typeName, keys)),

@@ -4,9 +4,12 @@ import { toArray } from '../toArray.js';
 
 /** Returns a predicate for `where`. An array in `where` means any of its values; an array property matches by containment. */
 export function createMatcher(where) {
-  const conditions = Object.entries(where ?? {}).map(([property, value]) => [property, new Set(toArray(value))]);
-  return (record) =>
-    conditions.every(([property, values]) => toArray(record[property]).some((value) => values.has(value)));
+  const conditions = Object.entries(where ?? {}).map(([property, expected]) => {
+    const expectedValues = new Set(toArray(expected));
+    const isExpected = (value) => expectedValues.has(value ?? null);
+    return ({ [property]: value }) => (Array.isArray(value) ? value.some(isExpected) : isExpected(value));
+  });
+  return conditions.length === 1 ? conditions[0] : (record) => conditions.every((isMet) => isMet(record));
 }
 
 /** Records of one type by id, with an index for each property that has been queried. */
@@ -52,7 +55,8 @@ export function createRecordTable(initialRecords = []) {
       if (candidates.length === 0) return [...recordsById.values()];
       const idSets = candidates.reduce((fewest, other) => (countIds(other) < countIds(fewest) ? other : fewest));
       const ids = idSets.length === 1 ? idSets[0] : new Set(idSets.flatMap((idSet) => [...idSet]));
-      return [...ids].map((id) => recordsById.get(id)).filter(createMatcher(where));
+      const records = [...ids].map((id) => recordsById.get(id));
+      return candidates.length === 1 ? records : records.filter(createMatcher(where));
     },
   };
 }

@@ -8,6 +8,15 @@ test('21:00 in UTC-5 is still that day, and midnight is hour 00', () => {
   assert.equal(getLocalDateTime('2026-03-11T05:00:00Z', 'America/Bogota'), '2026-03-11T00:00');
 });
 
+test('getLocalDateTime agrees with Intl across daylight-saving changes', () => {
+  for (const timeZone of ['America/New_York', 'America/Havana', 'Australia/Lord_Howe', 'Asia/Kathmandu']) {
+    const formatter = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+    for (let time = Date.UTC(2026, 0); time < Date.UTC(2027, 0); time += 97 * 60_000 + 1) {
+      assert.equal(getLocalDateTime(time, timeZone), formatter.format(time).replace(' ', 'T'));
+    }
+  }
+});
+
 test('toInstant follows daylight-saving changes', () => {
   assert.equal(toInstant('2026-03-07', '06:00', 'America/New_York'), '2026-03-07T11:00:00.000Z');
   assert.equal(toInstant('2026-03-08', '06:00:30', 'America/New_York'), '2026-03-08T10:00:30.000Z');

@@ -1,12 +1,17 @@
-import { useCallback, useMemo } from 'react';
+import { getOrCreate } from '@zafral/domain/collections.js';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from './createFormat.js';
 
 const STORAGE_FULL_PATTERN = /QuotaExceeded|SQLITE_FULL|disk is full|ENOSPC|No space left|out of space|enough space/i;
 
+const formatsByLanguage = new Map();
+
 export function useFormat() {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormat(i18n.resolvedLanguage, t), [i18n.resolvedLanguage, t]);
+  const { i18n } = useTranslation();
+  return getOrCreate(formatsByLanguage, i18n.resolvedLanguage, (language) =>
+    createFormat(language, i18n.getFixedT(language)),
+  );
 }
 
 /** Returns `getErrorMessage(error)`, which translates a RuleError, an ApiError or one of their details by its code. */

@@ -1,10 +1,14 @@
-import { useContext, useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 import { serializeQuery } from '../../db/createRecordStore.js';
 import { RecordsContext } from './RecordsProvider.js';
+import { subscribeWhileFocused, useFocusedStore } from './screenSubscriptions.js';
 
 const NO_RECORDS = Object.freeze([]);
+
+const hasSameItems = (first, second) =>
+  first.length === second.length && first.every((item, index) => item === second[index]);
 
 function useRecordsContext() {
   const context = useContext(RecordsContext);
@@ -19,16 +23,19 @@ export const useSyncEngine = () => useRecordsContext().syncEngine;
 /** Returns a resident or queued record, or null. Use `useStoredRecord` for a record that can be in history. */
 export function useRecord(typeName, id) {
   const store = useRecordStore();
-  return useStore(store.state, () => store.getRecord(typeName, id));
+  const selectRecord = useCallback(() => store.getRecord(typeName, id), [store, typeName, id]);
+  return useFocusedStore(store.state, selectRecord);
 }
 
 /** Returns the resident records that match `where`, unordered. The array is shared: copy it before sorting. */
 export function useRecords(typeName, where) {
   const store = useRecordStore();
-  return useStore(
-    store.state,
-    useShallow(() => store.getRecords(typeName, where)),
-  );
+  const queryKey = serializeQuery([typeName, where]);
+  const selectRecords = useMemo(() => {
+    const query = JSON.parse(queryKey);
+    return () => store.getRecords(...query);
+  }, [store, queryKey]);
+  return useFocusedStore(store.state, selectRecords, hasSameItems);
 }
 
 /**
@@ -38,12 +45,14 @@ export function useRecords(typeName, where) {
 export function useRecordQuery(typeName, query) {
   const store = useRecordStore();
   const queryKey = query ? serializeQuery([typeName, query]) : null;
+  const navigation = useContext(NavigationContext);
   const [result, setResult] = useState(null);
 
   useEffect(() => {
     if (queryKey === null) return undefined;
-    return store.watchRecords(...JSON.parse(queryKey), (outcome) => setResult({ ...outcome, queryKey, store }));
-  }, [store, queryKey]);
+    const watchQuery = (listener) => store.watchRecords(...JSON.parse(queryKey), listener);
+    return subscribeWhileFocused(navigation, watchQuery, (outcome) => setResult({ ...outcome, queryKey, store }));
+  }, [navigation, store, queryKey]);
 
   return useMemo(() => {
     if (result?.queryKey !== queryKey || result.store !== store) {
@@ -64,8 +73,11 @@ export function useStoredRecord(typeName, id) {
 /** Returns 'local', 'synced' or 'failed'. */
 export function useSyncState(typeName, id) {
   const store = useRecordStore();
-  return useStore(store.state, () => store.getSyncState(typeName, id));
+  const selectSyncState = useCallback(() => store.getSyncState(typeName, id), [store, typeName, id]);
+  return useFocusedStore(store.state, selectSyncState);
 }
+
+const selectEngineStatus = (state) => state;
 
 const selectQueueStatus = ({ queue, lastChange, enqueueCount, ...status }) => status;
 
@@ -76,11 +88,8 @@ const selectQueueStatus = ({ queue, lastChange, enqueueCount, ...status }) => st
  */
 export function useSyncStatus() {
   const { store, syncEngine } = useRecordsContext();
-  const queueStatus = useStore(store.state, useShallow(selectQueueStatus));
-  const engineStatus = useStore(
-    syncEngine.state,
-    useShallow((state) => state),
-  );
+  const queueStatus = useFocusedStore(store.state, selectQueueStatus, shallow);
+  const engineStatus = useFocusedStore(syncEngine.state, selectEngineStatus, shallow);
   return useMemo(() => ({ ...engineStatus, ...queueStatus }), [engineStatus, queueStatus]);
 }
 

@@ -5,12 +5,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 export function usePlanForm({ field, plan, templates, onSaved }) {
   const { t } = useTranslation('calendar');
   const store = useRecordStore();
-  const showToast = useToast();
   return useDraftForm({
     schema: useMemo(() => createPlanFormSchema(field), [field]),
     defaultValues: {
@@ -18,9 +16,7 @@ export function usePlanForm({ field, plan, templates, onSaved }) {
       plannedCutDate: getPlannedCutDate(field, plan),
     },
     onSubmit: (values) => store.save(buildPlanChanges(field.id, plan, values)),
-    onSaved() {
-      showToast(t('plan.saved'));
-      onSaved();
-    },
+    getSuccessMessage: () => t('plan.saved'),
+    onSaved,
   });
 }

@@ -4,28 +4,23 @@ import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDeleteRecord, useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 export function useNewWorkersForm({ crewId, onClose }) {
   const { t } = useTranslation('resources');
   const store = useRecordStore();
-  const showToast = useToast();
   return useDraftForm({
     draftKey: `worker:new:${crewId}`,
     schema: newWorkersSchema,
     defaultValues: { names: '' },
     onSubmit: ({ names }) => store.save(names.map((name) => createRecord('worker', { crewId, name }))),
-    onSaved(workers) {
-      showToast(t('worker.added', { count: workers.length }));
-      onClose();
-    },
+    getSuccessMessage: (workers) => t('worker.added', { count: workers.length }),
+    onSaved: onClose,
   });
 }
 
 export function useEditWorkerForm({ worker, onClose }) {
   const { t } = useTranslation('resources');
   const store = useRecordStore();
-  const showToast = useToast();
   const confirmDeletion = useDeleteRecord();
 
   const form = useDraftForm({
@@ -34,10 +29,8 @@ export function useEditWorkerForm({ worker, onClose }) {
     record: worker,
     defaultValues: pickWritableValues('worker', worker),
     onSubmit: (values, { openedRecord }) => store.save([updateRecord('worker', openedRecord, values)]),
-    onSaved() {
-      showToast(t('worker.saved'));
-      onClose();
-    },
+    getSuccessMessage: () => t('worker.saved'),
+    onSaved: onClose,
   });
 
   async function requestDeletion() {

@@ -12,14 +12,13 @@ import { useDevice } from '../../../services/device/DeviceProvider.js';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { SUBMIT_CANCELLED, useDeleteRecord, useDraftForm } from '../../forms/index.js';
-import { useConfirm, useToast } from '../../ui/index.js';
+import { useConfirm } from '../../ui/index.js';
 
 function useDeliveryForm({ buildChange, onSaved, ...formOptions }) {
   const { t } = useTranslation('harvest');
   const { formatQuantity, formatTonnes } = useFormat();
   const store = useRecordStore();
   const confirm = useConfirm();
-  const showToast = useToast();
 
   const confirmUnit = (netKg) =>
     confirm({
@@ -38,10 +37,9 @@ function useDeliveryForm({ buildChange, onSaved, ...formOptions }) {
       if (needsConfirmation && !(await confirmUnit(netKg))) return SUBMIT_CANCELLED;
       return store.save([buildChange(values, openedRecord)]);
     },
-    onSaved([delivery], { intent }) {
-      showToast(t('delivery.saved', { ticket: delivery.ticket, tonnes: formatTonnes(toTonnes(delivery.netKg)) }));
-      onSaved(delivery, intent);
-    },
+    getSuccessMessage: ([delivery]) =>
+      t('delivery.saved', { ticket: delivery.ticket, tonnes: formatTonnes(toTonnes(delivery.netKg)) }),
+    onSaved: ([delivery], { intent }) => onSaved(delivery, intent),
   });
 }
 

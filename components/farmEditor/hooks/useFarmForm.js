@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDeleteRecord, useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 
 function checkCenterText(text, context) {
   const code = text.trim() === '' ? 'center_required' : parseCoordinatesInput(text).error;
@@ -28,7 +28,6 @@ const formatCenter = (farm) => (farm ? formatCoordinates([farm.centerLng, farm.c
 export function useFarmForm(farm) {
   const { t } = useTranslation('map');
   const store = useRecordStore();
-  const showToast = useToast();
   const confirmDeletion = useDeleteRecord();
   const [defaultValues] = useState(() => ({
     name: farm?.name ?? '',
@@ -47,8 +46,8 @@ export function useFarmForm(farm) {
       const values = center === formatCenter(openedRecord) ? details : { ...details, centerLng, centerLat };
       return store.save([farm ? updateRecord('farm', openedRecord, values) : createRecord('farm', values)]);
     },
+    getSuccessMessage: () => t('farm.saved'),
     onSaved([savedFarm]) {
-      showToast(t('farm.saved'));
       const href = `/farms/${savedFarm.id}/plots`;
       if (farm) goBack(href);
       else router.replace(href);

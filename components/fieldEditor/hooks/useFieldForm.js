@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 
 function checkGeometry(geometry, context) {
   const defect = findGeometryDefect(geometry);
@@ -56,7 +56,6 @@ function getDefaultValues({ field, plot, neighbors }) {
 export function useFieldForm({ field, plot, neighbors }) {
   const { t } = useTranslation('map');
   const store = useRecordStore();
-  const showToast = useToast();
   const [defaultValues] = useState(() => getDefaultValues({ field, plot, neighbors }));
 
   return useDraftForm({
@@ -68,10 +67,8 @@ export function useFieldForm({ field, plot, neighbors }) {
       const values = { ...geometry, ...details };
       return store.save([field ? updateRecord('field', openedRecord, values) : createRecord('field', values)]);
     },
-    onSaved() {
-      showToast(t('field.saved'));
-      goBack(getFieldEditorBackHref({ field, plot }));
-    },
+    getSuccessMessage: () => t('field.saved'),
+    onSaved: () => goBack(getFieldEditorBackHref({ field, plot })),
   });
 }
 

@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
 import { useCandidateFields } from '../../fieldPicker/hooks/useCandidateFields.js';
 import { useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 /** Edits `front`, or creates one that starts with `fieldIds`. `sharedFieldCount` of its fields are in another open front. */
 export function useFrontForm({ farmId, front, fieldIds = [], draftKey, onSaved }) {
   const { t } = useTranslation('harvest');
   const store = useRecordStore();
-  const showToast = useToast();
   const openNames = useRecords('harvestFront', { farmId, status: 'open' }).map(({ name }) => name);
   const defaultName = Array.from({ length: openNames.length + 1 }, (_item, index) =>
     t('front.defaultName', { number: index + 1 }),
@@ -31,10 +29,8 @@ export function useFrontForm({ farmId, front, fieldIds = [], draftKey, onSaved }
           ? updateRecord('harvestFront', openedRecord, values)
           : createRecord('harvestFront', { ...values, farmId }),
       ]),
-    onSaved([savedFront]) {
-      showToast(t('front.saved'));
-      onSaved(savedFront);
-    },
+    getSuccessMessage: () => t('front.saved'),
+    onSaved: ([savedFront]) => onSaved(savedFront),
   });
 
   const fields = useCandidateFields({ farmId, fieldIds: useWatch({ control: form.control, name: 'fieldIds' }) });

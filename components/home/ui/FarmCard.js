@@ -4,11 +4,10 @@ import { useRecords } from '../../../services/records/hooks.js';
 import { useOpenAlertCount } from '../../farms/hooks/useOpenAlertCount.js';
 import { LandCard } from '../../farms/ui/LandCard.js';
 import { Badge } from '../../ui/index.js';
-import { useFocusedValue } from '../../ui/useHeldValue.js';
 
 export function FarmCard({ farm, ...cardProps }) {
   const { t } = useTranslation('home');
-  const fields = useFocusedValue(useRecords('field', { farmId: farm.id }));
+  const fields = useRecords('field', { farmId: farm.id });
   const alertCount = useOpenAlertCount(farm.id);
   return (
     <LandCard

@@ -16,7 +16,6 @@ import { LocationCard } from '../../today/ui/LocationCard.js';
 import { TodayFigures } from '../../today/ui/TodayFigures.js';
 import { TodaySections } from '../../today/ui/TodaySections.js';
 import { Screen, useIsDesktop } from '../../ui/index.js';
-import { useFocusedValue } from '../../ui/useHeldValue.js';
 import { FarmList } from './FarmList.js';
 import { NoFarms } from './NoFarms.js';
 import { SetupCard } from './SetupCard.js';
@@ -39,7 +38,7 @@ export function HomeScreen() {
   const isDesktop = useIsDesktop();
   const storedFarms = useRecords('farm');
   const farms = useMemo(() => sortByName(storedFarms), [storedFarms]);
-  const fields = useFocusedValue(useRecords('field'));
+  const fields = useRecords('field');
   const emptyFarm = useMemo(() => farms.find(({ id }) => !fields.some(({ farmId }) => farmId === id)), [farms, fields]);
   const hasFields = fields.length > 0;
   const date = useToday(farms[0]?.timeZone);

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device/DeviceProvider.js';
 import { useRecord, useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 import { getDraftKey } from '../drafts.js';
 import {
   applyCaption,
@@ -33,7 +33,6 @@ export function useInspectionForm({ inspection, savedPhotos, fieldId }) {
   const { t } = useTranslation('inspections');
   const { clock, generateId } = useDevice();
   const store = useRecordStore();
-  const showToast = useToast();
   const [{ timeZone: deviceTimeZone }] = useCalendars();
   const { currentFieldId, reportLocation, getFix } = useReportedLocation(clock);
   const draftKey = getDraftKey({ inspectionId: inspection?.id, fieldId });
@@ -53,10 +52,8 @@ export function useInspectionForm({ inspection, savedPhotos, fieldId }) {
       await store.save([change, ...listSavedPhotoChanges(savedPhotos, photoEdits)], { photos });
       return values;
     },
-    onSaved(values) {
-      showToast(t('form.saved'));
-      goBack(inspection ? `/inspections/${inspection.id}` : `/fields/${values.fieldId}`);
-    },
+    getSuccessMessage: () => t('form.saved'),
+    onSaved: (values) => goBack(inspection ? `/inspections/${inspection.id}` : `/fields/${values.fieldId}`),
   });
 
   // An untouched form follows the GPS and leaves no draft. The first entry pins the field, so walking on keeps it.

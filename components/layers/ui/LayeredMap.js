@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useToday } from '../../../services/time/hooks.js';
 import { FarmMap } from '../../map/index.js';
-import { useFocusedValue } from '../../ui/useHeldValue.js';
 import { useMapLayer } from '../hooks/useMapLayer.js';
 import { useMapPoints } from '../hooks/useMapPoints.js';
 import { LayerPanel } from './LayerPanel.js';
@@ -13,9 +12,7 @@ const openPoint = ({ inspectionId, photoId }) =>
   router.push(`/inspections/${inspectionId}${photoId ? `?photoId=${photoId}` : ''}`);
 
 /** The map of a farm's `fields` with its layer switcher, legend and points. */
-export function LayeredMap({ farm, fields: currentFields, style }) {
-  // A save on a screen above this one must not wait for every field to be classified and drawn again.
-  const fields = useFocusedValue(currentFields);
+export function LayeredMap({ farm, fields, style }) {
   const today = useToday(farm.timeZone);
   const layer = useMapLayer(fields, today);
   const mapPoints = useMapPoints(fields, today, farm.timeZone);

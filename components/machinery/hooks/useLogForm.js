@@ -6,7 +6,7 @@ import { checkWorkDate } from '@zafral/domain/tasks/progress.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { SUBMIT_CANCELLED, useDeleteRecord, useDraftForm } from '../../forms/index.js';
-import { goBack, useConfirm, useToast } from '../../ui/index.js';
+import { goBack, useConfirm } from '../../ui/index.js';
 
 /** Edits `log`, or creates one when it is absent. */
 export function useLogForm({ log, draftKey, defaultValues, today, backHref }) {
@@ -14,7 +14,6 @@ export function useLogForm({ log, draftKey, defaultValues, today, backHref }) {
   const store = useRecordStore();
   const confirm = useConfirm();
   const confirmDeletion = useDeleteRecord();
-  const showToast = useToast();
   const getHourMeter = (machineId) => store.getRecord('machine', machineId)?.hourMeter ?? null;
 
   function confirmDuration(values) {
@@ -40,10 +39,8 @@ export function useLogForm({ log, draftKey, defaultValues, today, backHref }) {
       if (!(await confirmDuration(values))) return SUBMIT_CANCELLED;
       return store.save([log ? updateRecord('machineLog', openedRecord, values) : createRecord('machineLog', values)]);
     },
-    onSaved([savedLog]) {
-      showToast(t('log.saved', { hourMeter: getHourMeter(savedLog.machineId) }));
-      goBack(backHref);
-    },
+    getSuccessMessage: ([savedLog]) => t('log.saved', { hourMeter: getHourMeter(savedLog.machineId) }),
+    onSaved: () => goBack(backHref),
   });
 
   function resetStartHours(machineId) {

@@ -5,14 +5,12 @@ import { inviteMember } from '../../../services/api/memberApi.js';
 import { useHttpClient } from '../../../services/auth/hooks.js';
 import { useSyncEngine } from '../../../services/records/hooks.js';
 import { SUBMIT_CANCELLED, useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 /** When the server asks for the owner's address to be verified, the invitation waits and is sent afterwards. */
 export function useInviteForm({ onInvited }) {
   const { t } = useTranslation('settings');
   const httpClient = useHttpClient();
   const syncEngine = useSyncEngine();
-  const showToast = useToast();
   const [isVerifying, setIsVerifying] = useState(false);
 
   function handleRefusal(error) {
@@ -25,9 +23,9 @@ export function useInviteForm({ onInvited }) {
     schema: invitationSchema,
     defaultValues: { email: '', role: 'technician' },
     onSubmit: (values) => inviteMember(httpClient, values).catch(handleRefusal),
-    onSaved({ email }) {
+    getSuccessMessage: ({ email }) => t('invite.sent', { email }),
+    onSaved() {
       syncEngine.syncNow();
-      showToast(t('invite.sent', { email }));
       onInvited();
     },
   });

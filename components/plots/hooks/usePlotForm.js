@@ -4,12 +4,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 
 export function usePlotForm({ farm, plot }) {
   const { t } = useTranslation('farms');
   const store = useRecordStore();
-  const showToast = useToast();
   return useDraftForm({
     draftKey: plot ? `plot:${plot.id}` : `plot:new:${farm.id}`,
     schema: RECORD_TYPES.plot.schema,
@@ -17,8 +16,8 @@ export function usePlotForm({ farm, plot }) {
     defaultValues: { farmId: farm.id, name: plot?.name ?? '', code: plot?.code ?? '' },
     onSubmit: (values, { openedRecord }) =>
       store.save([openedRecord ? updateRecord('plot', openedRecord, values) : createRecord('plot', values)]),
+    getSuccessMessage: () => t('plotForm.saved'),
     onSaved([savedPlot]) {
-      showToast(t('plotForm.saved'));
       if (plot) goBack(`/plots/${plot.id}`);
       else router.replace(`/plots/${savedPlot.id}`);
     },

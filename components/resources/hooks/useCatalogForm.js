@@ -5,14 +5,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 import { getCatalogHref } from '../catalogs.js';
 
 /** `duplicate` is another record of the catalogue that has the typed name. */
 export function useCatalogForm({ typeName, record, schema, blankValues, opensCreatedRecord = false }) {
   const { t } = useTranslation('resources');
   const store = useRecordStore();
-  const showToast = useToast();
   const records = useRecords(typeName);
 
   const form = useDraftForm({
@@ -27,8 +26,8 @@ export function useCatalogForm({ typeName, record, schema, blankValues, opensCre
             updateRecord(typeName, openedRecord, { ...values, isArchived: record.isArchived })
           : createRecord(typeName, values),
       ]),
+    getSuccessMessage: () => t(`${typeName}.saved`),
     onSaved([savedRecord]) {
-      showToast(t(`${typeName}.saved`));
       if (!record && opensCreatedRecord) router.replace(getCatalogHref(typeName, savedRecord.id));
       else goBack(getCatalogHref(typeName));
     },

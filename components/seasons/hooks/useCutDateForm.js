@@ -5,21 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 const cutDateSchema = z.object({ plannedCutDate: allowNull(dateSchema) });
 
 export function useCutDateForm({ entries, today, onSaved }) {
   const { t } = useTranslation('harvest');
   const store = useRecordStore();
-  const showToast = useToast();
   return useDraftForm({
     schema: cutDateSchema,
     defaultValues: { plannedCutDate: getLaterDate(entries[0].cutDate, today) },
     onSubmit: ({ plannedCutDate }) => store.save(planCuts(entries, plannedCutDate)),
-    onSaved() {
-      showToast(t('plan.dateSaved', { count: entries.length }));
-      onSaved();
-    },
+    getSuccessMessage: () => t('plan.dateSaved', { count: entries.length }),
+    onSaved,
   });
 }

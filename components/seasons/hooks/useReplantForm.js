@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useToday } from '../../../services/time/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 
 export function useReplantForm(field) {
   const { t } = useTranslation('harvest');
   const store = useRecordStore();
-  const showToast = useToast();
   const today = useToday(field.timeZone);
   const lastCropDate = getLastCropDate(field);
   const form = useDraftForm({
@@ -21,10 +20,8 @@ export function useReplantForm(field) {
       rowSpacingM: field.rowSpacingM,
     },
     onSubmit: (values) => store.save([replantField(field, values)]),
-    onSaved() {
-      showToast(t('replant.saved'));
-      goBack(`/fields/${field.id}`);
-    },
+    getSuccessMessage: () => t('replant.saved'),
+    onSaved: () => goBack(`/fields/${field.id}`),
   });
   return { form, lastCropDate };
 }

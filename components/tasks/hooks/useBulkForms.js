@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 export const MAX_POSTPONED_DAYS = 365;
 /** The option of the assignment form that leaves a property as each task has it. */
@@ -31,14 +30,11 @@ async function loadAggregates(store, tasks) {
 function useBulkForm({ tasks, listChanges, successKey, onSaved, ...formOptions }) {
   const { t } = useTranslation('tasks');
   const store = useRecordStore();
-  const showToast = useToast();
   return useDraftForm({
     ...formOptions,
     onSubmit: async (values) => store.save(await listChanges(values, store)),
-    onSaved() {
-      showToast(t(successKey, { count: tasks.length }));
-      onSaved();
-    },
+    getSuccessMessage: () => t(successKey, { count: tasks.length }),
+    onSaved,
   });
 }
 

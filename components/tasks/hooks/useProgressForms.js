@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
 import { SUBMIT_CANCELLED, useDeleteRecord, useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 import { useTaskCompletion } from './useTaskCompletion.js';
 
 /** The task's done area with the typed entry added to `otherEntriesHa`. */
@@ -19,7 +19,6 @@ function useResultingArea(form, otherEntriesHa) {
 export function useNewProgressForm({ saved, field, today }) {
   const { t } = useTranslation('tasks');
   const store = useRecordStore();
-  const showToast = useToast();
   const { requestCompletion, closeRequest } = useTaskCompletion();
   const { task } = saved;
   // The task as it was before the save, so that the leaving screen does not count the new entry twice.
@@ -38,10 +37,8 @@ export function useNewProgressForm({ saved, field, today }) {
       setSubmittedTask(task);
       return store.save(listTaskChanges(saved, aggregate));
     },
-    onSaved(_records, { intent }) {
-      showToast(t(intent === 'complete' ? 'close.saved' : 'progress.saved'));
-      goBack(`/tasks/${task.id}`);
-    },
+    getSuccessMessage: (_records, { intent }) => t(intent === 'complete' ? 'close.saved' : 'progress.saved'),
+    onSaved: () => goBack(`/tasks/${task.id}`),
   });
   const shownTask = submittedTask && !form.formError ? submittedTask : task;
   return { form, task: shownTask, doneHa: useResultingArea(form, shownTask.doneHa), closeRequest };
@@ -50,7 +47,6 @@ export function useNewProgressForm({ saved, field, today }) {
 export function useEditProgressForm({ entry, task, today }) {
   const { t } = useTranslation('tasks');
   const store = useRecordStore();
-  const showToast = useToast();
   const confirmDeletion = useDeleteRecord();
   const { date, ha, workers, note, taskId } = entry;
 
@@ -63,10 +59,8 @@ export function useEditProgressForm({ entry, task, today }) {
       checkWorkDate(values.date, today, 'date');
       return store.save([updateRecord('progressEntry', openedRecord, values)]);
     },
-    onSaved() {
-      showToast(t('progress.saved'));
-      goBack(`/tasks/${taskId}`);
-    },
+    getSuccessMessage: () => t('progress.saved'),
+    onSaved: () => goBack(`/tasks/${taskId}`),
   });
 
   async function deleteEntry() {

@@ -12,7 +12,7 @@ import { useDevice } from '../../../services/device/DeviceProvider.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useCandidateFields } from '../../fieldPicker/hooks/useCandidateFields.js';
 import { SUBMIT_CANCELLED, useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 import { useTaskCompletion } from './useTaskCompletion.js';
 
 const EMPTY_VALUES = {
@@ -32,7 +32,6 @@ export function useTaskForm({ saved, initialValues, draftKey, today, backHref })
   const { t } = useTranslation('tasks');
   const { generateId } = useDevice();
   const store = useRecordStore();
-  const showToast = useToast();
   const { requestCompletion, closeRequest } = useTaskCompletion();
 
   const form = useDraftForm({
@@ -50,10 +49,8 @@ export function useTaskForm({ saved, initialValues, draftKey, today, backHref })
       await store.save(aggregates.flatMap((aggregate) => listTaskChanges(saved, aggregate)));
       return aggregates.length;
     },
-    onSaved(count, { intent }) {
-      showToast(intent === 'complete' ? t('close.saved') : t('form.saved', { count }));
-      goBack(backHref);
-    },
+    getSuccessMessage: (count, { intent }) => (intent === 'complete' ? t('close.saved') : t('form.saved', { count })),
+    onSaved: () => goBack(backHref),
   });
 
   const fields = useCandidateFields({ fieldIds: useWatch({ control: form.control, name: 'fieldIds' }) });

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRecords, useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 const fieldIdsSchema = z.array(idSchema).refine((ids) => ids.length > 0, withCode('required', 'fieldIds is empty'));
 
@@ -20,13 +19,12 @@ const applySchema = z.discriminatedUnion('scope', [
 export function useApplyForm({ template, defaultFarmId, onSaved }) {
   const { t } = useTranslation('calendar');
   const store = useRecordStore();
-  const showToast = useToast();
   const form = useDraftForm({
     schema: applySchema,
     defaultValues: { scope: 'farm', farmId: defaultFarmId, plotId: null, fieldIds: [] },
     onSubmit: () => store.save(buildTemplateAssignment(template.id, fields, plans)),
+    getSuccessMessage: () => t('apply.done', { count: fields.length }),
     onSaved() {
-      showToast(t('apply.done', { count: fields.length }));
       onSaved();
       router.push(fields.length === 1 ? `/fields/${fields[0].id}/calendar` : `/farms/${farmId}/week`);
     },

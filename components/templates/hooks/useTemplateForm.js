@@ -5,13 +5,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDraftForm } from '../../forms/index.js';
-import { goBack, useToast } from '../../ui/index.js';
+import { goBack } from '../../ui/index.js';
 
 /** Edits `template`, or creates one that starts as a copy of `original`, as the example, or empty. */
 export function useTemplateForm({ template, original, isExample }) {
   const { t } = useTranslation('calendar');
   const store = useRecordStore();
-  const showToast = useToast();
 
   function getInitialValues() {
     if (template) return { name: template.name, items: template.items };
@@ -29,8 +28,8 @@ export function useTemplateForm({ template, original, isExample }) {
       store.save([
         openedRecord ? updateRecord('planTemplate', openedRecord, values) : createRecord('planTemplate', values),
       ]),
+    getSuccessMessage: () => t('templates.saved'),
     onSaved([{ id }]) {
-      showToast(t('templates.saved'));
       if (template) goBack(`/templates/${id}`);
       else router.replace(`/templates/${id}`);
     },

@@ -10,7 +10,6 @@ import { useMemo, useState } from 'react';
 import { useSession } from '../../../services/auth/hooks.js';
 import { useRecords } from '../../../services/records/hooks.js';
 import { useNow } from '../../../services/time/hooks.js';
-import { useFocusedValue } from '../../ui/useHeldValue.js';
 
 /** Returns an object that computes each property on its first read, so a screen pays only for the lists that it shows. */
 function createLazyObject(computersByName) {
@@ -24,7 +23,7 @@ function createLazyObject(computersByName) {
 
 /** Returns today's date by farm id, with an identity that changes only when a date does. */
 function useTodayByFarmId(now) {
-  const farms = useFocusedValue(useRecords('farm'));
+  const farms = useRecords('farm');
   const serializedDates = JSON.stringify(farms.map(({ id, timeZone }) => [id, getLocalDate(now, timeZone)]));
   return useMemo(() => Object.fromEntries(JSON.parse(serializedDates)), [serializedDates]);
 }
@@ -38,13 +37,13 @@ function useOrigin(position, now) {
 
 /** A download can deliver a record before its farm; such a record has no date to compare with yet. */
 function useFarmRecords(typeName, todayByFarmId) {
-  const records = useFocusedValue(useRecords(typeName));
+  const records = useRecords(typeName);
   return useMemo(() => records.filter(({ farmId }) => farmId in todayByFarmId), [records, todayByFarmId]);
 }
 
 /**
  * Returns `{lists, getTonnes}`: the items of each of TODAY_LISTS, and today's delivered tonnes. `position` is the GPS
- * fix or null. A covered screen keeps its last result, so a save elsewhere does not pay for these lists.
+ * fix or null.
  */
 export function useTodayLists(position) {
   const { member, organization } = useSession();

@@ -9,7 +9,7 @@ import { getListHref, TODAY_LISTS } from '../todayLists.js';
 
 const PREVIEW_COUNT = 3;
 
-function ListPreview({ listName, items }) {
+const ListPreview = memo(function ListPreview({ listName, items }) {
   const { t } = useTranslation('today');
   const ItemRow = TODAY_LISTS[listName];
   const title = t(`lists.${listName}.title`);
@@ -35,7 +35,7 @@ function ListPreview({ listName, items }) {
       </ListGroup>
     </Section>
   );
-}
+});
 
 function NothingPending() {
   const { t } = useTranslation('today');
@@ -48,24 +48,28 @@ function NothingPending() {
   );
 }
 
-/** Previews the non-empty lists among `listNames`, in two columns on a desktop. They mount after Home's first paint. */
+/**
+ * Previews the non-empty lists among `listNames`, in two columns on a desktop. Only the first of each column is in
+ * view at first, so the others mount after Home's first paint.
+ */
 export const TodaySections = memo(function TodaySections({ lists, listNames }) {
   const isDesktop = useIsDesktop();
   const isReady = useDeferredValue(true, false);
   const shownNames = listNames.filter((name) => lists[name].length > 0);
   if (shownNames.length === 0) return <NothingPending />;
-  if (!isReady) return <Skeleton />;
 
   const columnCount = isDesktop ? Math.min(2, shownNames.length) : 1;
+  const mountedNames = isReady ? shownNames : shownNames.slice(0, columnCount);
   return (
     <Row align="flex-start" gap="xl">
       {Array.from({ length: columnCount }, (_item, columnIndex) => (
         <Column key={columnIndex} flex gap="lg">
-          {shownNames
+          {mountedNames
             .filter((_name, index) => index % columnCount === columnIndex)
             .map((name) => (
               <ListPreview key={name} listName={name} items={lists[name]} />
             ))}
+          {mountedNames.length < shownNames.length && <Skeleton count={1} />}
         </Column>
       ))}
     </Row>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecordStore } from '../../../services/records/hooks.js';
 import { useDeleteRecord, useDraftForm } from '../../forms/index.js';
-import { useToast } from '../../ui/index.js';
 
 export const EMPTY_SAMPLE = { stalksPerM: null, stalkWeightKg: null };
 
@@ -14,7 +13,6 @@ export function useEstimateForm({ field, estimate, today, onDone }) {
   const { t } = useTranslation('yield');
   const { formatTonnes } = useFormat();
   const store = useRecordStore();
-  const showToast = useToast();
   const confirmDeletion = useDeleteRecord();
 
   const form = useDraftForm({
@@ -30,10 +28,8 @@ export function useEstimateForm({ field, estimate, today, onDone }) {
           : createRecord('yieldEstimate', { ...values, fieldId: field.id }),
       ]);
     },
-    onSaved([{ tonnes }]) {
-      showToast(t('saved', { tonnes: formatTonnes(tonnes) }));
-      onDone();
-    },
+    getSuccessMessage: ([{ tonnes }]) => t('saved', { tonnes: formatTonnes(tonnes) }),
+    onSaved: onDone,
   });
 
   async function deleteEstimate() {
