@@ -44,7 +44,9 @@ test('a technician browses from Home to a field, and Back works after a reload',
   await getButton(page, /^Plot 1/).click();
   await getButton(page, /^Field 1.*CP72-2086.*Inspected 3 days ago.*Tillering.*Pest high/).click();
   await expect(page).toHaveTitle('Field 1 · Zafral');
-  await expect(getButton(page, 'More actions')).toBeHidden();
+  await getButton(page, 'More actions').click();
+  await expect(getButton(page, 'History as PDF')).toBeVisible();
+  await expect(getButton(page, /Edit field|Delete field|Replant/)).toBeHidden();
 
   await page.reload();
   await expect(page.getByText('Grand growth starts in 70 days')).toBeVisible();
