@@ -41,14 +41,14 @@ test('the field tables sort, and the sort survives a reload and Back', async ({ 
   }
   await sortByColumn(page, 'Area (ha)');
   await expectLargestFirst();
-  await page.reload();
-  await expectLargestFirst();
   await activateByKeyboard(page, getFirstRowLink(page));
   await expect(page.getByRole('button', { name: 'Inspect', exact: true })).toBeVisible();
   await expect(getLink(page, 'Fields')).toHaveAttribute('aria-current', 'page');
   await page.goBack();
   await expectLargestFirst();
   await expect(getFirstRowLink(page)).toBeFocused();
+  await page.reload();
+  await expectLargestFirst();
 
   await page.goto(`/app/plots/${demo.plot}`);
   await sortByColumn(page, 'Field');

@@ -1,4 +1,4 @@
-import { toTonnes } from '@zafral/domain/yield/estimate.js';
+import { toTonnes } from '@zafral/domain/weights.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
