@@ -1,3 +1,4 @@
+import { deriveId } from '@zafral/domain/ids.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { markRejected } from './queue/entries.js';
 import { settleArrivals, settleResults } from './queue/settleEntries.js';
@@ -46,6 +47,13 @@ function addPatchedRecords(changesByType, confirmed, patches = {}) {
   }
 }
 
+/** A repeated result can name a conflict that was deleted since. The entry then holds the only copy of its values. */
+function clearDeletedConflict(result, changesByType) {
+  if (result.status !== 'superseded' || !result.hasConflict) return result;
+  const isDeleted = changesByType.get('conflict')?.get(deriveId('conflict', result.mutationId)) === null;
+  return { ...result, hasConflict: !isDeleted };
+}
+
 /** A download that starts again lists no earlier deletions, so what an interrupted first page left must go. */
 async function removeUncommittedRecords(replica) {
   const removedCount = await replica.documents.removeByPrefix(getGenerationNamespace(replica.manifest.generation));
@@ -59,9 +67,10 @@ export async function applyReply(replica, reply) {
   const changesByType = collectChanges(queue.entries, reply);
   addPatchedRecords(changesByType, replica.confirmed, reply.patches);
   const { cursor, hasMore } = reply;
+  const results = reply.results.map((result) => clearDeletedConflict(result, changesByType));
   await replica.writeConfirmed({
     changesByType,
-    entries: settleArrivals(settleResults(queue.entries, reply.results, generateId), changesByType),
+    entries: settleArrivals(settleResults(queue.entries, results, generateId), changesByType),
     manifestChanges: { cursor, hasMore, ...(!hasMore && { isDownloading: false, lastSyncedAt: clock.now() }) },
     // A query finds its partitions through parent records, which can arrive in another page than their children.
     affectsAllTypes: manifest.hasMore && !hasMore,

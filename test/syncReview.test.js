@@ -7,6 +7,7 @@ import { findMissingReference } from '../db/queue/entries.js';
 import syncText from '../locales/en/sync.js';
 import { startTestServer } from '../server/test/support/startTestServer.js';
 import { assertConverged } from './support/convergence.js';
+import { dropReply } from './support/createTestDevice.js';
 import { buildInspectionValues, buildTaskValues, createSyncedTeam, INSPECTED_AT } from './support/farmFixtures.js';
 
 const server = await startTestServer();
@@ -200,4 +201,20 @@ test('a record that was moved to another parent outlives its first parent, which
   await technician.deleteRecord('task', task.id);
   await assertConverged(server, [technician, owner]);
   assert.equal((await owner.findRecord('progressEntry', entry.id))?.taskId, otherTask.id);
+});
+
+test('a superseded edit is shown when its conflict is deleted before the lost reply is repeated', async () => {
+  const { owner, technician, field } = await createSyncedTeam(server);
+  const plan = await owner.createRecord('fieldPlan', { fieldId: field.id });
+  await assertConverged(server, [owner, technician]);
+  await technician.updateRecord('fieldPlan', plan, { plannedCutDate: '2026-02-01' });
+  server.clock.advanceTime(60_000);
+  await owner.updateRecord('fieldPlan', plan, { plannedCutDate: '2026-03-01' });
+  await owner.sync();
+  await technician.syncThrough(dropReply);
+  await owner.deleteRecord('fieldPlan', plan.id);
+  await owner.sync();
+  await owner.createRecord('fieldPlan', { fieldId: field.id });
+  await assertConverged(server, [owner, technician]);
+  assert.equal(technician.getStatus().queue.superseded[0]?.mutation.record.plannedCutDate, '2026-02-01');
 });

@@ -118,6 +118,13 @@ export async function auditSaves(pool, { devices, initialRecords, recordsByType 
     const key = getEntryKey(save.entry);
     if (save.entry.fileKey && (recordsByKey.has(key) || deletedKeys.has(key))) auditSave(save, 'applied');
   }
+  // Creating a record again removes its tombstone.
+  const writtenKeys = new Set();
+  for (const { id, status } of acceptedRows) {
+    const entry = status === 'applied' && unauditedSaves.get(id)?.entry;
+    if (entry && isCreate(entry) && writtenKeys.has(getEntryKey(entry))) deletedKeys.add(getEntryKey(entry));
+    if (entry) writtenKeys.add(getEntryKey(entry));
+  }
   for (const row of acceptedRows) {
     if (unauditedSaves.has(row.id)) auditSave(unauditedSaves.get(row.id), row.status);
     else addDefect('no device queued the mutation', row);
