@@ -70,7 +70,7 @@ export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit
   }
 
   /** `intent` is an optional string that tells several submit buttons apart. */
-  async function submit(intent) {
+  async function submitForm(intent) {
     if (isSubmittingRef.current || !draft.isReady) return;
     isSubmittingRef.current = true;
     setFormError(null);
@@ -84,7 +84,7 @@ export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit
     }
   }
 
-  return { ...form, ...draft, submit, isSubmitting: form.formState.isSubmitting, formError, mountedInputs };
+  return { ...form, ...draft, submit: submitForm, isSubmitting: form.formState.isSubmitting, formError, mountedInputs };
 }
 
 /** `onSubmit` returns this when the user declined a confirmation: the form and its draft stay as they are. */

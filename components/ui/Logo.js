@@ -7,7 +7,7 @@ import { resolveColor } from './resolveColor.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
 
-export function Logo({ size = 36, color = 'text' }) {
+function Logo({ size = 36, color = 'text' }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

@@ -1,10 +1,11 @@
+import { clampValue } from '@zafral/domain/numbers.js';
 import { View } from 'react-native';
 import { useTheme } from '../../services/theme/index.js';
 
 /** `percent` above 100 fills the bar in the warning tone. `label` is the accessible name. */
 export function ProgressBar({ percent, label, tone = percent > 100 ? 'warning' : 'success', height = 8, style }) {
   const { colors, radius } = useTheme();
-  const filledPercent = Math.min(100, Math.max(0, percent || 0));
+  const filledPercent = clampValue(percent || 0, 0, 100);
   const barStyle = { height, borderRadius: radius.pill };
   return (
     <View

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { joinDetails } from '@zafral/domain/text.js';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ function ScreenChrome({ title, hasHero }) {
   const { isDark } = useTheme();
   const isFocused = useIsScreenFocused();
   useEffect(() => {
-    if (isFocused && Platform.OS === 'web') document.title = [title, t('appName')].filter(Boolean).join(' · ');
+    if (isFocused && Platform.OS === 'web') document.title = joinDetails([title, t('appName')]);
   }, [isFocused, t, title]);
   return isFocused ? <StatusBar style={hasHero || isDark ? 'light' : 'dark'} /> : null;
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '@zafral/domain/numbers.js';
 import { useTranslation } from 'react-i18next';
 import { useStyles } from '../../services/theme/index.js';
 import { IconButton } from './IconButton.js';
@@ -19,7 +20,7 @@ export function Stepper({ label, value, onChange, step = 1, min = 0, max = Infin
         variant="tonal"
         label={t(labelKey, { label })}
         disabled={disabled || value === limit}
-        onPress={() => onChange(Math.min(max, Math.max(min, steppedValue)))}
+        onPress={() => onChange(clampValue(steppedValue, min, max))}
         style={styles.button}
       />
     );

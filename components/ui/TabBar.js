@@ -77,7 +77,7 @@ function Pill({ tabs, selectedIndex }) {
   );
 }
 
-export function TabBar({ state, descriptors, navigation }) {
+function TabBar({ state, descriptors, navigation }) {
   const tabs = state.routes.map((route, index) => ({
     key: route.key,
     options: descriptors[route.key].options,

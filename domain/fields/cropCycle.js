@@ -43,6 +43,9 @@ export function getFieldAgeDays(field, today) {
 export const isFieldFallow = (field, today) =>
   field.isFallow || !getCycleStartDate(field) || (field.plantingDate ?? '') > today;
 
+/** Like `getFieldAgeDays`, but null for a fallow field. */
+export const getCaneAgeDays = (field, today) => (isFieldFallow(field, today) ? null : getFieldAgeDays(field, today));
+
 function isRecentlyHarvested(field, today) {
   const lastDay = field.summary.deliveryDays.findLast((day) => !day.isPartialCut);
   if (!lastDay || lastDay.date < (field.plantingDate ?? '')) return false;

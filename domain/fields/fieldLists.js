@@ -16,5 +16,3 @@ export function listFieldsToIrrigate(fields) {
         getRank(first) - getRank(second) || compareValues(getReadingTime(first), getReadingTime(second)),
     );
 }
-
-export { sortByName } from '../text.js';

@@ -103,3 +103,6 @@ export function computeSeasonResults(fields, range) {
 /** The result of the latest finished cut of `field`, or null. */
 export const findLastCutResult = (field, today) =>
   listCutResults(field, { today }).findLast((result) => !result.isInProgress) ?? null;
+
+/** The t/ha of the latest finished cut, or null. A cut in progress would read as a poor yield. */
+export const findLastYield = (field, today) => findLastCutResult(field, today)?.tPerHa ?? null;

@@ -2,10 +2,11 @@ import { groupBy } from '../collections.js';
 import { getFieldStage, getFieldStatus, isFieldFallow } from '../fields/cropCycle.js';
 import { sumAreaHa } from '../fields/fieldLists.js';
 import { getVarietyKey, rankVarieties } from '../fields/varieties.js';
+import { findLastYield } from '../harvest/seasonResults.js';
 import { countDaysSinceInspection, findCycleCandelilla } from '../inspections/fieldHealth.js';
 import { PEST_HIGH_DAMAGE_GRADE, PEST_HIGH_INCIDENCE_PCT } from '../inspections/findings.js';
 import { FIELD_STAGES, FIELD_STATUSES, PRIORITIES } from '../records/enums.js';
-import { findLastYield, findOpenFrontProgress } from './measures.js';
+import { findOpenFrontProgress } from './measures.js';
 
 const MAX_VARIETY_CLASS_COUNT = 5;
 const RATOON_BREAKS = [1, 2, 3, 4];

@@ -12,5 +12,3 @@ export function averageSamples(samples) {
   const getMean = (property) => Number((sumBy(samples, (sample) => sample[property]) / samples.length).toPrecision(10));
   return { stalksPerM: getMean('stalksPerM'), stalkWeightKg: getMean('stalkWeightKg') };
 }
-
-export { toTonnes } from '../weights.js';

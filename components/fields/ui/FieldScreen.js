@@ -1,4 +1,4 @@
-import { getFieldAgeDays, isFieldFallow } from '@zafral/domain/fields/cropCycle.js';
+import { getCaneAgeDays } from '@zafral/domain/fields/cropCycle.js';
 import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -26,7 +26,7 @@ import { StageTimeline } from './StageTimeline.js';
 function FieldSummary({ field, today }) {
   const { t } = useTranslation('fields');
   const { formatNumber } = useFormat();
-  const ageDays = isFieldFallow(field, today) ? null : getFieldAgeDays(field, today);
+  const ageDays = getCaneAgeDays(field, today);
   return (
     <>
       <FieldBadges field={field} today={today} isCompact={false} />

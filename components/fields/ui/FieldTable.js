@@ -1,6 +1,6 @@
-import { getFieldAgeDays, getFieldStage, isFieldFallow } from '@zafral/domain/fields/cropCycle.js';
+import { getCaneAgeDays, getFieldStage } from '@zafral/domain/fields/cropCycle.js';
+import { findLastYield } from '@zafral/domain/harvest/seasonResults.js';
 import { countDaysSinceInspection } from '@zafral/domain/inspections/fieldHealth.js';
-import { findLastYield } from '@zafral/domain/layers/measures.js';
 import { FIELD_STAGES } from '@zafral/domain/records/enums.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ function createColumns({ t, format: { formatDayOffset, formatNumber }, today, pl
       width: 80,
       isNumeric: true,
       isOptional: true,
-      getValue: (field) => (isFieldFallow(field, today) ? null : getFieldAgeDays(field, today)),
+      getValue: (field) => getCaneAgeDays(field, today),
       format: formatNumber,
     },
     {

@@ -2,16 +2,13 @@ import { rollUpInputs } from '@zafral/domain/tasks/inputRollUp.js';
 import { sortByName } from '@zafral/domain/text.js';
 import { useMemo } from 'react';
 import { useRecordQuery, useRecords } from '../../../services/records/hooks.js';
+import { useReferencedTasks } from '../../tasks/hooks/useReferencedTasks.js';
 
 /** The roll-up (see `rollUpInputs`) of a plot's inputs dated within `range`, in product order. */
 export function useInputRollUp(plotId, range) {
   const products = useRecords('product');
   const inputQuery = useRecordQuery('inputApplication', { where: { plotId }, ...range });
-  const taskIds = useMemo(
-    () => [...new Set(inputQuery.records.map(({ taskId }) => taskId))].sort(),
-    [inputQuery.records],
-  );
-  const taskQuery = useRecordQuery('task', taskIds.length > 0 ? { where: { id: taskIds } } : null);
+  const taskQuery = useReferencedTasks(inputQuery.records);
 
   const rows = useMemo(() => {
     const unorderedRows = rollUpInputs(inputQuery.records, taskQuery.records);

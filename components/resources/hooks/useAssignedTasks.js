@@ -1,7 +1,9 @@
+import { indexById } from '@zafral/domain/collections.js';
 import { groupTasks } from '@zafral/domain/tasks/taskList.js';
 import { isTaskOpen } from '@zafral/domain/tasks/taskStatus.js';
 import { useMemo } from 'react';
 import { useRecordQuery, useRecords } from '../../../services/records/hooks.js';
+import { useReferencedTasks } from '../../tasks/hooks/useReferencedTasks.js';
 
 /**
  * Loads the tasks that match `where` and have a record of `workTypeName` (a progress entry or a machine log) in the
@@ -11,11 +13,7 @@ import { useRecordQuery, useRecords } from '../../../services/records/hooks.js';
 export function useAssignedTasks(where, workTypeName, { from, to, today }) {
   const openTasks = useRecords('task', where);
   const work = useRecordQuery(workTypeName, { from, to });
-  const taskIds = useMemo(
-    () => [...new Set(work.records.flatMap((record) => record.taskId ?? []))].sort(),
-    [work.records],
-  );
-  const worked = useRecordQuery('task', taskIds.length > 0 ? { where: { ...where, id: taskIds } } : null);
+  const worked = useReferencedTasks(work.records, where);
 
   const workRecords = useMemo(() => {
     const workedTaskIds = new Set(worked.records.map((task) => task.id));
@@ -23,7 +21,7 @@ export function useAssignedTasks(where, workTypeName, { from, to, today }) {
   }, [work.records, worked.records]);
   const listedTasks = useMemo(() => {
     const closedTasks = worked.records.filter((task) => !isTaskOpen(task));
-    const tasksById = new Map([...closedTasks, ...openTasks].map((task) => [task.id, task]));
+    const tasksById = indexById([...closedTasks, ...openTasks]);
     return groupTasks([...tasksById.values()], today).flatMap((group) => group.tasks);
   }, [openTasks, today, worked.records]);
 

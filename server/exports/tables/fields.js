@@ -1,4 +1,4 @@
-import { getFieldAgeDays, getFieldStage, getFieldStatus, isFieldFallow } from '@zafral/domain/fields/cropCycle.js';
+import { getCaneAgeDays, getFieldStage, getFieldStatus } from '@zafral/domain/fields/cropCycle.js';
 import { FIELD_COLUMNS } from '@zafral/domain/imports/columns.js';
 
 import {
@@ -29,9 +29,7 @@ export const fieldTable = {
     defineDate(FIELD_COLUMNS.lastCutDate.headers, 'lastCutDate'),
     RATOON_COLUMN,
     ROW_SPACING_COLUMN,
-    defineNumber({ en: 'Age (days)', es: 'Edad (días)' }, (field, { today }) =>
-      isFieldFallow(field, today) ? null : getFieldAgeDays(field, today),
-    ),
+    defineNumber({ en: 'Age (days)', es: 'Edad (días)' }, (field, { today }) => getCaneAgeDays(field, today)),
     defineEnum({ en: 'Stage', es: 'Etapa' }, 'stage', (field, { today }) => getFieldStage(field, today)),
     defineEnum(STATUS_HEADERS, 'fieldStatus', (field, { today }) => getFieldStatus(field, today)),
     defineDateTime({ en: 'Last inspection', es: 'Último monitoreo' }, 'lastInspectionAt'),

@@ -1,1 +1,0 @@
-export { getOrCreate } from '@zafral/domain/collections.js';
