@@ -30,12 +30,18 @@ export function createFaultSchedule(random) {
   const faultCounts = Object.fromEntries(Object.keys(FAULT_INTERVALS).map((name) => [name, 0]));
   const activeNames = new Set();
   let sessionCount = 0;
-  const isDue = (name) => !activeNames.has(name) && faultCounts[name] <= sessionCount / FAULT_INTERVALS[name];
+  let areRepeatsStopped = false;
+  const isDue = (name) =>
+    !activeNames.has(name) && faultCounts[name] <= (areRepeatsStopped ? 0 : sessionCount / FAULT_INTERVALS[name]);
 
   return {
     faultCounts,
     countSession() {
       sessionCount += 1;
+    },
+    /** From now on, only the kinds that have not happened are due. */
+    stopRepeats() {
+      areRepeatsStopped = true;
     },
     hasInjectedEveryKind: () => Object.values(faultCounts).every((count) => count > 0),
 

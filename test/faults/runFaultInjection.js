@@ -104,6 +104,7 @@ async function runOnCluster(cluster, { mutationCount, maxActionCount, seed, sign
     onProgress?.(getMutationCount());
     return getMutationCount() >= mutationCount;
   });
+  schedule.stopRepeats();
   await repeatUntil('a fault of every kind', async () => {
     if (schedule.hasInjectedEveryKind()) return true;
     return runSessions(cluster, random.shuffleItems(devices).slice(0, DEVICE_COUNT / 4), () => true);
