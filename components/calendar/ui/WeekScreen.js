@@ -10,8 +10,8 @@ import { useToday } from '../../../services/time/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
-import { TaskRow } from '../../tasks/index.js';
-import { Badge, Banner, Button, Card, EmptyState, ErrorState, Screen, Skeleton } from '../../ui/index.js';
+import { TaskCard } from '../../tasks/index.js';
+import { Badge, Banner, Button, EmptyState, ErrorState, Screen, Skeleton } from '../../ui/index.js';
 import { groupRows } from '../groupRows.js';
 import { useDecisions } from '../hooks/useDecisions.js';
 import { useWeek } from '../hooks/useWeek.js';
@@ -64,11 +64,7 @@ function FarmWeek({ farm, filters }) {
   function renderRow({ item: { groupKey, task, suggestion } }) {
     if (suggestion) return <WeekSuggestion item={suggestion} decisions={decisions} />;
     if (task) {
-      return (
-        <Card padded={false}>
-          <TaskRow task={task} />
-        </Card>
-      );
+      return <TaskCard task={task} />;
     }
     return (
       <GroupHeading title={formatLongDate(groupKey)}>

@@ -13,19 +13,15 @@ import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
 import { usePeriod } from '../../resources/hooks/usePeriod.js';
 import { PeriodSection } from '../../resources/ui/PeriodSection.js';
 import { ResourcePage } from '../../resources/ui/ResourcePage.js';
-import { TaskRow } from '../../tasks/index.js';
-import { Card, EmptyState, Section, SegmentedControl, Text } from '../../ui/index.js';
+import { TaskCard } from '../../tasks/index.js';
+import { EmptyState, Section, SegmentedControl, Text } from '../../ui/index.js';
 import { NewWorkersSheet } from './NewWorkersSheet.js';
 import { WorkerRow } from './WorkerRow.js';
 
 const OUTPUT_FIGURES = ['totalHa', 'haPerWorkerDay', 'workedDayCount', 'haPerWorkedDay'];
 
 const renderWorker = ({ item }) => <WorkerRow worker={item} />;
-const renderTask = ({ item }) => (
-  <Card padded={false}>
-    <TaskRow task={item} showsCrew={false} />
-  </Card>
-);
+const renderTask = ({ item }) => <TaskCard task={item} showsCrew={false} />;
 
 function CrewOutput({ period, workedTasks, isLoading, error }) {
   const { t } = useTranslation('resources');

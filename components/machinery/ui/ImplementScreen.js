@@ -7,17 +7,13 @@ import { useAssignedTasks } from '../../resources/hooks/useAssignedTasks.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
 import { usePeriod } from '../../resources/hooks/usePeriod.js';
 import { ResourcePage } from '../../resources/ui/ResourcePage.js';
-import { TaskRow } from '../../tasks/index.js';
-import { Card, Section, Text } from '../../ui/index.js';
+import { TaskCard } from '../../tasks/index.js';
+import { Section, Text } from '../../ui/index.js';
 import { UsageSection } from './UsageSection.js';
 
 const FIGURE_NAMES = ['hours', 'haWorked', 'haPerHour', 'fuelLPerHa'];
 
-const renderTask = ({ item }) => (
-  <Card padded={false}>
-    <TaskRow task={item} />
-  </Card>
-);
+const renderTask = ({ item }) => <TaskCard task={item} />;
 
 function ImplementPage({ implement }) {
   const { t } = useTranslation('resources');

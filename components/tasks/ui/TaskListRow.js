@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../services/i18n/index.js';
 import { spacing } from '../../../styles/tokens.js';
-import { Card, Row, Text } from '../../ui/index.js';
+import { Row, Text } from '../../ui/index.js';
 import { CheckMark } from '../../ui/Toggles.js';
 import { AddProgressButton } from './AddProgressButton.js';
-import { TaskRow } from './TaskRow.js';
+import { TaskCard } from './TaskCard.js';
 
 export function TaskGroupHeading({ groupName, taskCount, isFirst }) {
   const { t } = useTranslation('tasks');
@@ -35,9 +35,5 @@ export const TaskListRow = memo(function TaskListRow({ task, isSelecting, isSele
         onPress: toggleTask,
       }
     : { action: <AddProgressButton task={task} />, onLongPress: toggleTask };
-  return (
-    <Card padded={false}>
-      <TaskRow task={task} {...(isTaskOpen(task) ? openProps : { disabled: isSelecting })} />
-    </Card>
-  );
+  return <TaskCard task={task} {...(isTaskOpen(task) ? openProps : { disabled: isSelecting })} />;
 });

@@ -6,28 +6,13 @@ import { useForecast } from '../../../services/weather/hooks.js';
 import { spacing } from '../../../styles/tokens.js';
 import { useFarm } from '../../farms/hooks/useFarm.js';
 import { FarmTabScreen } from '../../farms/ui/FarmTabScreen.js';
-import { TaskRow } from '../../tasks/index.js';
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  Row,
-  Section,
-  Skeleton,
-  Text,
-  useIsDesktop,
-} from '../../ui/index.js';
+import { TaskCard } from '../../tasks/index.js';
+import { Banner, Button, Column, EmptyState, Row, Section, Skeleton, Text, useIsDesktop } from '../../ui/index.js';
 import { useTasksAtRisk } from '../hooks/useTasksAtRisk.js';
 import { ForecastDays } from './ForecastDays.js';
 import { TodayCard } from './TodayCard.js';
 
-const renderTask = ({ item }) => (
-  <Card padded={false}>
-    <TaskRow task={item} />
-  </Card>
-);
+const renderTask = ({ item }) => <TaskCard task={item} />;
 
 function MissingForecast({ error, isFetching, refreshForecast }) {
   const { t } = useTranslation('weather');
