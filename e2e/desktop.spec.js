@@ -15,6 +15,8 @@ async function findFirstRowRecord(page, records) {
   return records.find(({ id }) => href.includes(id));
 }
 
+const getDocumentStartTime = (page) => page.evaluate(() => performance.timeOrigin);
+
 async function pressTabUntil(page, control) {
   const isFocused = () => control.evaluate((element) => element === document.activeElement);
   for (let pressCount = 0; pressCount < 40 && !(await isFocused()); pressCount++) await page.keyboard.press('Tab');
@@ -142,6 +144,7 @@ test('the side navigation changes farm, and Back retraces every step', async ({ 
   const { name, centerLat, centerLng, timeZone } = await api.get(`/farms/${demo.farm}`);
   const otherFarm = await api.post('/farms', { name: 'Second farm', centerLat, centerLng, timeZone });
   const page = await openApp({ ...DEVICES.desktop, path: `/farms/${demo.farm}/tasks?sort=field` });
+  const documentStartTime = await getDocumentStartTime(page);
   const steps = [
     ['Harvest', `/farms/${demo.farm}/harvest`, 'Harvest'],
     ['Second farm', `/farms/${otherFarm.id}/plots`, 'Plots'],
@@ -160,6 +163,7 @@ test('the side navigation changes farm, and Back retraces every step', async ({ 
     await expectPage(path, title);
     await expect(getLink(page, title)).toHaveAttribute('aria-current', 'page');
   }
+  expect(await getDocumentStartTime(page)).toBe(documentStartTime);
   expect(await page.locator('main').count()).toBeLessThan(steps.length);
 
   for (const [, path, title] of steps.toReversed()) {

@@ -7,7 +7,7 @@ export function TwoPane({ aside, asideLabel, primaryWidth = 460, children }) {
   const isDesktop = useIsDesktop();
   return (
     <View style={styles.container}>
-      <View style={isDesktop ? { width: primaryWidth } : styles.primary}>{children}</View>
+      <View style={isDesktop ? { width: primaryWidth, maxWidth: '46%' } : styles.primary}>{children}</View>
       {isDesktop && (
         <View role="complementary" aria-label={asideLabel} style={styles.aside}>
           {aside}

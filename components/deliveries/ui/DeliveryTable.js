@@ -18,10 +18,10 @@ function createDefinition({ t, format: { formatDateTime, formatNumber }, timeZon
   );
   const weight = { width: 90, isNumeric: true, format: formatNumber };
   const columns = [
-    { key: 'ticket', width: 150, getValue: ({ delivery }) => delivery.ticket, render: renderTicket },
+    { key: 'ticket', width: 125, getValue: ({ delivery }) => delivery.ticket, render: renderTicket },
     {
       key: 'date',
-      width: 150,
+      width: 185,
       getValue: ({ delivery }) => Date.parse(delivery.date),
       format: (instant) => formatDateTime(instant, timeZone),
     },

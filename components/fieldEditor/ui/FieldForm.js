@@ -92,7 +92,7 @@ export function FieldForm({ title, field, plot, farm }) {
   );
 }
 
-const SIDE_PANE_WIDTH = 420;
+const SIDE_PANE_WIDTH = 360;
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg },
