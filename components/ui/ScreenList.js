@@ -1,6 +1,7 @@
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { spacing } from '../../styles/tokens.js';
 import { SCROLL_PROPS } from './ScrollArea.js';
+import { VirtualList } from './VirtualList.js';
 
 export function ScreenList({
   renderItem,
@@ -13,9 +14,8 @@ export function ScreenList({
   ...listProps
 }) {
   return (
-    <FlatList
+    <VirtualList
       initialNumToRender={10}
-      windowSize={7}
       // Android would detach a row that the keyboard covers, which dismisses the row's open sheet.
       removeClippedSubviews={false}
       {...SCROLL_PROPS}

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@zafral/domain/text.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
@@ -12,6 +12,7 @@ import { Row } from './Stack.js';
 import { Text } from './Text.js';
 import { SearchField } from './TextField.js';
 import { CheckMark } from './Toggles.js';
+import { VirtualList } from './VirtualList.js';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
 
@@ -109,12 +110,11 @@ function OpenSelectSheet({
           />
         </Row>
       )}
-      <FlatList
+      <VirtualList
         data={matches}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderOption}
         initialNumToRender={16}
-        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="muted" align="center" style={styles.empty}>

@@ -51,3 +51,4 @@ export { useAsyncAction } from './useAsyncAction.js';
 export { useErrorToast } from './useErrorToast.js';
 export { useHardwareBack } from './useHardwareBack.js';
 export { useSelection } from './useSelection.js';
+export { VirtualList } from './VirtualList.js';

@@ -1,6 +1,7 @@
 import { getOrCreate } from '@zafral/domain/collections.js';
 
-const MAX_CACHED_RECORD_COUNT = 20_000;
+// Holds a year of tasks and progress entries of 2,000 fields, which a crew's page reads together.
+const MAX_CACHED_RECORD_COUNT = 40_000;
 
 /** Least-recently-used cache of history partitions (arrays of records), bounded by record count, with lookup by id. */
 export function createPartitionCache(maxRecordCount = MAX_CACHED_RECORD_COUNT) {

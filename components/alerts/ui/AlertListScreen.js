@@ -98,7 +98,6 @@ export function AlertListScreen({ ScreenComponent, farmId, excludedAlertId, chil
       list={{
         data: alerts,
         initialNumToRender: 5,
-        windowSize: 5,
         renderItem: renderAlert,
         empty: alertsInState.length === 0 && <NoAlerts state={state} />,
       }}

@@ -97,7 +97,6 @@ function FarmWeek({ farm, filters }) {
         data: rows,
         gap: spacing.sm,
         initialNumToRender: 8,
-        windowSize: 3,
         keyExtractor: getRowKey,
         renderItem: renderRow,
         onEndReached: week.loadMore,

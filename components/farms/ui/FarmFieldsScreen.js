@@ -8,7 +8,6 @@ import { FieldRow } from '../../plots/ui/FieldRow.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { ActionMenu, EmptyState, Screen, SearchField, Text, Toolbar, useIsDesktop } from '../../ui/index.js';
-import { useFocusedValue } from '../../ui/useHeldValue.js';
 import { useFarmMenu } from '../hooks/useFarmMenu.js';
 import { useLandSummary } from '../hooks/useLandSummary.js';
 
@@ -16,7 +15,7 @@ function FarmFields({ farm }) {
   const { t } = useTranslation('farms');
   const isDesktop = useIsDesktop();
   const [query, setQuery] = useState('');
-  const fields = useFocusedValue(useRecords('field', { farmId: farm.id }));
+  const fields = useRecords('field', { farmId: farm.id });
   const matchingFields = useMatchingFields(fields, query);
   const summary = useLandSummary(matchingFields);
   const menuActions = useFarmMenu(farm);

@@ -3,12 +3,11 @@ import { joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { useNow } from '../../../services/time/hooks.js';
 import { PRIORITY_TONES } from '../../inspections/appearance.js';
-import { Badge, Button, ListGroup, ListRow, Section, Sheet } from '../../ui/index.js';
+import { Badge, Button, ListGroup, ListRow, Section, Sheet, VirtualList } from '../../ui/index.js';
 import { useLandSummary } from '../hooks/useLandSummary.js';
 
 const PREVIEW_COUNT = 3;
@@ -59,9 +58,8 @@ export function IrrigationList({ fields }) {
         ))}
       </ListGroup>
       <Sheet visible={isExpanded} scroll={false} title={t('irrigationList')} onClose={() => setIsExpanded(false)}>
-        <FlatList
+        <VirtualList
           data={fieldsToIrrigate}
-          windowSize={5}
           renderItem={({ item }) => <IrrigationRow field={item} onPress={openField} />}
         />
       </Sheet>

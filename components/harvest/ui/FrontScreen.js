@@ -93,7 +93,7 @@ function FrontDetail({ front, farm, view, isSorted }) {
       hero={<FrontSummary front={front} fields={fields} days={days} />}
       actions={<ActionMenu title={front.name} actions={menuActions} />}
       floatingAction={front.status === 'open' && fields.length > 0 && addDelivery}
-      list={{ ...lists[view], gap: spacing.sm, initialNumToRender: 5, windowSize: 3 }}
+      list={{ ...lists[view], gap: spacing.sm, initialNumToRender: 5 }}
       table={showsDeliveries && <DeliveryTable farm={farm} list={deliveryList} />}
       aside={
         !showsDeliveries && (

@@ -1,11 +1,10 @@
 import { compareValues, joinDetails } from '@zafral/domain/text.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useFormat } from '../../../services/i18n/index.js';
 import { useRecord } from '../../../services/records/hooks.js';
 import { getTaskTitle, TASK_TYPE_APPEARANCE } from '../../tasks/index.js';
-import { ListRow, Sheet, Text } from '../../ui/index.js';
+import { ListRow, Sheet, Text, VirtualList } from '../../ui/index.js';
 import { useProduct } from '../hooks/useProduct.js';
 
 function ProductUseRow({ line: { input, task, appliedQty, plannedQty }, onPress }) {
@@ -38,7 +37,7 @@ export function ProductUseSheet({ row, onClose }) {
   }
   return (
     <Sheet visible scroll={false} title={name} onClose={onClose}>
-      <FlatList
+      <VirtualList
         data={[...row.lines].sort((first, second) => compareValues(second.input.date, first.input.date))}
         keyExtractor={({ input }) => input.id}
         renderItem={({ item }) => <ProductUseRow line={item} onPress={() => openTask(item.task)} />}

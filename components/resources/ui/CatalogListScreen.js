@@ -51,7 +51,6 @@ export function CatalogListScreen({ typeName, RowComponent, getSearchText }) {
       list={{
         data: records,
         gap: spacing.sm,
-        windowSize: 3,
         renderItem: ({ item }) => <RowComponent record={item} />,
         empty: <EmptyCatalog typeName={typeName} query={query} addAction={addAction} />,
       }}

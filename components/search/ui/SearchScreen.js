@@ -37,7 +37,7 @@ function SearchStatus({ search: { entries, searchedText, hasQuery, isScanning, e
   const countKey = entries.length < MAX_RESULT_COUNT ? 'resultCount' : 'truncated';
   return (
     <Row role="status" justify="center" style={styles.status}>
-      {isScanning && <ActivityIndicator aria-label={t('common:loading')} color={colors.textMuted} />}
+      {isScanning && <ActivityIndicator accessibilityLabel={t('common:loading')} color={colors.textMuted} />}
       <Text variant="caption" color="muted" align="center" style={styles.statusText}>
         {isScanning ? t('scanning') : t(countKey, { count: entries.length })}
       </Text>
@@ -80,7 +80,6 @@ export function SearchScreen({ farmId }) {
         data: search.entries,
         renderItem: renderResult,
         gap: spacing.sm,
-        windowSize: 3,
         footer: <SearchStatus search={search} onClearFilters={farm || typeName ? clearFilters : null} />,
       }}
     />

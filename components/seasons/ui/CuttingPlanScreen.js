@@ -92,7 +92,6 @@ function CuttingPlan({ farm, month, plotId }) {
         data: entries,
         gap: spacing.sm,
         initialNumToRender: 5,
-        windowSize: 3,
         renderItem: ({ item }) => (
           <PlanRow
             entry={item}

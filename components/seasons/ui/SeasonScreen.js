@@ -119,7 +119,6 @@ function SeasonResults({ farm, searchParams }) {
         data: rows,
         gap: spacing.sm,
         initialNumToRender: 4,
-        windowSize: 3,
         keyExtractor: ({ result, field }) => (field ? field.id + result.startDate : `${view}:${result.value}`),
         renderItem: ({ item }) =>
           item.field ? (

@@ -105,7 +105,6 @@ export function TasksTab({ searchParams }) {
         data: list.rows,
         gap: spacing.sm,
         initialNumToRender: 8,
-        windowSize: 5,
         renderItem: renderRow,
         ...listStates,
       }}

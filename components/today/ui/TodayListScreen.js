@@ -37,7 +37,6 @@ export function TodayListScreen({ listName: requestedName }) {
       list={{
         data: items,
         gap: spacing.sm,
-        windowSize: 3,
         renderItem: ({ item }) => <ItemCard listName={listName} item={item} />,
         empty: (
           <EmptyState

@@ -87,7 +87,7 @@ export function WeatherTab() {
     <FarmTabScreen
       tab="weather"
       aside={hasAside && forecast}
-      list={{ data: tasks, gap: spacing.sm, initialNumToRender: 3, windowSize: 3, renderItem: renderTask }}
+      list={{ data: tasks, gap: spacing.sm, initialNumToRender: 3, renderItem: renderTask }}
     >
       {!hasAside && forecast}
       {tasks.length > 0 && <Section title={t('atRisk.title')} description={t('atRisk.description')} />}
