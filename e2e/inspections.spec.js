@@ -180,3 +180,19 @@ test('264 real fields have their reference areas, and one is inspected offline',
 
   await runOfflineInspection({ api, openApp, field: fields.find(({ innerRings }) => innerRings.length > 0) });
 });
+
+test('a thumbnail that loads during the press still opens its photo', async ({ api, demo, openApp }) => {
+  const [photo] = await api.list(`/photos?farmId=${demo.farm}`);
+  const page = await openApp({ role: 'owner' });
+  const heldRoutes = [];
+  await page.context().route(/size=thumbnail/, (route) => heldRoutes.push(route));
+  await loadPath(page, `/inspections/${photo.inspectionId}`);
+  const thumbnail = getButton(page, 'Open photo 1');
+  await thumbnail.hover();
+  await page.mouse.down();
+  await expect.poll(() => heldRoutes.length).toBe(await page.getByRole('button', { name: /^Open photo/ }).count());
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await expectImage(thumbnail);
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});

@@ -63,7 +63,9 @@ test('signing out keeps queued work for its author only', async ({ openApp, api,
 
   await page.context().setOffline(false);
   await submitSignIn(page, accounts.technician);
-  await getScreen(page).getByText('North farm').click();
+  await getScreen(page)
+    .getByRole('button', { name: /^North farm/ })
+    .click();
   await expect(page).toHaveURL(`/app${path}`);
   await expect(page.getByText('Queued plot')).toHaveCount(0);
   await loadPath(page, '/settings');

@@ -20,6 +20,8 @@ export function PhotoThumbnail({ photo, number, onPress, style }) {
 
 const createStyles = ({ colors, radius }) => ({
   frame: {
+    // A browser drops a click whose target, such as the spinner, is replaced during the press.
+    pointerEvents: 'box-only',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
