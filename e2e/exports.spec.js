@@ -110,6 +110,7 @@ test("offline, an inspection, the field's history and the day's summary hold the
   await expect(getScreen(page).getByText(text)).toBeVisible();
   expect(text.replaceAll('\u00a0', ' ').split('\n\n').slice(1)).toEqual([
     'WORK · 1.00 ha\n• Field 12 (Norte): Fertilisation · 1.00 ha',
+    'INPUTS APPLIED\n• Urea <46%>: 100 kg',
     'HARVEST · 40 t · 2 deliveries\n• Field 12 (Norte): 40 t · 2 deliveries',
     `INSPECTIONS · 1\n• Field 12 (Norte): ${MARKUP}`,
   ]);

@@ -127,6 +127,7 @@ test('the history merges five record types, newest first, and loads a year at a 
   await page.getByRole('radio', { name: 'Inspections' }).click();
   await expect(page.getByText('Urea')).toBeHidden();
   await getButton(page, /^Show before/).click();
+  await expect(page.getByText(/^Show before/)).toBeHidden();
   await getButton(page, /Previous season/).click();
   await expect(page).toHaveURL(/\/inspections\//);
 });

@@ -1,15 +1,15 @@
 import { addDaysToDate } from '@zafral/domain/dates.js';
 
-// The first and last day of each period, as offsets from today. Null leaves that end open.
+// The first and last day of each period, as offsets from today, which counts as one of its days. Null leaves that end open.
 const PERIOD_OFFSETS = {
   any: [null, null],
   today: [0, 0],
-  next7Days: [0, 7],
-  next30Days: [0, 30],
-  last7Days: [-7, 0],
-  last30Days: [-30, 0],
-  last90Days: [-90, 0],
-  last365Days: [-365, 0],
+  next7Days: [0, 6],
+  next30Days: [0, 29],
+  last7Days: [-6, 0],
+  last30Days: [-29, 0],
+  last90Days: [-89, 0],
+  last365Days: [-364, 0],
   since30Days: [-30, null],
   since90Days: [-90, null],
   since365Days: [-365, null],

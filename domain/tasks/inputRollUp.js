@@ -6,6 +6,10 @@ import { getDoneFraction, isTaskOpen } from './taskStatus.js';
 export const getAppliedQuantity = ({ totalQty }, task) =>
   task.status === 'done' ? totalQty : roundQuantity(totalQty * getDoneFraction(task));
 
+/** The share of the applied quantity that went on `ha` of the task's done area. */
+export const getQuantityOnArea = (input, task, ha) =>
+  task.doneHa > 0 ? roundQuantity((getAppliedQuantity(input, task) * ha) / task.doneHa) : 0;
+
 /** What an open task has yet to apply. */
 export const getPlannedQuantity = (input, task) =>
   isTaskOpen(task) ? roundQuantity(input.totalQty - getAppliedQuantity(input, task)) : 0;

@@ -46,7 +46,7 @@ export default {
     conflict: 'Conflicto',
     inspection: 'Monitoreo',
     photo: 'Foto',
-    yieldEstimate: 'Estimado de producción',
+    yieldEstimate: 'Estimado de rendimiento',
     progressEntry: 'Avance',
     inputApplication: 'Insumo',
     machineLog: 'Horas de máquina',

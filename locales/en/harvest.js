@@ -140,7 +140,7 @@ export default {
   fallow: {
     start: {
       title: 'Mark {{name}} as fallow?',
-      message: 'It leaves the cutting plan and gets no monitoring alerts until it is replanted.',
+      message: 'It leaves the cutting plan and gets no inspection alerts until it is replanted.',
       action: 'Mark as fallow',
       saved: 'Marked as fallow',
     },

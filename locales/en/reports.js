@@ -89,6 +89,7 @@ export default {
     emptyMessage: 'Record progress, an inspection or a delivery, or choose another day.',
     heading: 'Summary for {{date}}',
     work: 'WORK · {{total}}',
+    inputs: 'INPUTS APPLIED',
     harvest: 'HARVEST · {{total}}',
     inspections: 'INSPECTIONS · {{total}}',
     estimates: 'ESTIMATES · {{total}}',

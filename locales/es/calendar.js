@@ -165,7 +165,7 @@ export default {
       parasitoidRelease: 'Liberación de parasitoides del taladrador',
       ripener: 'Madurante',
       lastIrrigation: 'Último riego',
-      yieldEstimate: 'Estimación de rendimiento',
+      yieldEstimate: 'Estimado de rendimiento',
     },
   },
 };

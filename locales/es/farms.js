@@ -20,7 +20,7 @@ export default {
   irrigationCount: '{{total, number}} por regar',
   irrigationList: 'Regar primero',
   stats: {
-    area: 'Superficie',
+    area: 'Área',
     fields: 'Tablones',
   },
   empty: {

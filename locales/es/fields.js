@@ -58,11 +58,11 @@ export default {
     emptyMessage: 'Aquí aparecen los monitoreos, las labores y las cosechas de este tablón.',
     candelilla: 'Candelilla {{incidence}}',
     aboveThreshold: 'Sobre el umbral',
-    nothingFound: 'Sin hallazgos',
+    nothingFound: 'Sin novedad',
     ticket: 'Boleto {{ticket}}',
     syncState: {
       local: 'Por sincronizar',
-      failed: 'No aceptado',
+      failed: 'Rechazado',
     },
   },
 };

@@ -15,7 +15,7 @@ export default {
   location: {
     searching: 'Buscando GPS…',
     denied: 'Zafral no tiene permiso para usar tu ubicación. Actívalo en los ajustes del dispositivo o navegador.',
-    unavailable: 'Sin señal de GPS. Activa la ubicación, sal a un lugar abierto e intenta de nuevo.',
+    unavailable: 'Sin señal de GPS. Activa la ubicación, sal a un lugar abierto e inténtalo de nuevo.',
   },
   farm: {
     newTitle: 'Nueva finca',
@@ -106,7 +106,7 @@ export default {
       recording: 'Grabando · GPS ±{{accuracy}}',
       weak: 'GPS débil (±{{accuracy}}). Espera aquí hasta que mejore.',
       denied:
-        'No puedes caminar el lindero porque Zafral no tiene permiso de ubicación. Actívalo en los ajustes del dispositivo o navegador.',
+        'No puedes recorrer el lindero porque Zafral no tiene permiso de ubicación. Actívalo en los ajustes del dispositivo o navegador.',
       openSettings: 'Abrir ajustes',
     },
   },

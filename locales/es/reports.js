@@ -90,6 +90,7 @@ export default {
     emptyMessage: 'Registra un avance, un monitoreo o una entrega, o elige otro día.',
     heading: 'Resumen del {{date}}',
     work: 'LABORES · {{total}}',
+    inputs: 'INSUMOS APLICADOS',
     harvest: 'COSECHA · {{total}}',
     inspections: 'MONITOREOS · {{total}}',
     estimates: 'ESTIMADOS · {{total}}',

@@ -200,8 +200,8 @@ export default {
   },
   machineLogs: {
     title: 'Horas de máquina',
-    add: 'Anotar horas',
-    empty: 'Sin horas anotadas.',
+    add: 'Registrar horas',
+    empty: 'Sin horas registradas.',
   },
   inputs: {
     title: 'Insumos',

@@ -11,6 +11,9 @@ import { bindInput, FormNumberInput, FormSwitchRow, FormTextField } from '../../
 import { Button, Card, ChipGroup, DateInput, InputPair, ResultCard } from '../../ui/index.js';
 import { useDuplicateMessage } from '../hooks/useDuplicateMessage.js';
 
+// Two inputs fit side by side on a screen 320 wide, which keeps the gross weight in view.
+const MIN_INPUT_WIDTH = 120;
+
 const FormDeliveryDate = bindInput(function DeliveryDate({ value, onChange, isNew, ...inputProps }) {
   const { t } = useTranslation('harvest');
   const now = useNow();
@@ -67,6 +70,7 @@ function RecentTrucks({ deliveries }) {
 
   return (
     <ChipGroup
+      scroll
       aria-label={t('delivery.recentTrucks')}
       hint={t('delivery.recentTrucksHint')}
       options={trucks.map(({ truck }, index) => ({ value: index, label: truck }))}
@@ -98,7 +102,7 @@ export function DeliveryInputs({ front, timeZone, deliveryId, recentDeliveries, 
       <Card>
         <FormFieldPicker name="fieldId" farmId={front.farmId} fieldIds={front.fieldIds} {...fieldProps} />
         {children}
-        <InputPair>
+        <InputPair minInputWidth={MIN_INPUT_WIDTH}>
           <TicketInput frontId={front.id} deliveryId={deliveryId} />
           <FormTextField
             name="truck"
@@ -109,7 +113,7 @@ export function DeliveryInputs({ front, timeZone, deliveryId, recentDeliveries, 
           />
         </InputPair>
         <RecentTrucks deliveries={recentDeliveries} />
-        <InputPair>
+        <InputPair minInputWidth={MIN_INPUT_WIDTH}>
           <FormNumberInput name="grossKg" label={t('delivery.gross')} {...weightProps} />
           <FormNumberInput name="tareKg" label={t('delivery.tare')} optional {...weightProps} />
         </InputPair>

@@ -28,14 +28,26 @@ function buildEntries(outcomes, typeNames, timeZone) {
     .map((entry, index, entries) => ({ ...entry, isFirstOfDay: entry.date !== entries[index - 1]?.date }));
 }
 
+/** Stops at the first type with a match. Inspections come first, and their partitions hold one field only. */
+async function hasRecordsBefore(store, typeNames, fieldId, date) {
+  for (const typeName of typeNames) {
+    const records = await store.queryRecords(typeName, { where: { fieldId }, to: addDaysToDate(date, -1) });
+    if (records.length > 0) return true;
+  }
+  return false;
+}
+
 /**
  * The history of `field`, newest first, limited to `typeName` unless that is null. It starts with one period;
- * `loadEarlier` adds another, and the shown entries stay while that loads. With `isWhole` it has every period at once.
+ * `loadEarlier` adds another while `hasEarlier`, and the shown entries stay while that loads. With `isWhole` it has
+ * every period at once.
  */
 export function useFieldHistory({ id: fieldId, timeZone }, today, typeName, { isWhole = false } = {}) {
   const store = useRecordStore();
   const [range, setRange] = useState(isWhole ? {} : { from: addDaysToDate(today, -PERIOD_DAYS) });
   const [loaded, setLoaded] = useState(null);
+  const [earlier, setEarlier] = useState({ exists: false });
+  const typeNames = useMemo(() => (typeName ? [typeName] : TYPE_NAMES), [typeName]);
 
   useEffect(() => {
     const outcomes = {};
@@ -48,16 +60,29 @@ export function useFieldHistory({ id: fieldId, timeZone }, today, typeName, { is
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [fieldId, range, store]);
 
+  useEffect(() => {
+    if (!loaded?.range.from) return undefined;
+    let isCurrent = true;
+    hasRecordsBefore(store, typeNames, fieldId, loaded.range.from).then(
+      (exists) => isCurrent && setEarlier({ exists }),
+      (error) => isCurrent && setEarlier({ exists: false, error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [fieldId, loaded, store, typeNames]);
+
   const entries = useMemo(
-    () => (loaded ? buildEntries(loaded.outcomes, typeName ? [typeName] : TYPE_NAMES, timeZone) : []),
-    [loaded, timeZone, typeName],
+    () => (loaded ? buildEntries(loaded.outcomes, typeNames, timeZone) : []),
+    [loaded, timeZone, typeNames],
   );
 
   return {
     entries,
     from: range.from,
     isLoading: loaded?.range !== range,
-    error: Object.values(loaded?.outcomes ?? {}).find((outcome) => outcome.error)?.error,
+    error: Object.values(loaded?.outcomes ?? {}).find((outcome) => outcome.error)?.error ?? earlier.error,
+    hasEarlier: earlier.exists,
     findRecord: (name, id) =>
       store.getRecord(name, id) ?? loaded?.outcomes[name]?.records.find((record) => record.id === id),
     loadEarlier: () => setRange({ from: addDaysToDate(range.from, -PERIOD_DAYS) }),

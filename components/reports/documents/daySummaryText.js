@@ -35,6 +35,14 @@ function describeWork({ work }, context) {
   };
 }
 
+const describeInputs = ({ inputs }, { t, format, findRecord }) => ({
+  heading: t('reports:summary.inputs'),
+  lines: inputs.map(({ productId, quantity }) => {
+    const product = findRecord('product', productId);
+    return product && formatLine(product.name, [format.formatQuantity(quantity, product.unit, { maxDecimals: 3 })]);
+  }),
+});
+
 function describeDeliveries({ deliveries }, context) {
   const { t, format } = context;
   const listTotals = (rows) => [
@@ -95,7 +103,14 @@ function formatSection({ heading, lines }, t) {
 /** Returns `summary` (see `summarizeDay`) as plain text, or null for an empty day. `context.t` is bound to 'fields'. */
 export function formatDaySummary({ farm, date, summary }, context) {
   const { t, format } = context;
-  const sections = [describeWork, describeDeliveries, describeInspections, describeEstimates, describeMachines]
+  const sections = [
+    describeWork,
+    describeInputs,
+    describeDeliveries,
+    describeInspections,
+    describeEstimates,
+    describeMachines,
+  ]
     .map((describeSection) => describeSection(summary, { ...context, date }))
     .filter(({ lines }) => lines.length > 0)
     .map((section) => formatSection(section, t));

@@ -24,8 +24,9 @@ export function useDaySummary(farm, date) {
     ...new Set([...progressQuery.records, ...logQuery.records].flatMap(({ taskId }) => taskId ?? [])),
   ].sort();
   const taskQuery = useRecordQuery('task', taskIds.length > 0 ? { where: { id: taskIds } } : null);
+  const inputQuery = useRecordQuery('inputApplication', taskIds.length > 0 ? { where: { taskId: taskIds } } : null);
 
-  const queries = [inspectionQuery, progressQuery, logQuery, taskQuery];
+  const queries = [inspectionQuery, progressQuery, logQuery, taskQuery, inputQuery];
   const isLoading = queries.some((query) => query.isLoading);
   const error = queries.find((query) => query.error)?.error;
   if (isLoading || error) return { text: null, isLoading, error };
@@ -34,6 +35,7 @@ export function useDaySummary(farm, date) {
   const summary = summarizeDay(farm, date, {
     fields,
     tasks: taskQuery.records,
+    inputs: listAccepted('inputApplication', inputQuery),
     progressEntries: listAccepted('progressEntry', progressQuery),
     inspections: listAccepted('inspection', inspectionQuery),
     machineLogs: listAccepted('machineLog', logQuery),
