@@ -28,6 +28,17 @@ export async function loadPath(page, path) {
   await waitForScreen(page);
 }
 
+/** Opens `path` inside the running app, as the browser's Forward button does. */
+export async function navigateToPath(page, path) {
+  await page.evaluate(async (url) => {
+    history.pushState(history.state, '', url);
+    dispatchEvent(new PopStateEvent('popstate', { state: history.state }));
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+  }, BASE_PATH + path);
+  await waitForScreen(page);
+}
+
 /** Fills and submits the sign-in screen that `page` shows. */
 export async function submitSignIn(page, { email, password }) {
   const { auth } = await getTranslations(page);

@@ -37,7 +37,7 @@ export function HistoryEntry({ entry: { typeName, record, date, isFirstOfDay }, 
               </Text>
               {badge ? <Badge {...badge} /> : null}
             </Row>
-            <Text variant="caption" color="muted" numberOfLines={3}>
+            <Text variant="caption" color="muted" numberOfLines={3} testID="excerpt">
               {joinDetails(details)}
             </Text>
             <SyncBadge typeName={typeName} id={record.id} />
