@@ -23,6 +23,7 @@ async function saveNewField(page) {
   await page.getByLabel('Field name').fill('T-1');
   await page.getByLabel('Row spacing').fill('1,5');
   await page.getByLabel('Planting date').fill('2024-03-01');
+  await expect(page.getByText('March 1, 2024')).toBeVisible();
   await pressButton(page, 'Save');
 }
 

@@ -2,13 +2,19 @@ import { getLocalDate, getLocalTime, toInstant } from '@zafral/domain/dates.js';
 import { parseDateInput } from '@zafral/domain/input/parseDateInput.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
+import { useFormat } from '../../services/i18n/index.js';
 import { BrowserDatePicker } from './BrowserDatePicker.js';
 import { InputFrame } from './InputFrame.js';
 import { PhoneDatePicker } from './PhoneDatePicker.js';
 import { Row } from './Stack.js';
+import { Text } from './Text.js';
 
-const DatePicker = Platform.OS === 'web' ? BrowserDatePicker : PhoneDatePicker;
+const MIN_DATE_WIDTH = 165;
+const MIN_TIME_WIDTH = 135;
+
+const isBrowser = Platform.OS === 'web';
+const DatePicker = isBrowser ? BrowserDatePicker : PhoneDatePicker;
 
 const splitInstant = (instant, timeZone) =>
   instant
@@ -17,6 +23,7 @@ const splitInstant = (instant, timeZone) =>
 
 function InstantPicker({ label, value, onChange, timeZone, min, max, isClearable, ...pickerProps }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   // Holds a date without a time, or a partly typed year, neither of which makes an instant.
   const [entry, setEntry] = useState(null);
   const parts = entry && entry.instant === value ? entry : splitInstant(value, timeZone);
@@ -40,7 +47,7 @@ function InstantPicker({ label, value, onChange, timeZone, min, max, isClearable
         max={max}
         isClearable={isClearable}
         onChange={(date) => changeParts({ date })}
-        style={styles.date}
+        style={{ flexGrow: 3, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale }}
       />
       <DatePicker
         {...pickerProps}
@@ -48,10 +55,17 @@ function InstantPicker({ label, value, onChange, timeZone, min, max, isClearable
         label={t('input.time')}
         value={parts.time}
         onChange={(time) => changeParts({ time })}
-        style={styles.time}
+        style={{ flexGrow: 2, flexShrink: 1, flexBasis: MIN_TIME_WIDTH * fontScale }}
       />
     </Row>
   );
+}
+
+/** Shows `date` in the app's language, because a browser's date input orders day and month by the browser's locale. */
+function SpelledDate({ date }) {
+  const { formatSpelledDate } = useFormat();
+  if (!parseDateInput(date)) return null;
+  return <Text variant="caption">{formatSpelledDate(date)}</Text>;
 }
 
 /**
@@ -80,8 +94,9 @@ export function DateInput({
       ) : (
         <DatePicker mode={mode} {...pickerProps} />
       )}
+      {isBrowser && value && mode !== 'time' ? (
+        <SpelledDate date={mode === 'date' ? value : getLocalDate(value, timeZone)} />
+      ) : null}
     </InputFrame>
   );
 }
-
-const styles = StyleSheet.create({ date: { flexGrow: 3, flexBasis: 165 }, time: { flexGrow: 2, flexBasis: 135 } });

@@ -48,15 +48,19 @@ export function generateResources(fieldCount, { random, language }) {
       itemId: random.nextUuid(),
       anchor,
       offsetDays,
+      taskType: activity.type,
+      title: activity.title[language],
       activity,
     })),
   );
   const templateId = addRecord('planTemplate', {
     name: { en: 'Irrigated cane', es: 'Caña bajo riego' }[language],
-    items: items.map(({ activity, ...item }) => ({
-      ...item,
-      taskType: activity.type,
-      title: activity.title[language],
+    items: items.map(({ itemId, anchor, offsetDays, taskType, title }) => ({
+      itemId,
+      anchor,
+      offsetDays,
+      taskType,
+      title,
     })),
   });
   return { depots, productIds, template: { id: templateId, items }, changes };

@@ -17,7 +17,7 @@ export default {
     retry: 'Try again',
     save: 'Save',
     search: 'Search',
-    showAll: 'Show all',
+    showAll: 'See all',
     undo: 'Undo',
   },
   loading: 'Loading',

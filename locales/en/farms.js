@@ -8,6 +8,7 @@ export default {
     alerts: 'Alerts',
   },
   otherFarms: 'Other farms',
+  allFields: 'All fields',
   noFieldsMessage: 'The fields of every plot appear here once an owner adds them.',
   map: 'Map',
   editFarm: 'Edit farm',

@@ -44,7 +44,7 @@ export default {
   },
   history: {
     title: 'History',
-    filter: 'Kind of record',
+    filter: 'Type of record',
     filters: {
       all: 'All',
       inspection: 'Inspections',

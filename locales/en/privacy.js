@@ -13,7 +13,7 @@ export default {
     records: { title: 'Farm records', text: 'Boundaries, work, harvests and workers’ names, to manage the farm.' },
     device: {
       title: 'Your device',
-      text: 'Its kind and a random code, for notifications. A hash of its IP address is kept briefly, to limit password guessing.',
+      text: 'Its type and a random code, for notifications. A hash of its IP address is kept briefly, to limit password guessing.',
     },
     transit: {
       title: 'Encrypted on its way',

@@ -9,7 +9,7 @@ export default {
     title: 'Export records',
     content: 'What to export',
     contentHints: {
-      all: 'One Excel workbook with a sheet for each kind of record.',
+      all: 'One Excel workbook with a sheet for each type of record.',
       fields: 'Area, variety, dates and ratoon of each field as it stands today.',
       inspections: 'Candelilla counts, water stress, findings, notes and position.',
       tasks: 'Open and closed tasks with their crew and area, by due date.',

@@ -31,7 +31,7 @@ export default {
   },
   catalog: {
     name: 'Name',
-    kind: 'Kind',
+    kind: 'Type',
     duplicate: 'This name is already in the list.',
     archivedDuplicate: 'This name is in the archive, where you can restore it.',
     show: 'Show',

@@ -130,7 +130,7 @@ export default {
     isFallow: 'Fallow',
     isPartialCut: 'Partial cut',
     items: 'Activities',
-    kind: 'Kind',
+    kind: 'Type',
     language: 'Language',
     lat: 'Latitude',
     leaderName: 'Leader',

@@ -8,6 +8,7 @@ export default {
     alerts: 'Alertas',
   },
   otherFarms: 'Otras fincas',
+  allFields: 'Todos los tablones',
   noFieldsMessage: 'Los tablones de todos los lotes aparecerán aquí cuando un propietario los agregue.',
   map: 'Mapa',
   editFarm: 'Editar finca',

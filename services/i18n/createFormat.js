@@ -63,6 +63,7 @@ export function createFormat(language, t) {
     formatTonnes: (value, options) => formatQuantity(value, 't', options),
     formatPercent: (value, options) => `${formatNumber(value, { maxDecimals: 1, ...options })}%`,
     formatDate: createDateFormatter(FULL_DATE),
+    formatSpelledDate: createDateFormatter({ ...FULL_DATE, month: 'long' }),
     formatDayMonth: createDateFormatter(DAY_MONTH),
     formatWeekday: createDateFormatter({ weekday: 'short' }),
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),

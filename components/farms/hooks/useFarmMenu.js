@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanWrite } from '../../../services/auth/hooks.js';
 
 /** Returns the ActionMenu entries of `farm` that the member's role allows. */
-export function useFarmMenu(farm) {
+export function useFarmMenu(farm, { hasFieldsLink = false } = {}) {
   const { t } = useTranslation('farms');
   const canEdit = useCanWrite('farm', 'update', farm);
   const canImportFields = useCanWrite('field', 'create');
@@ -13,6 +13,7 @@ export function useFarmMenu(farm) {
     onPress: () => router.push(`/farms/${farm.id}/${route}`),
   });
   return [
+    hasFieldsLink && createLink(t('allFields'), 'vector-polygon', 'fields'),
     createLink(t('reports:summary.title'), 'message-text-outline', 'summary'),
     canEdit && createLink(t('editFarm'), 'pencil-outline', 'edit'),
     canImportFields && createLink(t('imports:fields.title'), 'map-plus', 'import'),

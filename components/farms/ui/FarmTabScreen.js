@@ -12,7 +12,7 @@ export function FarmTabScreen({ tab, subtitle, actions, children, ...screenProps
   const { t } = useTranslation('farms');
   const isDesktop = useIsDesktop();
   const farm = useFarm();
-  const menuActions = useFarmMenu(farm);
+  const menuActions = useFarmMenu(farm, { hasFieldsLink: !isDesktop });
   const tabTitle = t(`tabs.${tab}`);
   return (
     <Screen

@@ -47,7 +47,7 @@ function FrontSummary({ front, fields, days }) {
         stats={[
           { label: t('delivered'), value: formatNumber(tonnes, { maxDecimals: tonnes < 1000 ? 1 : 0 }), unit: 't' },
           { label: t('front.views.deliveries'), value: formatNumber(sumBy(days, (day) => day.deliveryCount)) },
-          { label: t('farms:stats.area'), value: formatNumber(sumAreaHa(fields), { maxDecimals: 1 }), unit: 'ha' },
+          { label: t('farms:stats.area'), value: formatNumber(sumAreaHa(fields), { decimals: 2 }), unit: 'ha' },
         ]}
       />
     </>

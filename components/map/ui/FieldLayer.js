@@ -3,7 +3,7 @@ import { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { pickLabelColor } from '../../../styles/mapColors.js';
 import { useMapColors } from '../hooks/useMapColors.js';
 import { buildFieldPaths, getRowAngle, selectDrawnFields } from '../rendering/fieldShapes.js';
-import { layOutFieldLabels, removeCoveredLabels } from '../rendering/labels.js';
+import { LABEL_HEIGHT, layOutFieldLabels, removeCoveredLabels } from '../rendering/labels.js';
 import { useDrawnViewport } from './MapDrawing.js';
 import { OutlinedLabel } from './MapLabel.js';
 import { POINT_RADIUS_PX } from './markerLayers.js';
@@ -34,9 +34,10 @@ function CaneRows({ fields }) {
   ));
 }
 
-function FieldLabels({ fields, getColor, points = [] }) {
+function FieldLabels({ fields, getColor, points = [], bottomInsetPx }) {
   const viewport = useDrawnViewport();
-  const labels = layOutFieldLabels(fields, viewport);
+  const maxLabelY = bottomInsetPx ? viewport.height - bottomInsetPx - LABEL_HEIGHT / 2 : Infinity;
+  const labels = layOutFieldLabels(fields, viewport).filter(({ pixel }) => pixel[1] <= maxLabelY);
   if (labels.length === 0) return null;
   const pixels = points.map(({ position }) => viewport.toPixel(position)).filter(viewport.isPixelDrawn);
   return removeCoveredLabels(labels, pixels, POINT_RADIUS_PX).map((label) => {
@@ -49,13 +50,14 @@ function FieldLabels({ fields, getColor, points = [] }) {
 
 /**
  * Draws `fields` as one path per colour. Without `getFillColor` they are muted, as the context of another field. A name
- * that one of `points` would cover is left out.
+ * that one of `points` would cover, or within `labelBottomInsetPx` of the bottom edge, is left out.
  */
 export const FieldLayer = memo(function FieldLayer({
   fields,
   getFillColor,
   points,
   hasLabels = true,
+  labelBottomInsetPx,
   isEmphasized = false,
 }) {
   const viewport = useDrawnViewport();
@@ -78,7 +80,9 @@ export const FieldLayer = memo(function FieldLayer({
       {getFillColor && isDetailed && drawnFields.length <= MAX_TEXTURED_FIELD_COUNT && (
         <CaneRows fields={drawnFields} />
       )}
-      {hasLabels && <FieldLabels fields={drawnFields} getColor={getColor} points={points} />}
+      {hasLabels && (
+        <FieldLabels fields={drawnFields} getColor={getColor} points={points} bottomInsetPx={labelBottomInsetPx} />
+      )}
     </>
   );
 });

@@ -13,6 +13,7 @@ import { MapDrawing } from './MapDrawing.js';
 import { PointLayer, PositionLayer } from './markerLayers.js';
 import { ScaleBar } from './ScaleBar.js';
 
+// The bottom padding holds the scale bar.
 const PADDING = { top: 28, right: 28, bottom: 36, left: 28 };
 
 /** A static map of `field` among its neighbours, with the GPS position and optional `points` (`{position, color}`). */
@@ -30,7 +31,7 @@ export function FieldMiniMap({ field, color = FIELD_STATUS_COLORS.active, points
     <View accessible role="img" aria-label={t('fieldMap', { name: field.name })} style={[styles.card, style]}>
       <MapDrawing cameraStore={cameraStore} overscan={0}>
         <GridLayer />
-        <FieldLayer fields={neighbors} />
+        <FieldLayer fields={neighbors} labelBottomInsetPx={PADDING.bottom} />
         <FieldLayer fields={subjectFields} getFillColor={getFillColor} hasLabels={false} />
         {points && <PointLayer points={points} />}
         {fix && <PositionLayer fix={fix} />}

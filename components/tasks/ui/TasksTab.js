@@ -14,7 +14,6 @@ import {
   Column,
   EmptyState,
   ErrorState,
-  IconButton,
   Row,
   Skeleton,
   Text,
@@ -77,6 +76,16 @@ export function TasksTab({ searchParams }) {
     footer: <ListFooter list={list} />,
   };
 
+  const weekButton = (
+    <Button
+      compact
+      variant="ghost"
+      icon="calendar-week"
+      label={t('list.week')}
+      onPress={() => router.push(`/farms/${farmId}/week`)}
+    />
+  );
+
   const renderRow = ({ item, index }) =>
     item.groupName ? (
       <TaskGroupHeading groupName={item.groupName} taskCount={item.taskCount} isFirst={index === 0} />
@@ -87,15 +96,7 @@ export function TasksTab({ searchParams }) {
   return (
     <FarmTabScreen
       tab="tasks"
-      actions={
-        hasFields && (
-          <IconButton
-            icon="calendar-week"
-            label={t('list.week')}
-            onPress={() => router.push(`/farms/${farmId}/week`)}
-          />
-        )
-      }
+      actions={hasFields && isDesktop && weekButton}
       floatingAction={
         hasFields &&
         !isSelecting && { label: t('form.newTitle'), onPress: () => router.push(`/tasks/new?farmId=${farmId}`) }
@@ -118,6 +119,7 @@ export function TasksTab({ searchParams }) {
               {list.isLoading ? '' : t('list.count', { count: list.tasks.length })}
             </Text>
             {isFiltered && <Button compact variant="ghost" label={t('filters.clear')} onPress={clearFilters} />}
+            {!isSelecting && !isDesktop && weekButton}
             {selection.canSelect && !isSelecting && !isDesktop && (
               <Button
                 compact
