@@ -144,6 +144,7 @@ test('one form creates the task for a whole plot, and the plot rolls its inputs 
 
   await pressButton(page, 'Add progress: Fertilisation, N-2');
   await pressButton(page, 'Save and mark done');
+  await expect(page).toHaveURL(`/app${farm.tasksPath}`);
   await expect
     .poll(() => api.list('/tasks', { fieldId: farm.fields[1].id }))
     .toMatchObject([{ status: 'done', doneHa: 5 }]);

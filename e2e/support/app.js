@@ -22,20 +22,27 @@ export async function waitForScreen(page) {
   await getScreen(page).locator(LOADING_SELECTOR).first().waitFor({ state: 'hidden' });
 }
 
+const waitForIdle = (page, frameCount) =>
+  page.evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+  }, frameCount);
+
 /** Loads the app at `path`, as typing the address does. */
 export async function loadPath(page, path) {
+  // A form leaves two frames after its save, and that step back in history would cancel the load.
+  if (page.url() !== 'about:blank') await waitForIdle(page, 3);
   await page.goto(BASE_PATH + path);
   await waitForScreen(page);
 }
 
 /** Opens `path` inside the running app, as the browser's Forward button does. */
 export async function navigateToPath(page, path) {
-  await page.evaluate(async (url) => {
+  await page.evaluate((url) => {
     history.pushState(history.state, '', url);
     dispatchEvent(new PopStateEvent('popstate', { state: history.state }));
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
   }, BASE_PATH + path);
+  await waitForIdle(page, 1);
   await waitForScreen(page);
 }
 

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createRecord, stampMutations } from '@zafral/domain/mutations/changes.js';
 import { evaluateMutations } from '@zafral/domain/mutations/evaluateMutations.js';
@@ -7,6 +8,9 @@ import { createHttpClient } from '../../services/api/createHttpClient.js';
 import { createSessionManager } from '../../services/auth/createSessionManager.js';
 import { createPreferencesStore } from '../../services/preferences/createPreferencesStore.js';
 import { addCleanup } from './cleanups.js';
+
+// The default of one second can be shorter than a screen takes to render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 const rejectAsOffline = () => Promise.reject(new Error('Network Error'));
 

@@ -10,6 +10,12 @@ import { createSignedInServices, createTestServices } from './createTestServices
 
 const routeModules = getMockContext('app');
 
+/** A form navigates two frames after its save. The router is global, so a later navigation would reach the next test. */
+const waitForNavigation = () =>
+  act(async () => {
+    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) await new Promise(requestAnimationFrame);
+  });
+
 function HrefReporter({ onChange }) {
   const href = useCurrentHref();
   useEffect(() => {
@@ -39,6 +45,7 @@ export async function renderApp(href, options = {}) {
 
   render(<ExpoRoot context={loadRoute} location={typeof href === 'function' ? href(services) : href} />);
   addCleanup(cleanup);
+  addCleanup(waitForNavigation);
   await act(async () => {});
   return { ...services, getHref: () => reportHref.mock.lastCall[0] };
 }
