@@ -1,17 +1,19 @@
 import { getOrCreate } from '@zafral/domain/collections.js';
 import { createPartitionDirectory } from './createPartitionDirectory.js';
 import { openLocator } from './openLocator.js';
-import { getPartitionKey } from './partitionKeys.js';
 
-/** The confirmed history of one record type: partitions read on demand, their directory, and the id locator. */
-export function createHistoryTable({ documents, namespace, typeName, cache }) {
-  const getPartitionName = (key) => `${namespace}history/${typeName}/${key}`;
-  const createDirectory = () => createPartitionDirectory(documents, `${namespace}directory/${typeName}`);
+/**
+ * Confirmed history records of one type: partitions read on demand, their directory, and the id locator.
+ * `getKey(record)` returns the record's partition key, `<ownerId>/<suffix>`.
+ */
+export function createHistoryTable({ documents, namespace, cache }, tableName, getKey) {
+  const getPartitionName = (key) => `${namespace}history/${tableName}/${key}`;
+  const createDirectory = () => createPartitionDirectory(documents, `${namespace}directory/${tableName}`);
   let directory = createDirectory();
   let locator = null;
 
   async function loadLocator() {
-    locator ??= await openLocator(documents, `${namespace}locator/${typeName}`);
+    locator ??= await openLocator(documents, `${namespace}locator/${tableName}`);
   }
 
   async function readPartitions(keys, { fillsCache = true } = {}) {
@@ -20,7 +22,7 @@ export function createHistoryTable({ documents, namespace, typeName, cache }) {
     const storedPartitions = await documents.readMany(missingKeys.map(getPartitionName));
     missingKeys.forEach((key, index) => {
       partitions.set(key, storedPartitions[index] ?? []);
-      if (fillsCache) cache.setPartition(getPartitionName(key), typeName, partitions.get(key));
+      if (fillsCache) cache.setPartition(getPartitionName(key), tableName, partitions.get(key));
     });
     return partitions;
   }
@@ -28,8 +30,8 @@ export function createHistoryTable({ documents, namespace, typeName, cache }) {
   const readRecords = async (keys, options) => [...(await readPartitions(keys, options)).values()].flat();
 
   async function findRecordsById(ids) {
-    const cachedRecords = [...new Set(ids)].flatMap((id) => cache.getRecord(typeName, id) ?? []);
-    const missingIds = new Set(ids.filter((id) => !cache.getRecord(typeName, id)));
+    const cachedRecords = [...new Set(ids)].flatMap((id) => cache.getRecord(tableName, id) ?? []);
+    const missingIds = new Set(ids.filter((id) => !cache.getRecord(tableName, id)));
     if (missingIds.size === 0) return cachedRecords;
     await loadLocator();
     const candidates = await readRecords([...missingIds].flatMap(locator.findKeys));
@@ -46,7 +48,7 @@ export function createHistoryTable({ documents, namespace, typeName, cache }) {
     for (const [id, record] of changes) {
       for (const key of locator.findKeys(id)) getOrCreate(recordsByKey, key, () => []);
       if (!record) continue;
-      const key = getPartitionKey(typeName, record);
+      const key = getKey(record);
       getOrCreate(recordsByKey, key, () => []).push(record);
       locator.addEntry(id, key);
     }
@@ -64,7 +66,7 @@ export function createHistoryTable({ documents, namespace, typeName, cache }) {
       ],
       commit() {
         for (const [name, records] of partitions) {
-          if (cache.hasPartition(name)) cache.setPartition(name, typeName, records);
+          if (cache.hasPartition(name)) cache.setPartition(name, tableName, records);
         }
       },
     };

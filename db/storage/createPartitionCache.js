@@ -1,6 +1,6 @@
 import { getOrCreate } from '@zafral/domain/collections.js';
 
-// Holds a year of tasks and progress entries of 2,000 fields, which a crew's page reads together.
+// Holds a year of closed tasks of 2,000 fields, which the task list can read together.
 const MAX_CACHED_RECORD_COUNT = 40_000;
 
 /** Least-recently-used cache of history partitions (arrays of records), bounded by record count, with lookup by id. */

@@ -2,10 +2,11 @@ import { splitIntoBatches } from '@zafral/domain/collections.js';
 import { isResident } from '@zafral/domain/records/partitions.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { createRecordTable } from '../view/createRecordTable.js';
+import { createHistoryIndex } from './createHistoryIndex.js';
 import { createHistoryTable } from './createHistoryTable.js';
 import { createPartitionCache } from './createPartitionCache.js';
 import { openChunkedCollection } from './openChunkedCollection.js';
-import { findPartitionKeys } from './partitionKeys.js';
+import { findPartitionKeys, getPartitionKey } from './partitionKeys.js';
 
 const RESIDENT_CHUNK_SIZE = 32_000;
 const SCAN_PARTITION_COUNT = 100;
@@ -15,14 +16,19 @@ export const getGenerationNamespace = (generation) => `records/${generation}/`;
 /** Opens the records that the server has confirmed: resident ones are read now, history on demand. */
 export async function openConfirmedRecords(documents, { generation, chunkCounts }) {
   const namespace = getGenerationNamespace(generation);
-  const cache = createPartitionCache();
+  const storageOptions = { documents, namespace, cache: createPartitionCache() };
 
   async function openType({ name: typeName, partition }) {
     const name = `${namespace}resident/${typeName}`;
     const chunkCount = chunkCounts[name] ?? 0;
     const collection = await openChunkedCollection({ documents, name, chunkCount, chunkSize: RESIDENT_CHUNK_SIZE });
-    const history = partition && createHistoryTable({ documents, namespace, typeName, cache });
-    return [typeName, { collection, history, table: createRecordTable(collection.getItems()) }];
+    const history =
+      partition && createHistoryTable(storageOptions, typeName, (record) => getPartitionKey(typeName, record));
+    const indexes = (partition?.indexProperties ?? []).map((property) =>
+      createHistoryIndex(storageOptions, typeName, property),
+    );
+    const historyStores = history ? [...indexes, history] : [];
+    return [typeName, { collection, history, indexes, historyStores, table: createRecordTable(collection.getItems()) }];
   }
   const types = new Map(await Promise.all(Object.values(RECORD_TYPES).map(openType)));
 
@@ -36,8 +42,10 @@ export async function openConfirmedRecords(documents, { generation, chunkCounts 
 
   /** Resolves to a superset of the history records that match any of `wheres` within `dates`. */
   async function readHistory(typeName, wheres, dates) {
-    const { history } = types.get(typeName);
+    const { history, indexes } = types.get(typeName);
     if (!history) return [];
+    const index = indexes.find(({ coversFilter }) => wheres.every(coversFilter));
+    if (index) return index.readRecords(wheres.filter((where) => !isResident(typeName, where)));
     const { listKeys } = history;
     return history.readRecords(await findPartitionKeys({ typeName, listKeys, findRecord }, wheres, dates));
   }
@@ -55,7 +63,7 @@ export async function openConfirmedRecords(documents, { generation, chunkCounts 
   }
 
   async function planTypeWrite(typeName, changes) {
-    const { collection, table, history } = types.get(typeName);
+    const { collection, table, history, historyStores } = types.get(typeName);
     const residentChanges = new Map();
     const historyChanges = new Map();
     for (const [id, record] of changes) {
@@ -67,8 +75,10 @@ export async function openConfirmedRecords(documents, { generation, chunkCounts 
       if (history) historyChanges.set(id, historyRecord);
     }
     const commitTable = () => residentChanges.forEach((record, id) => table.setRecord(id, record));
+    const historyPlans = [];
+    for (const historyStore of historyStores) historyPlans.push(await historyStore.planWrite(historyChanges));
     return {
-      historyPlans: history ? [await history.planWrite(historyChanges)] : [],
+      historyPlans,
       residentPlans: [collection.planWrite(residentChanges), { documents: [], commit: commitTable }],
     };
   }
@@ -83,7 +93,9 @@ export async function openConfirmedRecords(documents, { generation, chunkCounts 
       for (const [typeName, changes] of changesByType) plans.push(await planTypeWrite(typeName, changes));
       await writePlans([...plans.flatMap((plan) => plan.historyPlans), ...plans.flatMap((plan) => plan.residentPlans)]);
     } catch (error) {
-      for (const typeName of changesByType.keys()) types.get(typeName).history?.unloadIndexes();
+      for (const typeName of changesByType.keys()) {
+        for (const historyStore of types.get(typeName).historyStores) historyStore.unloadIndexes();
+      }
       throw error;
     }
   }

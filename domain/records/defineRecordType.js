@@ -24,7 +24,8 @@ const COMMON_SHAPE = {
  *   a direct deletion of the target, but not a cascade through it. `inherits` lists properties copied from the target,
  *   and `watches` others that `derive` reads. `getOwnerIds(target)` lists the partition owners of its referrers.
  * - `immutableProperties`: what an update may not change.
- * - `partition`: for history, `{ownerProperty, dateProperty, period, shardProperty, residentWhen}`.
+ * - `partition`: for history, `{ownerProperty, dateProperty, period, shardProperty, residentWhen, indexProperties}`.
+ *   A device stores a further copy of the history for each reference in `indexProperties`.
  * - `summaries`: what each record contributes to `summary` of a record that it refers to (see summaries.js).
  * - `getId(values)`, `isRecreatable`: for a name-based id, which can be created again after its deletion.
  * - `isRedundantCreate(values, record)`: true when a create that another device's has superseded loses nothing that

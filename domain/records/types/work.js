@@ -89,7 +89,10 @@ export const task = defineRecordType({
     machineId: { recordType: 'machine', onDelete: 'restrict' },
     implementId: { recordType: 'implement', onDelete: 'restrict' },
   },
-  partition: createFarmPartition('dueDate', { property: 'status', values: OPEN_TASK_STATUSES }),
+  partition: {
+    ...createFarmPartition('dueDate', { property: 'status', values: OPEN_TASK_STATUSES }),
+    indexProperties: ['crewId', 'implementId'],
+  },
   writers: MEMBER_WRITES,
   isRedundantCreate: ({ templateItemId }) => Boolean(templateItemId),
   summaries: [
