@@ -1,68 +1,74 @@
-import { randomUUID } from 'node:crypto';
+import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
+import { constants, createGzip } from 'node:zlib';
 
-import { stampMutations } from '@zafral/domain/mutations/changes.js';
-import { evaluateMutations } from '@zafral/domain/mutations/evaluateMutations.js';
+import { BYTES_PER_MEGABYTE } from '@zafral/domain/imports/limits.js';
 
-import { applyMutations, lockAsMember } from '../records/applyMutations.js';
-import { iterateRecords } from '../records/listRecords.js';
-import { requireRecord } from '../records/requireRecord.js';
-import { importDeliveries } from './importDeliveries.js';
-import { importFields } from './importFields.js';
-import { parseInWorker } from './parseInWorker.js';
+import { createDeliveryImporter } from './createDeliveryImporter.js';
+import { createFieldImporter } from './createFieldImporter.js';
+import { createImportContext } from './createImportContext.js';
+import { createReport } from './createReport.js';
+import { readRowFile } from './rowFile.js';
+import { splitPlans } from './splitRows.js';
 
-const IMPORTERS = { fields: importFields, deliveries: importDeliveries };
+// An importer is `{recordType, planRows(rows), applyPlans(plans), describeRecord(plan, record)}`. `applyPlans` takes
+// plans that have a `change`, and resolves to a Map of their results.
+const IMPORTER_FACTORIES = { fields: createFieldImporter, deliveries: createDeliveryImporter };
 
-/** What an importer reads and writes through. In a dry run, `writeChanges` only evaluates. */
-async function createContext(repositories, { actor, farmId, options, signal }, now) {
-  // Lets other requests run between chunks, and throws once the client has disconnected.
-  const yieldToEventLoop = () => setImmediate(undefined, { signal });
+// With these buffers the thread pool compresses one chunk of the reply while the next is evaluated.
+const GZIP_OPTIONS = {
+  level: constants.Z_BEST_SPEED,
+  chunkSize: BYTES_PER_MEGABYTE / 4,
+  writableHighWaterMark: 4 * BYTES_PER_MEGABYTE,
+};
 
-  async function loadRecords(typeName, filters) {
-    await yieldToEventLoop();
-    return repositories.records.findRecords(actor.orgId, typeName, filters);
+/** Like `Promise.all`, but rejects only once all have settled, so that no statement follows the rollback. */
+async function waitForAll(promises) {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
+
+/** Applies the rows of `parsedFile` and yields the JSON of the reply. PostgreSQL stores one chunk during the next. */
+async function* applyRows(context, { kind, rowFilePath, signal }, parsedFile) {
+  const { buffer, loadRecords } = context;
+  const { recordType, planRows, applyPlans, describeRecord } = await IMPORTER_FACTORIES[kind](context, parsedFile);
+  const report = createReport(describeRecord);
+
+  async function applyChunk(plans) {
+    for (const batch of splitPlans(plans)) {
+      // Lets other requests run, and throws once the client has disconnected.
+      await setImmediate(undefined, { signal });
+      report.addRows(batch, await applyPlans(batch.filter(({ change }) => change)));
+    }
   }
 
-  const createRunner = (runBatch) => async (changes) => {
-    await yieldToEventLoop();
-    if (changes.length === 0) return [];
-    const mutations = stampMutations(changes, { now, generateId: randomUUID });
-    return (await runBatch({ actor, mutations, source: 'import', now })).results;
-  };
-  const evaluateChanges = createRunner((batch) => evaluateMutations({ ...batch, loadRecords }));
-
-  const farm = await requireRecord(repositories, actor, 'farm', farmId);
-  return {
-    farm,
-    now,
-    loadRecords,
-    evaluateChanges,
-    writeChanges: options.dryRun ? evaluateChanges : createRunner((batch) => applyMutations(repositories, batch)),
-    async listFarmRecords(typeName) {
-      const records = [];
-      const query = { where: { farmId: farm.id } };
-      for await (const { record } of iterateRecords(repositories, actor.orgId, typeName, query)) records.push(record);
-      return records;
-    },
-  };
+  for await (const rows of readRowFile(rowFilePath, parsedFile.chunkSizes)) {
+    // The connection runs one statement at a time, so what the chunk reads is loaded before the flush starts.
+    buffer.evictRecords(recordType);
+    const plans = await planRows(rows);
+    const updatedIds = plans.flatMap(({ action, stored }) => (action === 'update' ? { id: stored.id } : []));
+    await loadRecords(recordType, updatedIds);
+    await waitForAll([buffer.flushWrites(), applyChunk(plans)]);
+    yield report.takeJson();
+  }
+  const { layerNames, columnNames, options } = parsedFile;
+  report.addSummary({ layerNames, columnNames, options });
+  yield report.takeJson();
+  await buffer.flushWrites();
+  await buffer.flushDerivedWrites();
 }
 
 /**
- * Parses and applies `request`, `{kind, actor, farmId, filePath, fileName, options, signal}`, in one transaction that
- * `signal` rolls back. Returns the JSON of the reply, as an iterable of pieces.
+ * Applies `parsedFile` for `request`, `{kind, actor, farmId, rowFilePath, options, signal}`, in one transaction that
+ * `signal` rolls back. Resolves to the buffers of the reply, which is gzipped JSON.
  */
-export async function runImport({ repositories, clock }, request) {
-  const { kind, actor, filePath, fileName, options, signal } = request;
-  signal.throwIfAborted();
-  const parsedFile = await parseInWorker({ kind, filePath, fileName, options }, { signal });
-
-  async function applyRows(scope) {
-    if (!options.dryRun) await lockAsMember(scope, actor);
-    const report = await IMPORTERS[kind](await createContext(scope, request, clock.now()), parsedFile);
-    signal.throwIfAborted();
-    return report;
+export function runImport({ repositories, clock }, request, parsedFile) {
+  async function buildReply(scope) {
+    const context = await createImportContext(scope, request, clock.now());
+    const pieces = applyRows(context, request, parsedFile);
+    const reply = await pipeline(pieces, createGzip(GZIP_OPTIONS), (output) => output.toArray());
+    request.signal.throwIfAborted();
+    return reply;
   }
-  const report = await (options.dryRun ? applyRows(repositories) : repositories.runTransaction(applyRows));
-  const { layerNames, columnNames } = parsedFile;
-  return report.serialize({ layerNames, columnNames, options: parsedFile.options });
+  return request.options.dryRun ? buildReply(repositories) : repositories.runTransaction(buildReply);
 }

@@ -1,20 +1,22 @@
-// The entry point of the process that `parseInWorker` forks. It parses one file.
+// The entry point of the process that `createParser` forks. It parses one file for each message.
 import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 
 import { RuleError } from '@zafral/domain/errors.js';
+import { BYTES_PER_MEGABYTE } from '@zafral/domain/imports/limits.js';
 
 import { parseFile } from './parseFile.js';
-import { splitIntoChunks } from './splitIntoChunks.js';
+import { writeRowFile } from './rowFile.js';
 
-const sendMessage = promisify(process.send.bind(process));
-
-process.once('message', async ({ filePath, ...request }) => {
+async function handleRequest({ filePath, rowFilePath, ...request }) {
   try {
     const { rows, ...summary } = await parseFile({ ...request, bytes: await readFile(filePath) });
-    for (const chunk of splitIntoChunks(rows)) await sendMessage({ rows: chunk });
-    await sendMessage({ summary });
+    return { parsedFile: { ...summary, chunkSizes: await writeRowFile(rowFilePath, rows) } };
   } catch (error) {
-    await sendMessage(error instanceof RuleError ? { refusal: error.toJSON() } : { failure: error.stack });
+    return error instanceof RuleError ? { refusal: error.toJSON() } : { failure: error.stack };
   }
+}
+
+process.on('message', async (request) => {
+  const outcome = await handleRequest(request);
+  process.send({ ...outcome, residentMegabytes: process.memoryUsage.rss() / BYTES_PER_MEGABYTE });
 });

@@ -153,3 +153,43 @@ test("a supervisor imports tickets, but cannot change someone else's", async () 
   const content = createTickets('1;A;2024-03-04;;;21000', '2;A;2024-03-04;;;21000');
   assert.deepEqual(listOutcomes(await importFile('deliveries', content, {}, { session })), ['forbidden', 'create']);
 });
+
+test('tickets in several chunks add up on their fields, and a repeat in a later chunk is rejected', async () => {
+  const { importFile, listRecords, enterTicket, ids } = await createHarvestFarm();
+  await enterTicket('1200');
+  const lines = Array.from({ length: 1600 }, (_item, index) => `${index};${'AB'[index % 2]};2024-03-04;;;10000`);
+  const content = createTickets(...lines, lines[0], lines[1499], lines[1599]);
+  for (const dryRun of [true, false]) {
+    const { rows, counts } = await importFile('deliveries', content, { dryRun });
+    assert.deepEqual(counts, { create: 1599, update: 1, unchanged: 0, rejected: 3 });
+    assert.ok(rows.every(({ index }, position) => index === position));
+  }
+  const fields = await listRecords('/fields');
+  assert.deepEqual(
+    [ids.A, ids.B].map((fieldId) => fields.find(({ id }) => id === fieldId).cuts[0].netKg),
+    [8_000_000, 8_000_000],
+  );
+  const { counts } = await importFile('deliveries', content);
+  assert.deepEqual(counts, { create: 0, update: 0, unchanged: 1600, rejected: 3 });
+});
+
+test('a chunk of new tickets takes one read, and a field is stored once', async ({ mock }) => {
+  const { importFile } = await createHarvestFarm();
+  const { runTransaction } = server.repositories;
+  let reads, saves;
+  mock.method(server.repositories, 'runTransaction', (operation) =>
+    runTransaction((transaction) => {
+      [reads, saves] = ['findRecords', 'saveChanges'].map((name) => mock.method(transaction.records, name).mock);
+      return operation(transaction);
+    }),
+  );
+  const readCounts = [];
+  for (const length of [500, 1500]) {
+    const lines = Array.from({ length }, (_item, index) => `${length}-${index};A;2024-03-1${index >> 8};;;10000`);
+    await importFile('deliveries', createTickets(...lines));
+    readCounts.push(reads.callCount());
+  }
+  assert.equal(readCounts[1] - readCounts[0], 2);
+  const writes = saves.calls.flatMap((call) => call.arguments[1].writes);
+  assert.equal(writes.filter(({ recordType }) => recordType === 'field').length, 1);
+});

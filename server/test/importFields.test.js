@@ -145,3 +145,25 @@ for (const [fileName, options] of Object.entries(REAL_FILES)) {
     }
   });
 }
+
+test('new plots and their fields are stored in every chunk, and a second file updates them', async () => {
+  const { importFile, listRecords } = await createImportFarm(server);
+  const createLargeMap = (variety) =>
+    createMap(...Array.from({ length: 900 }, (_item, name) => ({ lote: `P${Math.floor(name / 70)}`, name, variety })));
+  assert.equal((await importFile('fields', createLargeMap('CP 72-2086'))).counts.create, 900);
+  assert.equal((await importFile('fields', createLargeMap('CG 02-163'))).counts.update, 900);
+  assert.equal((await listRecords('/plots')).length, 13);
+  assert.deepEqual(
+    (await listRecords('/fields')).map(({ variety }) => variety),
+    Array(900).fill('CG 02-163'),
+  );
+});
+
+test('the reply is gzipped only for a client that accepts it', async () => {
+  const { sendFile } = await createImportFarm(server);
+  for (const [acceptedEncoding, expectedEncoding] of [['gzip', 'gzip'], ['identity']]) {
+    const request = sendFile('fields', createMap({ name: 'Tablón 1' }), { dryRun: true });
+    const { headers, body } = await request.set('Accept-Encoding', acceptedEncoding).expect(200);
+    assert.deepEqual([headers['content-encoding'], body.rows[0].record.name], [expectedEncoding, 'Tablón 1']);
+  }
+});

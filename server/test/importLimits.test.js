@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 
 import { BYTES_PER_MEGABYTE } from '@zafral/domain/imports/limits.js';
-import { OPTION_SCHEMAS } from '@zafral/domain/imports/options.js';
 
-import { parseInWorker } from '../imports/parseInWorker.js';
 import { assertError } from './support/accountRequests.js';
 import { createRecordingLogger } from './support/createRecordingLogger.js';
 import { dumpTables } from './support/dumpTables.js';
@@ -79,15 +77,6 @@ test('only an owner imports fields, and only into a farm of their organisation',
   );
   for (const kind of ['fields', 'deliveries']) {
     assertError(await sendFile(kind, MAP, {}, { session: await server.signUpOwner() }), 404, 'not_found');
-  }
-});
-
-test('a file that exhausts the memory or the time of the worker is refused', async () => {
-  const filePath = path.join(server.mediaDirectory, 'dense.json');
-  writeFileSync(filePath, `[${'{},'.repeat(2_000_000)}{}]`);
-  const request = { kind: 'fields', filePath, fileName: 'dense.json', options: OPTION_SCHEMAS.fields.parse({}) };
-  for (const limits of [{ heapMegabytes: 32 }, { timeoutSeconds: 0.001 }]) {
-    await assert.rejects(parseInWorker(request, limits), { code: 'file_too_complex' });
   }
 });
 

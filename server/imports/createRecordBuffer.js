@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { getOrCreate, splitIntoBatches } from '@zafral/domain/collections.js';
+import { createWorkingSet } from '@zafral/domain/mutations/workingSet.js';
+import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
+
+import { groupByType } from '../records/groupByType.js';
+
+const DERIVED_WRITES_PER_STATEMENT = 100;
+
+function sortParentsFirst(writes) {
+  const writesByType = groupByType(writes);
+  return Object.keys(RECORD_TYPES).flatMap((typeName) => writesByType.get(typeName) ?? []);
+}
+
+/**
+ * A read cache and write buffer over the record repository `storage`, for one import. It relies on the organisation's
+ * lock, which gave `changeNumber`: nothing else writes meanwhile. It buffers no deletion, since an import makes none.
+ */
+export function createRecordBuffer(storage, orgId, changeNumber) {
+  const tables = new Map();
+  // Each delivery changes the summary of its field, which is stored once, at the end.
+  const derivedWrites = new Map();
+  let pendingWrites = [];
+  let lastSave = Promise.resolve(changeNumber);
+
+  async function loadRecords(typeName, filters) {
+    const storedFilters = filters.filter(({ recordType = typeName, id }) => !getTable(recordType).newIds.has(id));
+    if (storedFilters.length === 0) return [];
+    await lastSave;
+    return storage.findRecords(orgId, typeName, storedFilters);
+  }
+  const createTable = () => ({ cache: createWorkingSet(loadRecords), newIds: new Set() });
+  const getTable = (typeName) => getOrCreate(tables, typeName, createTable);
+  const cacheWrite = ({ recordType, record }) => getTable(recordType).cache.putRecord(recordType, record);
+
+  function saveWrites(writes) {
+    if (writes.length > 0)
+      lastSave = lastSave.then((lastChangeNumber) => storage.saveChanges(orgId, { writes, lastChangeNumber }));
+    return lastSave;
+  }
+
+  return {
+    /** The part of the repository that `applyMutations` uses. Its reads see its writes. */
+    records: {
+      async findRecords(_orgId, typeName, filters) {
+        if (typeName === 'tombstone') return loadRecords(typeName, filters);
+        const { cache } = getTable(typeName);
+        const listMatches = (where) =>
+          where.id ? (cache.getRecord(typeName, where.id) ?? []) : cache.listRecords(typeName, where);
+        const cachedRecords = filters.flatMap(listMatches);
+        return (await cache.loadMissingRecords()) ? filters.flatMap(listMatches) : cachedRecords;
+      },
+
+      async saveChanges(_orgId, { writes }) {
+        for (const write of writes) {
+          const { recordType, record, previous } = write;
+          cacheWrite(write);
+          const key = previous && `${recordType}/${record.id}`;
+          const derivedWrite = derivedWrites.get(key) ?? (record.version === previous?.version && write);
+          if (derivedWrite) derivedWrites.set(key, { ...derivedWrite, record });
+          else pendingWrites.push(write);
+        }
+      },
+    },
+
+    /** Returns an id that storage is not asked about. */
+    generateId(typeName) {
+      const id = randomUUID();
+      getTable(typeName).newIds.add(id);
+      return id;
+    },
+
+    /** Frees the cached records of `typeName` that storage has. */
+    evictRecords(typeName) {
+      tables.delete(typeName);
+      for (const write of pendingWrites) if (write.recordType === typeName) cacheWrite(write);
+    },
+
+    /** Stores the records that were created or edited since the last call. */
+    flushWrites() {
+      const writes = sortParentsFirst(pendingWrites);
+      pendingWrites = [];
+      return saveWrites(writes);
+    },
+
+    /** Stores the records of which only derived values changed. */
+    async flushDerivedWrites() {
+      for (const writes of splitIntoBatches([...derivedWrites.values()], DERIVED_WRITES_PER_STATEMENT))
+        await saveWrites(writes);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+// Parsed rows pass from the worker to the server in a file of JSON chunks, so the server holds one chunk at a time.
+import { open, writeFile } from 'node:fs/promises';
+
+import { splitIntoChunks } from './splitRows.js';
+
+/** Resolves to the size of each chunk, in bytes. */
+export async function writeRowFile(filePath, rows) {
+  const chunkSizes = [];
+  function* serializeChunks() {
+    for (const chunk of splitIntoChunks(rows)) {
+      const bytes = Buffer.from(JSON.stringify(chunk));
+      chunkSizes.push(bytes.length);
+      yield bytes;
+    }
+  }
+  await writeFile(filePath, serializeChunks());
+  return chunkSizes;
+}
+
+/** Yields the rows of each chunk. */
+export async function* readRowFile(filePath, chunkSizes) {
+  const file = await open(filePath);
+  try {
+    for (const size of chunkSizes) yield JSON.parse((await file.read(Buffer.alloc(size))).buffer);
+  } finally {
+    await file.close();
+  }
+}
