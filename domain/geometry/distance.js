@@ -17,12 +17,14 @@ function toGeocentric([lng, lat]) {
   ];
 }
 
-/** Returns the distance in metres between two [lng, lat] positions: the arc over their chord on the ellipsoid. */
-export function computeDistanceM(first, second) {
-  const [start, end] = [toGeocentric(first), toGeocentric(second)];
-  const chordM = Math.hypot(end[0] - start[0], end[1] - start[1], end[2] - start[2]);
+/** Returns the length of the arc over the chord between two geocentric points. */
+function computeArcM(start, end) {
+  const chordM = Math.sqrt((end[0] - start[0]) ** 2 + (end[1] - start[1]) ** 2 + (end[2] - start[2]) ** 2);
   return 2 * MEAN_EARTH_RADIUS_M * Math.asin(Math.min(1, chordM / (2 * MEAN_EARTH_RADIUS_M)));
 }
+
+/** Returns the distance in metres between two [lng, lat] positions on the ellipsoid. */
+export const computeDistanceM = (first, second) => computeArcM(toGeocentric(first), toGeocentric(second));
 
 /** Returns the position on the edges of `ring` that is nearest to `position`. */
 export function findNearestPositionOnRing(position, ring) {
@@ -59,7 +61,8 @@ export function findNearestField(position, fields) {
 
 /** True when `geometry` extends more than 20 km from the centre of `farm`. This is a warning: the field still saves. */
 export function isFarFromFarm(geometry, { centerLng, centerLat }) {
+  const center = toGeocentric([centerLng, centerLat]);
   return getOuterRings(geometry).some((ring) =>
-    ring.some((position) => computeDistanceM(position, [centerLng, centerLat]) > FAR_FROM_FARM_DISTANCE_M),
+    ring.some((position) => computeArcM(toGeocentric(position), center) > FAR_FROM_FARM_DISTANCE_M),
   );
 }

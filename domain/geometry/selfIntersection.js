@@ -25,6 +25,16 @@ function countEdgesBelow(activeEdges, point) {
   return low;
 }
 
+/** Lists the edges that leave the vertex `index` in sweep order, from bottom to top. */
+function listStartingEdges(points, index) {
+  const start = points[index];
+  const edges = [];
+  for (const end of [points.at(index - 1), points[(index + 1) % points.length]]) {
+    if (comparePoints(start, end) < 0) edges.push({ start, end });
+  }
+  return edges.length === 2 && computeSide(edges[1], edges[0].end) > 0 ? edges.reverse() : edges;
+}
+
 /**
  * Returns a point at which the planar ring `points` crosses, touches or retraces itself, or null for a simple ring.
  * Shamos-Hoey sweep: only edges that are adjacent on the sweep line are compared, O(n log n) comparisons for any shape.
@@ -41,10 +51,7 @@ export function findSelfIntersection(points) {
     if (previousPoint && arePositionsEqual(point, previousPoint)) return point;
     previousPoint = point;
 
-    const startingEdges = [points.at(index - 1), points[(index + 1) % points.length]]
-      .filter((neighbor) => comparePoints(point, neighbor) < 0)
-      .map((end) => ({ start: point, end }))
-      .sort((first, second) => -computeSide(first, second.end));
+    const startingEdges = listStartingEdges(points, index);
     const endingCount = 2 - startingEdges.length;
 
     // In a simple ring, the only active edges that contain a vertex are those that end at it.

@@ -1,4 +1,5 @@
 // The columns that an export writes and an import recognises.
+import { memoizeByRecord } from '../memoize.js';
 import { normalizeSearchText } from '../text.js';
 
 /** `aliases` are other headers for the column, most specific first. Case, accents and punctuation do not count. */
@@ -75,17 +76,19 @@ function getHeaderKey(header) {
   return words.filter((word) => !FILLER_WORDS.has(word) && !UNITS_BY_WORD.has(word)).join('') || words.join('');
 }
 
+const listKnownKeys = memoizeByRecord(({ headers, aliases }) => [headers.en, headers.es, ...aliases].map(getHeaderKey));
+
 /** Returns `{property: columnName}` for the properties of `columns` that one of `columnNames` stands for. */
 export function matchColumns(columns, columnNames) {
   const candidates = columnNames.map((name) => ({ name, key: getHeaderKey(name) }));
   const isTruncationOf = (fullKey, { name, key }) =>
     name.length === DBF_NAME_LENGTH && key.length >= DBF_NAME_LENGTH - 2 && fullKey.startsWith(key);
+  const findCandidate = (key) =>
+    candidates.find((candidate) => candidate.key === key || isTruncationOf(key, candidate));
   const mapping = {};
-  for (const [property, { headers, aliases }] of Object.entries(columns)) {
-    const [match] = [headers.en, headers.es, ...aliases]
-      .map(getHeaderKey)
-      .flatMap((key) => candidates.filter((candidate) => candidate.key === key || isTruncationOf(key, candidate)));
-    if (match) mapping[property] = match.name;
+  for (const [property, column] of Object.entries(columns)) {
+    const key = listKnownKeys(column).find(findCandidate);
+    if (key) mapping[property] = findCandidate(key).name;
   }
   return mapping;
 }

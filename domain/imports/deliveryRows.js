@@ -17,6 +17,7 @@ import {
   CODE_PARSER,
   listCells,
   mapRows,
+  memoizeParser,
   parseCells,
   parseDefaultValues,
   resolveColumnMapping,
@@ -64,18 +65,18 @@ function inferFormats(rows, options, columnUnits) {
 function createParsers(options, columnUnits, givenSeparator) {
   const createWeightParser = (property) => ({
     errorCode: 'unreadable_number',
-    parseCell(cell) {
+    parseCell: memoizeParser((cell) => {
       const { amount, unit = columnUnits[property] ?? options.weightUnit } = splitUnit(cell);
       if (unit === 't') return roundTo(parseTonnes(amount, options.decimalSeparator) * KILOGRAMS_PER_TONNE);
       return unit === 'kg' ? parseKilograms(amount, givenSeparator) : null;
-    },
+    }),
   });
   return {
     ticket: CODE_PARSER,
     plot: CODE_PARSER,
     field: CODE_PARSER,
     truck: { parseCell: String },
-    date: { errorCode: 'unreadable_date', parseCell: (cell) => parseDateCell(cell, options.dateOrder) },
+    date: { errorCode: 'unreadable_date', parseCell: memoizeParser((cell) => parseDateCell(cell, options.dateOrder)) },
     ...Object.fromEntries(WEIGHT_PROPERTIES.map((property) => [property, createWeightParser(property)])),
   };
 }
@@ -98,8 +99,8 @@ export function readDeliveryRows(table, givenOptions) {
   const parsers = createParsers(options, columnUnits, givenOptions.decimalSeparator);
   const defaultValues = parseDefaultValues(options.defaultValues, parsers);
   const rows = tableRows.map(({ rowNumber, cells, error }, index) => {
-    const { values: cellValues, errors } = parseCells(cells, parsers);
-    const values = { ...defaultValues, ...cellValues };
+    const { values, errors } = parseCells(cells, parsers);
+    for (const property in defaultValues) values[property] ??= defaultValues[property];
     const hasProperty = (property) => property in values || errors.some(({ path }) => path === property);
     for (const property of listMissingProperties(hasProperty)) {
       errors.push(createDetail('required', property, `${property} is required`));

@@ -1,15 +1,17 @@
-// Converts GeoJSON features, which every map format is read into, to table rows and field geometry.
+// Converts GeoJSON features, which every map format is read into, to table rows.
 import { createRuleError } from '../errors.js';
 import { normalizeRing } from '../geometry/boundary.js';
 import { arePositionsEqual } from '../geometry/rings.js';
 import { normalizeCell } from './cells.js';
 import { createDetail } from './details.js';
+import { packRing } from './packedPolygons.js';
 import { MAX_COLUMN_COUNT } from './table.js';
 
 const toArray = (value) => (Array.isArray(value) ? value : []);
 const isCoordinate = (value) => Number.isFinite(typeof value === 'string' && value.trim() ? Number(value) : value);
 const isPosition = (position) => Array.isArray(position) && isCoordinate(position[0]) && isCoordinate(position[1]);
-const isGeographic = ([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
+const isGeographic = (position) => Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
+const isEveryPosition = (polygons, isValid) => polygons.every((rings) => rings.every((ring) => ring.every(isValid)));
 const isClosedLine = (line) =>
   toArray(line).length > 3 && line.every(isPosition) && arePositionsEqual(line[0], line.at(-1));
 
@@ -33,18 +35,19 @@ export function listPolygons(geometry) {
   }
 }
 
-/** Returns `{error}`, or `{polygons}` with each ring as JSON. */
+/** Returns `{error}`, or `{polygons}` with each ring packed. */
 function readPolygons(geometry, projectPosition) {
   const createRefusal = (code, message) => ({ error: createDetail(code, 'boundary', message) });
   const sourcePolygons = listPolygons(geometry);
   if (sourcePolygons.length === 0) return createRefusal('no_polygon', 'The feature has no polygon or closed line');
-  if (!sourcePolygons.flat(2).every(isPosition))
+  if (!isEveryPosition(sourcePolygons, isPosition))
     return createRefusal('invalid_coordinates', 'A coordinate is not a number');
   const polygons = sourcePolygons.map((rings) =>
-    rings.map((ring) => normalizeRing(ring.map(([x, y]) => projectPosition([Number(x), Number(y)])))),
+    rings.map((ring) =>
+      normalizeRing(ring.map((position) => projectPosition([Number(position[0]), Number(position[1])]))),
+    ),
   );
-  if (polygons.flat(2).every(isGeographic))
-    return { polygons: polygons.map((rings) => rings.map((ring) => JSON.stringify(ring))) };
+  if (isEveryPosition(polygons, isGeographic)) return { polygons: polygons.map((rings) => rings.map(packRing)) };
   return createRefusal('projected_coordinates', 'The coordinates are not longitudes and latitudes');
 }
 
@@ -66,11 +69,4 @@ export function buildFeatureTable({ features, projectPosition = (position) => po
     throw createRuleError('projected_coordinates', 'file', message);
   }
   return { columnNames, rows, hasGeometry: true };
-}
-
-/** Returns the JSON of a field's geometry, from the `polygons` of its rows. */
-export function serializeFieldGeometry(polygons) {
-  const [boundary, ...additionalOuterRings] = polygons.map(([outerRing]) => outerRing);
-  const innerRings = polygons.flatMap((rings) => rings.slice(1));
-  return `{"boundary":${boundary},"additionalOuterRings":[${additionalOuterRings}],"innerRings":[${innerRings}]}`;
 }

@@ -3,7 +3,6 @@ import { parseRatoon } from '../vocabulary/ratoonLabels.js';
 import { parseDateCell, parseNumberCell, splitUnit } from './cells.js';
 import { FIELD_COLUMNS, findUnit } from './columns.js';
 import { createQuestionError } from './details.js';
-import { serializeFieldGeometry } from './features.js';
 import { inferDateOrder } from './inferOptions.js';
 import { getNameKey } from './landIndex.js';
 import {
@@ -11,6 +10,7 @@ import {
   CODE_PARSER,
   listCells,
   mapRows,
+  memoizeParser,
   parseCells,
   parseDefaultValues,
   resolveColumnMapping,
@@ -21,7 +21,10 @@ const ROW_LAYOUT = { keyProperties: ['name', 'plot'], detailProperties: ['variet
 const METERS_PER_UNIT = { m: 1, cm: 0.01 };
 
 function createParsers({ columnMapping, dateOrder, decimalSeparator }) {
-  const dateParser = { errorCode: 'unreadable_date', parseCell: (cell) => parseDateCell(cell, dateOrder)?.date };
+  const dateParser = {
+    errorCode: 'unreadable_date',
+    parseCell: memoizeParser((cell) => parseDateCell(cell, dateOrder)?.date),
+  };
   const headerUnit = findUnit(columnMapping.rowSpacingM ?? '') ?? 'm';
   function parseSpacing(cell) {
     const { amount, unit = headerUnit } = splitUnit(cell);
@@ -58,7 +61,7 @@ function mergeParts(rows) {
 
 /**
  * Reads a map layer or a register. Returns `{options, defaultValues, rows}`, where a row is `{index, rowNumber, values,
- * errors, geometryJson?}`. Geometry is held as JSON, which takes a fraction of the memory, until its row is applied.
+ * errors, polygons?}`. Its rings stay packed until it is applied.
  */
 export function readFieldRows(table, givenOptions, fileStem) {
   const columnMapping = resolveColumnMapping(FIELD_COLUMNS, table.columnNames, givenOptions.columnMapping);
@@ -82,9 +85,5 @@ export function readFieldRows(table, givenOptions, fileStem) {
     values.plot ??= plot;
     return { index, rowNumber, values, errors: error ? [error] : errors, polygons };
   });
-  const serializeGeometry = ({ polygons, ...row }) => ({
-    ...row,
-    geometryJson: polygons && serializeFieldGeometry(polygons),
-  });
-  return { options, defaultValues, rows: mergeParts(rows).map(serializeGeometry) };
+  return { options, defaultValues, rows: mergeParts(rows) };
 }

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections.js';
 import { createRuleError } from '../errors.js';
 import { normalizeName } from '../text.js';
 import { isMissingValue, normalizeCell } from './cells.js';
@@ -71,6 +72,12 @@ export function listCells(rows, defaultValues, property) {
   return cells.concat(normalizeCell(defaultValues[property])).filter((cell) => !isMissingValue(cell));
 }
 
+/** Dates and weights repeat down a column, so each distinct cell is parsed once. */
+export function memoizeParser(parseCell) {
+  const valuesByCell = new Map();
+  return (cell) => getOrCreate(valuesByCell, cell, parseCell);
+}
+
 export const CODE_PARSER = {
   isText: true,
   errorCode: 'code_truncated',
@@ -81,7 +88,8 @@ export const CODE_PARSER = {
 export function parseCells(cells, parsers) {
   const values = {};
   const errors = [];
-  for (const [property, cell] of Object.entries(cells)) {
+  for (const property in cells) {
+    const cell = cells[property];
     const { parseCell, errorCode, isText } = parsers[property];
     if (isText ? cell === '' : isMissingValue(cell)) continue;
     const value = parseCell(cell) ?? NaN;

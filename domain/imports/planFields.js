@@ -9,6 +9,7 @@ import { createRecord, pickWritableValues, updateRecord } from '../mutations/cha
 import { DEFAULT_ROW_SPACING_M } from '../records/types/land.js';
 import { createDetail, rejectRow } from './details.js';
 import { createLandIndex, describeFieldMismatch, getNameKey } from './landIndex.js';
+import { unpackGeometry } from './packedPolygons.js';
 
 const sortVertices = (geometry) =>
   getRings(geometry)
@@ -28,7 +29,7 @@ function areBoundsDisjoint(...geometries) {
 
 /** Returns the warnings about `field`, the accepted result of `plan`. */
 export function listFieldWarnings({ row, stored }, field, farm) {
-  if (!row.geometryJson) return [];
+  if (!row.polygons) return [];
   return [
     isFarFromFarm(field, farm) &&
       createDetail('far_from_farm', 'boundary', 'The field is over 20 km from the farm centre'),
@@ -76,7 +77,7 @@ export function createFieldPlanner({ farm, plots, fields, fileStem, defaultValue
   function planValidRow(row) {
     const { name, plot: plotName, ...values } = row.values;
     if (!name) return rejectRow(row, createDetail('required', 'name', 'name is required'));
-    const geometry = row.geometryJson && JSON.parse(row.geometryJson);
+    const geometry = row.polygons && unpackGeometry(row.polygons);
     const matches = findMatches(name, plotName);
     const [stored] = matches;
     if (matches.length > 1 || !(stored || geometry))

@@ -25,14 +25,20 @@ export function createRecordBuffer(storage, orgId, changeNumber) {
   let lastSave = Promise.resolve(changeNumber);
 
   async function loadRecords(typeName, filters) {
-    const storedFilters = filters.filter(({ recordType = typeName, id }) => !getTable(recordType).newIds.has(id));
+    const storedFilters = filters.filter(({ recordType = typeName, id }) => !getTable(recordType).knownIds.has(id));
     if (storedFilters.length === 0) return [];
     await lastSave;
     return storage.findRecords(orgId, typeName, storedFilters);
   }
-  const createTable = () => ({ cache: createWorkingSet(loadRecords), newIds: new Set() });
+  // Storage is not asked about `knownIds`: the import generated them or wrote their records.
+  const createTable = () => ({ cache: createWorkingSet(loadRecords), knownIds: new Set() });
   const getTable = (typeName) => getOrCreate(tables, typeName, createTable);
-  const cacheWrite = ({ recordType, record }) => getTable(recordType).cache.putRecord(recordType, record);
+
+  function cacheWrite({ recordType, record }) {
+    const { cache, knownIds } = getTable(recordType);
+    knownIds.add(record.id);
+    cache.putRecord(recordType, record);
+  }
 
   function saveWrites(writes) {
     if (writes.length > 0)
@@ -64,10 +70,9 @@ export function createRecordBuffer(storage, orgId, changeNumber) {
       },
     },
 
-    /** Returns an id that storage is not asked about. */
     generateId(typeName) {
       const id = randomUUID();
-      getTable(typeName).newIds.add(id);
+      getTable(typeName).knownIds.add(id);
       return id;
     },
 

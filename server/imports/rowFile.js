@@ -1,5 +1,6 @@
-// Parsed rows pass from the worker to the server in a file of JSON chunks, so the server holds one chunk at a time.
+// Parsed rows pass from the worker to the server in a file, so the server holds one chunk at a time.
 import { open, writeFile } from 'node:fs/promises';
+import { deserialize, serialize } from 'node:v8';
 
 import { splitIntoChunks } from './splitRows.js';
 
@@ -8,7 +9,7 @@ export async function writeRowFile(filePath, rows) {
   const chunkSizes = [];
   function* serializeChunks() {
     for (const chunk of splitIntoChunks(rows)) {
-      const bytes = Buffer.from(JSON.stringify(chunk));
+      const bytes = serialize(chunk);
       chunkSizes.push(bytes.length);
       yield bytes;
     }
@@ -21,7 +22,7 @@ export async function writeRowFile(filePath, rows) {
 export async function* readRowFile(filePath, chunkSizes) {
   const file = await open(filePath);
   try {
-    for (const size of chunkSizes) yield JSON.parse((await file.read(Buffer.alloc(size))).buffer);
+    for (const size of chunkSizes) yield deserialize((await file.read(Buffer.alloc(size))).buffer);
   } finally {
     await file.close();
   }

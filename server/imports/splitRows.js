@@ -1,15 +1,17 @@
-const CHUNK_LIMITS = { maxRowCount: 500, maxGeometryLength: 100_000 };
-const BATCH_LIMITS = { maxRowCount: 100, maxGeometryLength: 20_000 };
+import { countVertices } from '@zafral/domain/imports/packedPolygons.js';
 
-function* splitItems(items, getRow, { maxRowCount, maxGeometryLength }) {
+const CHUNK_LIMITS = { maxRowCount: 500, maxVertexCount: 2000 };
+const BATCH_LIMITS = { maxRowCount: 100, maxVertexCount: 500 };
+
+function* splitItems(items, getRow, { maxRowCount, maxVertexCount }) {
   let group = [];
-  let geometryLength = 0;
+  let vertexCount = 0;
   for (const item of items) {
-    geometryLength += getRow(item).geometryJson?.length ?? 0;
-    if (group.push(item) < maxRowCount && geometryLength < maxGeometryLength) continue;
+    vertexCount += countVertices(getRow(item).polygons ?? []);
+    if (group.push(item) < maxRowCount && vertexCount < maxVertexCount) continue;
     yield group;
     group = [];
-    geometryLength = 0;
+    vertexCount = 0;
   }
   if (group.length > 0) yield group;
 }

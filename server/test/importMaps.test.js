@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { computeAreaHa } from '@zafral/domain/geometry/area.js';
+import { unpackGeometry } from '@zafral/domain/imports/packedPolygons.js';
 import iconv from 'iconv-lite';
 
 import {
@@ -72,7 +73,7 @@ for (const [name, content] of Object.entries(MAP_FORMS)) {
   test(`a map reads the same: ${name}`, async () => {
     const { rows } = await parseContent('fields', content);
     assert.deepEqual(
-      rows.map(({ values, geometryJson }) => [values.name, JSON.parse(geometryJson).boundary]),
+      rows.map(({ values, polygons }) => [values.name, unpackGeometry(polygons).boundary]),
       [[NAME, RING.slice(0, 4)]],
     );
   });
@@ -84,7 +85,7 @@ test('projected coordinates are converted by the .prj or the crs', async () => {
     createZip({ 'a.shp': createShp([UTM_RING]), 'a.prj': UTM_PRJ }),
     createGeoJson([createFeature({}, UTM_RING)], { crs }),
   ]) {
-    const geometry = JSON.parse((await parseContent('fields', content)).rows[0].geometryJson);
+    const geometry = unpackGeometry((await parseContent('fields', content)).rows[0].polygons);
     assert.equal(computeAreaHa(geometry), 1);
     assert.deepEqual(
       geometry.boundary[0].map((degrees) => degrees.toFixed(2)),

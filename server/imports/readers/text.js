@@ -3,7 +3,7 @@ import { isAscii } from 'node:buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 
-const SAMPLE_BYTE_COUNT = 8192;
+const SAMPLE_BYTE_COUNT = 1024;
 const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 // What chardet gives to an encoding that nothing speaks for or against.
 const NEUTRAL_CONFIDENCE = 10;
