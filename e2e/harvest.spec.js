@@ -95,6 +95,27 @@ test('offline, 20 t of 960 t is 2.1%, and the next delivery takes three taps', a
   expect(await api.get(`/fields/${field.id}`)).toMatchObject({ stage: 'harvested', ratoon: 1 });
 });
 
+test('digits typed straight after a weight gets focus replace it, and none is lost', async ({ api, openApp }) => {
+  const { deliveryPath } = await createFront(api);
+  const page = await openApp({ role: 'supervisor', path: deliveryPath });
+  await fillInputs(page, { Tare: '10000', Gross: '30000' });
+  // A busy browser delivers a key press before the timers that the focus event started.
+  await getInput(page, 'Tare').evaluate(async (input) => {
+    input.focus();
+    document.execCommand('insertText', false, '1');
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+  await page.keyboard.type('2000');
+  await expect(getInput(page, 'Tare')).toHaveValue('12000');
+
+  await getInput(page, 'Gross').click();
+  await page.keyboard.type('31000');
+  await expect(getInput(page, 'Gross')).toHaveValue('31000');
+  await getInput(page, 'Tare').tap();
+  await page.keyboard.type('11000');
+  await expect(getInput(page, 'Tare')).toHaveValue('11000');
+});
+
 test('a delivery is checked as it is entered, and can be moved and deleted', async ({ api, openApp }) => {
   const { field, otherField, deliveryPath } = await createFront(api);
   const page = await openApp({ role: 'supervisor', path: deliveryPath });

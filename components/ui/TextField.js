@@ -2,7 +2,7 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useStyles, useTheme } from '../../services/theme/index.js';
-import { EnterKeyContext } from './focus.js';
+import { EnterKeyContext, IS_BROWSER, selectInputText } from './focus.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { InputBox, InputFrame } from './InputFrame.js';
@@ -23,6 +23,7 @@ export function TextField({
   disabled = false,
   secureTextEntry = false,
   multiline = false,
+  selectTextOnFocus = false,
   onFocus,
   onBlur,
   style,
@@ -49,8 +50,10 @@ export function TextField({
           readOnly={disabled}
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
+          selectTextOnFocus={selectTextOnFocus && !IS_BROWSER}
           placeholderTextColor={colors.textMuted}
           onFocus={(event) => {
+            if (selectTextOnFocus && IS_BROWSER) selectInputText(event.target);
             setIsFocused(true);
             onFocus?.(event);
           }}

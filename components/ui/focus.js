@@ -2,7 +2,7 @@ import { createContext, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useIsScreenFocused } from './navigation.js';
 
-const IS_BROWSER = Platform.OS === 'web';
+export const IS_BROWSER = Platform.OS === 'web';
 
 /** Provides the function that Enter calls in a single-line input, or null. */
 export const EnterKeyContext = createContext(null);
@@ -11,6 +11,16 @@ export const EnterKeyContext = createContext(null);
 export function focusFirstControl(view) {
   if (!IS_BROWSER) return;
   (view.querySelector('input, textarea') ?? view.querySelector('[tabindex="0"]'))?.focus({ preventScroll: true });
+}
+
+/**
+ * Selects the text of the DOM `input` that is receiving focus. react-native-web's `selectTextOnFocus` selects only in a
+ * timer, which Safari needs; a busy browser runs it after the first key press, and the second key then erases the first.
+ */
+export function selectInputText(input) {
+  input.select();
+  const timer = setTimeout(() => document.activeElement === input && input.select());
+  input.addEventListener('input', () => clearTimeout(timer), { once: true });
 }
 
 /** Moves keyboard focus into `screenRef` when its screen comes to the front: to the control that last had it, if any. */
