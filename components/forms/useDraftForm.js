@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '../../services/device/DeviceProvider.js';
 import { useErrorMessage } from '../../services/i18n/index.js';
@@ -20,6 +21,7 @@ const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolv
  */
 export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit, getSuccessMessage, onSaved }) {
   const { haptics } = useDevice();
+  const navigation = useContext(NavigationContext);
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const resolver = useMemo(() => createResolver(schema, getErrorMessage), [schema, getErrorMessage]);
@@ -65,6 +67,8 @@ export function useDraftForm({ draftKey, schema, defaultValues, record, onSubmit
       // React would otherwise batch the toast with the whole next screen. The first frame can precede its render.
       await waitForFrame();
       await waitForFrame();
+      // The user left during the save, and `onSaved` would navigate away from another screen.
+      if (navigation && !navigation.isFocused()) return;
     }
     await onSaved?.(result, { intent });
   }

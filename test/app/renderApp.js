@@ -11,7 +11,7 @@ import { createSignedInServices, createTestServices } from './createTestServices
 const routeModules = getMockContext('app');
 
 /** A form navigates two frames after its save. The router is global, so a later navigation would reach the next test. */
-const waitForNavigation = () =>
+export const waitForNavigation = () =>
   act(async () => {
     for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) await new Promise(requestAnimationFrame);
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createSignedInServices } from '../../../test/app/createTestServices.js';
-import { renderApp } from '../../../test/app/renderApp.js';
+import { renderApp, waitForNavigation } from '../../../test/app/renderApp.js';
 import { parseReturnHref } from '../../auth/parseReturnHref.js';
 
 test('a deep link leads through sign-in and back', async () => {
@@ -39,6 +39,25 @@ test('a screen that throws offers a retry and the way home', async () => {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Go to Home' })));
   expect(getHref()).toBe('/');
   expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
+test('a form that was left during its save does not navigate again', async () => {
+  const { store, getHref } = await renderApp('/settings');
+  const { save } = store;
+  let finishWrite;
+  store.save = (changes) => new Promise((resolve) => (finishWrite = resolve)).then(() => save(changes));
+  await act(async () => router.push('/crews/new'));
+  const nameInput = await screen.findByLabelText('Name');
+  await act(async () => fireEvent.changeText(nameInput, 'Crew 1'));
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
+
+  await act(async () => router.back());
+  await act(async () => finishWrite());
+  await waitForNavigation();
+  expect(store.getRecords('crew')).toMatchObject([{ name: 'Crew 1' }]);
+  expect(getHref()).toBe('/settings');
 });
 
 test('an unknown address offers the way home', async () => {
