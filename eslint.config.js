@@ -40,6 +40,10 @@ export default defineConfig([
   { files: ['**/__tests__/**', 'test/app/**'], languageOptions: { globals: globals.jest } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
+    files: ['e2e/*.spec.js'],
+    rules: { 'no-restricted-properties': ['error', { property: 'reload', message: 'Use reloadPage.' }] },
+  },
+  {
     files: PRODUCTION_DIRECTORIES.map((directory) => `${directory}/**`),
     ignores: TEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] },

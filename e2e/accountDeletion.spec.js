@@ -1,5 +1,5 @@
 import { findTablesContaining } from '../server/test/support/dumpTables.js';
-import { expect, getScreen, goOffline, goOnline, loadPath, test } from './support/index.js';
+import { expect, getScreen, goOffline, goOnline, loadPath, reloadPage, test } from './support/index.js';
 
 const listStoredKeys = (page) =>
   page.evaluate(async () => {
@@ -78,7 +78,7 @@ test("a technician's deletion keeps the organisation, and erases the device even
   await expect(page.getByText('Your farm records stay with the organisation')).toBeVisible();
   await submitDeletion(page, 'Delete ');
   await expect(page.getByText('No connection to the server')).toBeVisible();
-  await page.reload();
+  await reloadPage(page);
   await expectErasedDevice(page);
   expect(await api.list('/members')).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import { generateEmail } from '../dev/startTemporaryServer.js';
-import { expect, getScreen, loadPath, submitSignIn, syncNow, test } from './support/index.js';
+import { expect, getScreen, loadPath, reloadPage, submitSignIn, syncNow, test } from './support/index.js';
 
 const PASSWORD = 'first password';
 
@@ -47,7 +47,7 @@ test('a code signs in after a wrong try and a reload, and returns to the deep li
   await pressButton(page, 'Sign in');
   await expect(page.getByText('That code is wrong')).toBeVisible();
 
-  await page.reload();
+  await reloadPage(page);
   await fillInput(page, '6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
   await pressButton(page, 'Sign in');
   await expect(page).toHaveURL('/app/members');

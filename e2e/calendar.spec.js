@@ -2,7 +2,7 @@ import { getWeekRange } from '@zafral/domain/calendar/week.js';
 import { addDaysToDate, getLocalDate } from '@zafral/domain/dates.js';
 import { createFormat } from '../services/i18n/createFormat.js';
 import { buildFieldValues, buildTaskValues } from '../test/support/farmFixtures.js';
-import { expect, getScreen, goOffline, goOnline, loadPath, test } from './support/index.js';
+import { expect, getScreen, goOffline, goOnline, loadPath, reloadPage, test } from './support/index.js';
 
 const TEMPLATE = {
   name: 'Irrigated cane',
@@ -81,7 +81,7 @@ test('offline, a technician dismisses, undoes, and accepts all but the past acti
     await expect(getButton(page, new RegExp(`^Undo: ${title}`))).toBeVisible();
   }
 
-  await page.reload();
+  await reloadPage(page);
   await getButton(page, /^Undo: Nitrogen/).click();
   await expect(getButton(page, /^Accept: Subsoiling/)).toBeHidden();
   await getButton(page, /^Past activities/).click();

@@ -1,6 +1,6 @@
 import { groupBy } from '@zafral/domain/collections.js';
 import { compareNames } from '@zafral/domain/text.js';
-import { DEVICES, expect, getScreen, test } from './support/index.js';
+import { DEVICES, expect, getScreen, reloadPage, test } from './support/index.js';
 
 const getNavigation = (page) => page.getByRole('navigation', { name: 'Sections' });
 const getLink = (page, name) => getNavigation(page).getByRole('link', { name });
@@ -49,7 +49,7 @@ test('the field tables sort, and the sort survives a reload and Back', async ({ 
   await page.goBack();
   await expectLargestFirst();
   await expect(getFirstRowLink(page)).toBeFocused();
-  await page.reload();
+  await reloadPage(page);
   await expectLargestFirst();
 
   await page.goto(`/app/plots/${demo.plot}`);
@@ -65,7 +65,7 @@ test('the task table sorts under a filter, and selects rows for a bulk action', 
   await expect(getHeader(page, 'Due date')).toHaveAttribute('aria-sort', 'ascending');
   await sortByColumn(page, 'Area (ha)');
   await expect(page).toHaveURL(/status=planned&sort=-area/);
-  await page.reload();
+  await reloadPage(page);
   await expect(page.getByRole('table')).toHaveAttribute('aria-rowcount', String(tasks.length + 1));
   const largestTask = await findFirstRowRecord(page, tasks);
   expect(largestTask.plannedHa).toBe(findMaximum(tasks, 'plannedHa'));

@@ -1,4 +1,4 @@
-import { expect, goOffline, test } from './support/index.js';
+import { expect, goOffline, reloadPage, test } from './support/index.js';
 import { getMap } from './support/map.js';
 
 test("a farm takes pasted coordinates and the device's time zone, and is deleted by typing its name", async ({
@@ -27,7 +27,7 @@ test("a farm takes pasted coordinates and the device's time zone, and is deleted
 test('the map has its tiles offline, and zooms by pinch, wheel, keyboard and button', async ({ openApp }) => {
   const page = await openApp({ path: '/farms/new' });
   await goOffline(page);
-  await page.reload();
+  await reloadPage(page);
   await expect(page.getByTestId('map-tiles-land').locator('path').first()).toBeAttached();
 
   const map = await getMap(page);

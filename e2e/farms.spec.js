@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildFieldValues } from '../test/support/farmFixtures.js';
-import { expect, getScreen, goOffline, goOnline, loadPath, test } from './support/index.js';
+import { expect, getScreen, goOffline, goOnline, loadPath, reloadPage, test } from './support/index.js';
 
 const getPastInstant = (dayCount) => new Date(Date.now() - dayCount * 86_400_000).toISOString();
 const getPastDate = (dayCount) => getPastInstant(dayCount).slice(0, 10);
@@ -48,7 +48,7 @@ test('a technician browses from Home to a field, and Back works after a reload',
   await expect(getButton(page, 'History as PDF')).toBeVisible();
   await expect(getButton(page, /Edit field|Delete field|Replant/)).toBeHidden();
 
-  await page.reload();
+  await reloadPage(page);
   await expect(page.getByText('Grand growth starts in 70 days')).toBeVisible();
   for (const title of ['Plot 1', 'Plots · Farm 1', 'Home']) {
     await getButton(page, 'Back').click();
@@ -67,7 +67,7 @@ test('an owner creates and renames a plot offline, through a restored draft', as
   await getButton(page, 'Back').click();
   await getButton(page, 'Add plot').click();
   await expect(page.getByText('Draft restored')).toBeVisible();
-  await page.reload();
+  await reloadPage(page);
   await expect(page.getByLabel('Name')).toHaveValue('North');
   await getButton(page, 'Save').click();
 

@@ -1,6 +1,6 @@
 import { createLocalProjection } from '@zafral/domain/geometry/projection.js';
 import { formatCoordinates } from '@zafral/domain/input/parseCoordinatesInput.js';
-import { test as baseTest, expect, getScreen, goOffline, loadPath } from './support/index.js';
+import { test as baseTest, expect, getScreen, goOffline, loadPath, reloadPage } from './support/index.js';
 import { getMap } from './support/map.js';
 
 const CENTER = [-69.2, 9.55];
@@ -85,7 +85,7 @@ test('a GPS walk skips bad fixes, and its vertices come back after a reload offl
   await expect(page.getByText('GPS ±4 m')).toBeVisible();
   await expect(getSummary(page)).toHaveText('2 points');
 
-  await page.reload();
+  await reloadPage(page);
   await expect(getSummary(page)).toHaveText('2 points');
   await page.getByRole('switch', { name: 'GPS walk' }).click();
   await pressButton(page, 'Continue walking');

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { expect, getScreen, goOffline, loadPath } from './support/index.js';
+import { expect, getScreen, goOffline, loadPath, reloadPage } from './support/index.js';
 import {
   createFieldFactory,
   getButton,
@@ -66,7 +66,7 @@ test('an offline inspection with a photo reaches the owner, who can then view it
 }) => {
   const ownerPage = await runOfflineInspection({ api, field, openApp });
   await goOffline(ownerPage);
-  await ownerPage.reload();
+  await reloadPage(ownerPage);
   await getButton(ownerPage, 'Open photo 1').click();
   await expectImage(ownerPage.getByRole('dialog'), 800);
 });
@@ -115,7 +115,7 @@ test('gallery photos with one name survive a reload in the draft, each with its 
   await expect(page.getByText('That file could not be read as a photo.')).toBeVisible();
   await expect(getButton(page, 'Save')).toBeEnabled();
 
-  await page.reload();
+  await reloadPage(page);
   await expectImage(getButton(page, 'Open photo 2'));
   await saveInspection(page);
   const photos = await waitForRecords(api, '/photos', 2);

@@ -2,7 +2,7 @@ import { LAYER_NAMES } from '@zafral/domain/layers/mapLayers.js';
 import en from '../locales/en/index.js';
 import { LAYER_COLORS } from '../styles/mapColors.js';
 import { buildFieldValues } from '../test/support/farmFixtures.js';
-import { expect, goOffline, test } from './support/index.js';
+import { expect, goOffline, reloadPage, test } from './support/index.js';
 import { getLegendEntries, selectLayer } from './support/map.js';
 import { createPhotoFile, expectImage } from './support/photos.js';
 
@@ -51,7 +51,7 @@ test('a layer chosen in full screen survives a reload, and a legend class highli
   await page.getByRole('button', { name: 'Close full-screen map' }).click();
   await expect(getFills(page, LAYER_COLORS.stage.maturation)).toBeVisible();
 
-  await page.reload();
+  await reloadPage(page);
   await expect(getLegendEntries(page)).toHaveText([/^Tillering1\.21\sha$/, /^Maturation1\.21\sha$/]);
   await getLegendEntries(page).first().check();
   await expect(getFills(page, LAYER_COLORS.stage.maturation)).toHaveCount(0);
@@ -83,7 +83,7 @@ test('the points of the last 30 days open their inspection or photo', async ({ a
   await tapShape(page, page.getByTestId('map-points-circle'));
   await expect(page).toHaveURL(new RegExp(`/inspections/${inspection.id}$`));
   await page.goBack();
-  await page.reload();
+  await reloadPage(page);
   await tapShape(page, page.getByTestId('map-points-square'));
   await expectImage(page.getByRole('dialog'));
 });

@@ -1,4 +1,4 @@
-import { expect, getScreen, goOffline } from './support/index.js';
+import { expect, getScreen, goOffline, reloadPage } from './support/index.js';
 import { getButton, getInput } from './support/inspections.js';
 import { getFarmDate, getPastInstant, test } from './support/today.js';
 
@@ -28,7 +28,7 @@ test('offline, search finds every type, closed tasks and old tickets included', 
 
   const page = await openApp();
   await goOffline(page);
-  await page.reload();
+  await reloadPage(page);
   await getButton(page, 'Search').click();
   await expect(page.getByRole('searchbox')).toBeFocused();
   await expectResults(page, 'CANAVERAL', [/El Cañaveral/]);

@@ -1,6 +1,6 @@
 import { addDaysToDate, getLocalDate } from '@zafral/domain/dates.js';
 import { createRectangle } from '../domain/test/support/createTestFarm.js';
-import { test as baseTest, expect, getScreen, goOffline, goOnline, loadPath } from './support/index.js';
+import { test as baseTest, expect, getScreen, goOffline, goOnline, loadPath, reloadPage } from './support/index.js';
 
 const TIME_ZONE = 'America/Bogota';
 const getDate = (dayOffset) => addDaysToDate(getLocalDate(Date.now(), TIME_ZONE), dayOffset);
@@ -80,7 +80,7 @@ test('a supervisor runs a day offline, and it syncs', async ({ openApp, api, far
   await pressButton(page, 'Save');
   await expect(getButton(page, /^8\sh · Tractor 1/)).toBeVisible();
 
-  await page.reload();
+  await reloadPage(page);
   await pressButton(page, 'Close with done area');
   await expect(getInput(page, 'Atrazine')).toHaveValue('15');
   await expect(getInput(page, 'Urea')).toHaveValue('840');
@@ -121,7 +121,7 @@ test('finished part-field work is one save, and its draft survives errors and a 
   await pressButton(page, 'Back');
   await pressButton(page, 'New task');
   await expect(getScreen(page)).toContainText('Draft restored');
-  await page.reload();
+  await reloadPage(page);
   await expect(getInput(line, 'Total')).toHaveValue('400');
   await pressButton(page, 'Close with done area');
   await pressButton(page, 'Close');
@@ -179,7 +179,7 @@ test('the list puts overdue work first, and keeps its filters across a reload', 
     await expect(getRows(page)).toHaveText([/Job overdue/, /Job today/, /Job later/]);
     await chooseOption(page, label, optionName);
     await expect(getRows(page)).toHaveText([expectedTitle]);
-    await page.reload();
+    await reloadPage(page);
     await expect(getRows(page)).toHaveText([expectedTitle]);
     await pressButton(page, 'Clear filters');
   }

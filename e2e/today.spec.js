@@ -1,5 +1,5 @@
 import en from '../locales/en/index.js';
-import { expect, getScreen, goOffline, goOnline } from './support/index.js';
+import { expect, getScreen, goOffline, goOnline, reloadPage } from './support/index.js';
 import { getButton, getInput, locateInField, saveInspection, waitForRecords } from './support/inspections.js';
 import { getFarmDate, getPastInstant, test } from './support/today.js';
 
@@ -141,7 +141,7 @@ test('each role gets its own lists, and a row leads to its action', async ({ api
   ]);
   await getButton(page, 'See all 8: Inspect next').click();
   await expect(getButton(page, /^Inspect field/)).toHaveCount(8);
-  await page.reload();
+  await reloadPage(page);
   await getButton(page, /^Inspect field 10.*9 days overdue/).click();
   await expect(page).toHaveURL(new RegExp(`/inspections/new\\?fieldId=${fields[10].id}$`));
 });

@@ -1,12 +1,15 @@
 // Steps that browser tests, screenshots and benchmarks share. A `path` is a route of the app, such as '/settings'.
 import en from '../../locales/en/index.js';
 import es from '../../locales/es/index.js';
+import { waitForIdle } from './navigation.js';
 
 export const BASE_PATH = '/app';
 /** Matches skeletons and spinners, but not progress bars that show a value. */
 export const LOADING_SELECTOR = '[role="progressbar"]:not([aria-valuenow])';
 
 const FIRST_DOWNLOAD_TIMEOUT_MS = 60_000;
+// A form navigates two frames after its save.
+const NAVIGATION_FRAME_COUNT = 3;
 
 /** Resolves to the app's translations, by namespace, in the browser's language. */
 export async function getTranslations(page) {
@@ -22,18 +25,17 @@ export async function waitForScreen(page) {
   await getScreen(page).locator(LOADING_SELECTOR).first().waitFor({ state: 'hidden' });
 }
 
-const waitForIdle = (page, frameCount) =>
-  page.evaluate(async (count) => {
-    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
-  }, frameCount);
-
 /** Loads the app at `path`, as typing the address does. */
 export async function loadPath(page, path) {
-  // A form leaves two frames after its save, and that step back in history would cancel the load.
-  if (page.url() !== 'about:blank') await waitForIdle(page, 3);
+  if (page.url() !== 'about:blank') await waitForIdle(page, NAVIGATION_FRAME_COUNT);
   await page.goto(BASE_PATH + path);
   await waitForScreen(page);
+}
+
+/** Reloads the screen that `page` shows, once the address has caught up with it. */
+export async function reloadPage(page) {
+  await waitForIdle(page, NAVIGATION_FRAME_COUNT);
+  await page.reload();
 }
 
 /** Opens `path` inside the running app, as the browser's Forward button does. */

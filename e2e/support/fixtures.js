@@ -4,8 +4,14 @@ import { createDemoAccounts, generateLogins, seedRecords } from '../../dev/demo/
 import { createRateLimiter } from '../../server/accounts/rateLimits.js';
 import { loadPath, signIn } from './app.js';
 import { watchBrowserErrors } from './browserErrors.js';
+import { trackHistoryTraversals } from './navigation.js';
 import { createRestClient } from './restClient.js';
 import { startWebServer } from './server.js';
+
+async function instrumentContext(context, baseURL, browserErrors) {
+  watchBrowserErrors(context, baseURL, (description) => browserErrors.push(description));
+  await trackHistoryTraversals(context, Number(process.env.HISTORY_DELAY_MS ?? 0));
+}
 
 export const test = baseTest.extend({
   /** The worker's server: see `startTestServer`. */
@@ -39,7 +45,7 @@ export const test = baseTest.extend({
   inbox: ({ server }, use) => use(server.inbox),
 
   context: async ({ context, baseURL, browserErrors }, use) => {
-    watchBrowserErrors(context, baseURL, (description) => browserErrors.push(description));
+    await instrumentContext(context, baseURL, browserErrors);
     await use(context);
   },
 
@@ -67,7 +73,7 @@ export const test = baseTest.extend({
     await use(async ({ role = 'owner', account = accounts[role], path = '/', ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
-      watchBrowserErrors(context, baseURL, (description) => browserErrors.push(description));
+      await instrumentContext(context, baseURL, browserErrors);
       const page = await context.newPage();
       await signIn(page, account);
       await loadPath(page, path);

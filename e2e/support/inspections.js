@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { findLabelPosition } from '@zafral/domain/geometry/center.js';
-import { getScreen, goOffline, goOnline, loadPath } from './app.js';
+import { getScreen, goOffline, goOnline, loadPath, reloadPage } from './app.js';
 import { test as baseTest } from './fixtures.js';
 import { choosePhotos, createPhotoFile, expectImage } from './photos.js';
 
@@ -49,7 +49,7 @@ export async function runOfflineInspection({ api, openApp, field }) {
   const location = locateInField(field);
   const page = await openApp({ role: 'technician', path: '/inspections/new', ...location });
   await goOffline(page);
-  await page.reload();
+  await reloadPage(page);
   await expect(page.getByText(`You are in field ${field.name}`)).toBeVisible();
   await choosePhotos(page, 'Camera', await createPhotoFile());
   await getInput(page, 'Photo 1 caption').fill('Spittle at the base');
