@@ -43,7 +43,12 @@ async function createBackup(orgId) {
     for (const [table, ids] of Object.entries(idsByTable)) {
       await pool.query(`DELETE FROM ${table} WHERE org_id = $1 AND id <> ALL ($2)`, [orgId, ids]);
     }
-    const writes = fields.map((record) => ({ recordType: 'field', record }));
+    const currentFields = await listServerRecords(server, orgId, 'field');
+    const writes = fields.map((record) => ({
+      recordType: 'field',
+      record,
+      previous: currentFields.find(({ id }) => id === record.id),
+    }));
     const { changeNumber } = await repositories.records.getSyncState(orgId);
     await repositories.records.saveChanges(orgId, { writes, lastChangeNumber: changeNumber });
     await pool.query('UPDATE database_state SET sync_epoch = gen_random_uuid()');

@@ -32,8 +32,11 @@ function applyCreation(mutation, current, batch) {
 function retainLosingValues({ type, recordId, mutationId }, loser, winner, records) {
   const losingValues = pickWritableValues(type.name, loser);
   if (!loser.editorId || isEqual(losingValues, pickWritableValues(type.name, winner))) return;
+  const id = deriveId('conflict', mutationId);
+  // Storage inserts a write that has no `previous`, so every written id must be looked up.
+  records.getRecord('conflict', id);
   records.putRecord('conflict', {
-    id: deriveId('conflict', mutationId),
+    id,
     version: mutationId,
     editedAt: loser.editedAt,
     authorId: loser.editorId,

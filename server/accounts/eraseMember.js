@@ -19,10 +19,10 @@ async function* readPages({ repositories, orgId }, typeName, where) {
 const applySystemChanges = ({ repositories, orgId, now }, changes) =>
   applyChanges(repositories, { actor: { orgId, memberId: null }, changes, source: 'system', now });
 
-/** Stores `records` as they are. Devices receive them, and no pending edit conflicts, since `version` stays. */
-async function overwriteRecords({ repositories, orgId }, recordType, records) {
+/** Stores `editRecord(record)` for each of `records`. Devices receive them, and no edit conflicts: `version` stays. */
+async function overwriteRecords({ repositories, orgId }, recordType, records, editRecord) {
   const { changeNumber } = await lockSyncState(repositories, orgId);
-  const writes = records.map((record) => ({ recordType, record }));
+  const writes = records.map((previous) => ({ recordType, record: editRecord(previous), previous }));
   await repositories.records.saveChanges(orgId, { writes, lastChangeNumber: changeNumber });
 }
 
@@ -47,11 +47,10 @@ async function erasePositions(context) {
       // Another member's losing edit of such a record holds a copy of the position.
       const filters = records.map(({ id }) => ({ recordType, recordId: id }));
       const conflicts = await context.repositories.records.findRecords(context.orgId, 'conflict', filters);
-      const erasedConflicts = conflicts.map((conflict) => ({
+      await overwriteRecords(context, 'conflict', conflicts, (conflict) => ({
         ...conflict,
         losingRecord: { ...conflict.losingRecord, ...values },
       }));
-      await overwriteRecords(context, 'conflict', erasedConflicts);
     }
   }
 }
@@ -60,8 +59,7 @@ async function eraseAuthorship(context) {
   for (const typeName of Object.keys(RECORD_TYPES)) {
     for (const property of ['authorId', 'editorId']) {
       for await (const records of readPages(context, typeName, { [property]: context.memberId })) {
-        const anonymousRecords = records.map((record) => removeAuthorship(record, context.memberId));
-        await overwriteRecords(context, typeName, anonymousRecords);
+        await overwriteRecords(context, typeName, records, (record) => removeAuthorship(record, context.memberId));
       }
     }
   }

@@ -29,6 +29,9 @@ export function createPool(databaseUrl, logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     application_name: 'zafral',
     keepAlive: true,
+    // A connection holds its prepared statements and PostgreSQL's caches, so one stays open while the server is idle.
+    min: 1,
+    pipeline: true,
     types,
   });
   // An 'error' event with no listener ends the process. The pool emits it for idle clients only.

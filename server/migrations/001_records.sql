@@ -7,6 +7,8 @@
 -- Indexes. With missing or stale statistics, the planner takes any index that starts with org_id to be as good as the
 -- primary key, and a look-up by id then scans the organisation. So the index of a reference starts with the referenced
 -- id, and the indexes that sync reads are partial on change_number > 0, which is always true and only sync states.
+--
+-- Nested values are json, not jsonb: no query reads inside them, and json is written and read without a conversion.
 
 CREATE TABLE organizations (
   org_id uuid NOT NULL,
@@ -87,26 +89,26 @@ CREATE TABLE fields (
   editor_id uuid,
   plot_id uuid NOT NULL,
   name text NOT NULL,
-  boundary jsonb NOT NULL,
-  additional_outer_rings jsonb NOT NULL,
-  inner_rings jsonb NOT NULL,
+  boundary json NOT NULL,
+  additional_outer_rings json NOT NULL,
+  inner_rings json NOT NULL,
   row_spacing_m double precision NOT NULL CHECK (row_spacing_m BETWEEN 0.8 AND 2.5),
   planting_date date,
   variety text NOT NULL,
   baseline_cut_date date,
   baseline_ratoon integer NOT NULL CHECK (baseline_ratoon >= 0),
   is_fallow boolean NOT NULL,
-  previous_plantings jsonb NOT NULL,
+  previous_plantings json NOT NULL,
   farm_id uuid NOT NULL,
   time_zone text NOT NULL,
   area_ha double precision NOT NULL,
   last_cut_date date,
   ratoon integer NOT NULL,
-  cuts jsonb NOT NULL,
+  cuts json NOT NULL,
   last_inspection_at timestamptz,
   pest_high boolean NOT NULL,
   irrigation_priority text CHECK (irrigation_priority IN ('low', 'medium', 'high')),
-  summary jsonb NOT NULL,
+  summary json NOT NULL,
   change_number bigint NOT NULL,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, plot_id) REFERENCES plots ON DELETE CASCADE,
@@ -160,7 +162,7 @@ CREATE TABLE machines (
   baseline_hour_meter double precision NOT NULL CHECK (baseline_hour_meter >= 0),
   is_archived boolean NOT NULL,
   hour_meter double precision NOT NULL,
-  summary jsonb NOT NULL,
+  summary json NOT NULL,
   change_number bigint NOT NULL,
   PRIMARY KEY (org_id, id)
 );
@@ -205,7 +207,7 @@ CREATE TABLE plan_templates (
   author_id uuid,
   editor_id uuid,
   name text NOT NULL,
-  items jsonb NOT NULL,
+  items json NOT NULL,
   change_number bigint NOT NULL,
   PRIMARY KEY (org_id, id)
 );
@@ -272,7 +274,7 @@ CREATE TABLE tasks (
   farm_id uuid NOT NULL,
   done_ha double precision NOT NULL,
   is_started boolean NOT NULL,
-  summary jsonb NOT NULL,
+  summary json NOT NULL,
   change_number bigint NOT NULL,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, field_id) REFERENCES fields ON DELETE CASCADE,
@@ -349,7 +351,7 @@ CREATE TABLE conflicts (
   editor_id uuid,
   record_type text NOT NULL,
   record_id uuid NOT NULL,
-  losing_record jsonb NOT NULL,
+  losing_record json NOT NULL,
   change_number bigint NOT NULL,
   PRIMARY KEY (org_id, id)
 );
@@ -368,11 +370,11 @@ CREATE TABLE inspections (
   lng double precision CHECK (lng BETWEEN -180 AND 180),
   accuracy_m double precision CHECK (accuracy_m >= 0),
   notes text NOT NULL,
-  weeds jsonb NOT NULL,
-  pests jsonb NOT NULL,
-  diseases jsonb NOT NULL,
-  candelilla jsonb,
-  water_stress jsonb,
+  weeds json NOT NULL,
+  pests json NOT NULL,
+  diseases json NOT NULL,
+  candelilla json,
+  water_stress json,
   farm_id uuid NOT NULL,
   change_number bigint NOT NULL,
   PRIMARY KEY (org_id, id),
@@ -419,7 +421,7 @@ CREATE TABLE yield_estimates (
   date date NOT NULL,
   stalks_per_m double precision NOT NULL CHECK (stalks_per_m >= 0),
   stalk_weight_kg double precision NOT NULL CHECK (stalk_weight_kg >= 0),
-  samples jsonb NOT NULL,
+  samples json NOT NULL,
   area_ha double precision NOT NULL,
   row_spacing_m double precision NOT NULL,
   farm_id uuid NOT NULL,
@@ -554,9 +556,10 @@ CREATE TABLE tombstones (
 );
 CREATE INDEX tombstones_changes ON tombstones (org_id, change_number) WHERE change_number > 0;
 
--- The first outcome of each mutation that a device sent, which a repeat of it gets again.
+-- The first outcome of each mutation that a device sent, which a repeat of it gets again. A foreign key would double
+-- the cost of a row, so deleteOrganization deletes these rows itself.
 CREATE TABLE applied_mutations (
-  org_id uuid NOT NULL REFERENCES organizations (id) ON DELETE CASCADE,
+  org_id uuid NOT NULL,
   id uuid NOT NULL,
   status text NOT NULL CHECK (status IN ('applied', 'superseded')),
   has_conflict boolean NOT NULL,

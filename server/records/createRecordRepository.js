@@ -1,6 +1,12 @@
 import { createMediaQueueRepository } from '../photos/createMediaQueueRepository.js';
 import { groupByType } from './groupByType.js';
-import { buildSelectByProperties, buildSelectPage, SELECT_CHANGES, TABLE_STATEMENTS } from './statements.js';
+import {
+  buildSelectByProperties,
+  buildSelectPage,
+  buildUpdate,
+  SELECT_CHANGES,
+  TABLE_STATEMENTS,
+} from './statements.js';
 import { TABLES } from './tables.js';
 
 const SELECT_SYNC_STATE = {
@@ -55,9 +61,13 @@ const DELETE_TOMBSTONES = {
 /** Returns one array of values for each of `properties`, as `unnest` takes them. */
 const toColumnArrays = (items, properties) => properties.map((property) => items.map((item) => item[property]));
 
-/** Stores the records of every type. `queryable` is the pool, or the client of a transaction. */
-export function createRecordRepository(queryable) {
+/**
+ * Stores the records of every type. `queryable` is the pool, or the client of a transaction. `deferResult(promise)`
+ * receives each write of `saveChanges`, which waits only for what it returns.
+ */
+export function createRecordRepository(queryable, deferResult) {
   const runStatement = async (statement, values) => (await queryable.query({ values, ...statement })).rows;
+  const sendWrite = (statement, values) => deferResult(runStatement(statement, values));
   const mediaQueue = createMediaQueueRepository(queryable);
 
   /** Returns the records that match any of `filters`, which have the same properties and no null value. */
@@ -74,19 +84,34 @@ export function createRecordRepository(queryable) {
     return rows.map(({ record }) => record);
   }
 
-  async function upsertRecords(orgId, typeName, records, lastChangeNumber) {
-    await runStatement(TABLE_STATEMENTS[typeName].upsert, [orgId, JSON.stringify(records), lastChangeNumber]);
+  async function insertRecords(orgId, typeName, writes, lastChangeNumber) {
+    const records = writes.map(({ record }) => record);
+    await sendWrite(TABLE_STATEMENTS[typeName].insert, [orgId, JSON.stringify(records), lastChangeNumber]);
     if (TABLES[typeName].type.isRecreatable) {
-      await runStatement(DELETE_TOMBSTONES, [orgId, typeName, ...toColumnArrays(records, ['id'])]);
+      await sendWrite(DELETE_TOMBSTONES, [orgId, typeName, ...toColumnArrays(records, ['id'])]);
     }
+  }
+
+  /** Sends only the columns that one of `writes` changes, so a new summary does not rewrite a field's boundary. */
+  async function updateRecords(orgId, typeName, writes, lastChangeNumber) {
+    const table = TABLES[typeName];
+    const changedColumns = Object.values(table.columns).filter(({ property }) =>
+      writes.some(({ record, previous }) => record[property] !== previous[property]),
+    );
+    const rows = writes.map(({ record }) => {
+      const row = { id: record.id };
+      for (const { property } of changedColumns) row[property] = record[property];
+      return row;
+    });
+    await sendWrite(buildUpdate(table, changedColumns), [orgId, JSON.stringify(rows), lastChangeNumber]);
   }
 
   async function deleteRecords(orgId, deletions, lastChangeNumber) {
     for (const [typeName, group] of [...groupByType(deletions)].reverse()) {
-      await runStatement(TABLE_STATEMENTS[typeName].deleteByIds, [orgId, ...toColumnArrays(group, ['recordId'])]);
+      await sendWrite(TABLE_STATEMENTS[typeName].deleteByIds, [orgId, ...toColumnArrays(group, ['recordId'])]);
     }
     const keys = toColumnArrays(deletions, ['recordType', 'recordId']);
-    await runStatement(UPSERT_TOMBSTONES, [orgId, ...keys, lastChangeNumber]);
+    await sendWrite(UPSERT_TOMBSTONES, [orgId, ...keys, lastChangeNumber]);
   }
 
   return {
@@ -106,24 +131,23 @@ export function createRecordRepository(queryable) {
 
     /**
      * Stores `writes` and `deletions`, both parents first, and numbers them after `lastChangeNumber`, which
-     * `lockOrganization` gave. Returns the new value of the counter.
+     * `lockOrganization` gave. The `previous` of a write is the stored record, or undefined for a new one. Returns the
+     * new value of the counter.
      */
     async saveChanges(orgId, { writes = [], deletions = [], appliedMutations = [], lastChangeNumber }) {
       let changeNumber = lastChangeNumber;
       // Writes go first: a record may have moved away from a parent that the same batch deletes.
       for (const [typeName, group] of groupByType(writes)) {
-        await upsertRecords(
-          orgId,
-          typeName,
-          group.map(({ record }) => record),
-          changeNumber,
-        );
+        const updates = group.filter(({ previous }) => previous);
+        const creations = group.filter(({ previous }) => !previous);
+        if (updates.length > 0) await updateRecords(orgId, typeName, updates, changeNumber);
+        if (creations.length > 0) await insertRecords(orgId, typeName, creations, changeNumber + updates.length);
         changeNumber += group.length;
       }
       if (deletions.length > 0) await deleteRecords(orgId, deletions, changeNumber);
       changeNumber += deletions.length;
       const outcomes = toColumnArrays(appliedMutations, ['mutationId', 'status', 'hasConflict']);
-      await runStatement(ADVANCE_COUNTER, [orgId, changeNumber, ...outcomes]);
+      await sendWrite(ADVANCE_COUNTER, [orgId, changeNumber, ...outcomes]);
       return changeNumber;
     },
 
@@ -145,6 +169,7 @@ export function createRecordRepository(queryable) {
     async deleteOrganization(orgId, now) {
       await runStatement(LOCK_SYNC_STATE, [orgId]);
       await queryable.query('DELETE FROM organizations WHERE org_id = $1', [orgId]);
+      await queryable.query('DELETE FROM applied_mutations WHERE org_id = $1', [orgId]);
       await mediaQueue.queueMediaDeletions([orgId], now);
     },
   };

@@ -39,19 +39,34 @@ const buildSelectByIds = (table) => ({
     ${joinRecord(table)}`,
 });
 
-/** $2: the records as JSON. $3: the change number before the first of them. */
-function buildUpsert(table) {
+/** The relation `written`: the records of the JSON array $2, with `columns` under their property names. */
+const selectWrittenRecords = (columns) => `
+  ROWS FROM (
+    json_to_recordset($2) AS (${columns.map(({ property, sqlType }) => `"${property}" ${sqlType}`)})
+  ) WITH ORDINALITY written`;
+
+/** Starts an INSERT of whole rows, which takes `writtenColumns` from `written` and any others from `stored`. */
+function insertWrittenRecords(table, writtenColumns) {
   const columns = Object.values(table.columns).filter(({ property }) => property !== 'orgId');
-  const names = columns.map(({ name }) => name);
-  const updatedNames = ['change_number', ...names.filter((name) => name !== 'id')];
+  const selectValue = (column) =>
+    writtenColumns.includes(column) ? `written."${column.property}"` : `stored.${column.name}`;
+  return `
+    INSERT INTO ${table.name} (org_id, change_number, ${columns.map(({ name }) => name)})
+    SELECT $1::uuid, $3::bigint + ordinality, ${columns.map(selectValue)}
+    FROM ${selectWrittenRecords(writtenColumns)}`;
+}
+
+/**
+ * Sets `changedColumns` of existing rows; the parameters are those of `insert`. The planner can join an UPDATE to its
+ * values by scanning the organisation, whereas the lateral LIMIT and ON CONFLICT each probe the primary key. The
+ * outer join makes a missing row violate NOT NULL instead of being skipped.
+ */
+export function buildUpdate(table, changedColumns) {
+  const updatedNames = ['change_number', ...changedColumns.map(({ name }) => name)];
   return {
-    name: `upsert_${table.name}`,
     text: `
-      INSERT INTO ${table.name} (org_id, change_number, ${names})
-      SELECT $1::uuid, $3::bigint + ordinality, ${columns.map(({ property }) => `"${property}"`)}
-      FROM ROWS FROM (
-        jsonb_to_recordset($2) AS (${columns.map(({ property, sqlType }) => `"${property}" ${sqlType}`)})
-      ) WITH ORDINALITY
+      ${insertWrittenRecords(table, [table.columns.id, ...changedColumns])}
+      LEFT JOIN LATERAL (SELECT * FROM ${table.name} WHERE org_id = $1 AND id = written.id LIMIT 1) stored ON true
       ON CONFLICT (org_id, id) DO UPDATE SET ${updatedNames.map((name) => `${name} = excluded.${name}`)}`,
   };
 }
@@ -62,7 +77,8 @@ export const TABLE_STATEMENTS = Object.fromEntries(
     typeName,
     {
       selectByIds: buildSelectByIds(table),
-      upsert: buildUpsert(table),
+      // $2: the records as JSON. $3: the change number before the first of them.
+      insert: { name: `insert_${table.name}`, text: insertWrittenRecords(table, Object.values(table.columns)) },
       deleteByIds: { text: `DELETE FROM ${table.name} WHERE ${IN_ORGANIZATION} AND id = ANY ($2::uuid[])` },
     },
   ]),

@@ -10,8 +10,8 @@ const SQL_TYPES = {
   integer: 'integer',
   number: 'double precision',
   boolean: 'boolean',
-  array: 'jsonb',
-  object: 'jsonb',
+  array: 'json',
+  object: 'json',
 };
 
 const toSnakeCase = (name) => name.replaceAll(/[A-Z]/g, '_$&').replaceAll('-', '_').toLowerCase();

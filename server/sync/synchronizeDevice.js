@@ -7,6 +7,7 @@ import { applyMutations, lockAsMember, requireSyncState } from '../records/apply
 import { MAX_PAGE_BYTES } from '../records/listRecords.js';
 import { readPage } from './readPage.js';
 import { DOWNLOAD_STEPS, positionSchema } from './schemas.js';
+import { serializeReply } from './serializeReply.js';
 
 const PAGE_LIMITS = { maxRows: 3000, maxBytes: MAX_PAGE_BYTES };
 const MAX_REPEATED_MEGABYTES = 20;
@@ -69,8 +70,8 @@ async function exchangeChanges(repositories, { actor, mutations, now, requestedP
 }
 
 /**
- * Applies the mutations of a parsed sync `request` and reads the next page, for `serializeReply`. With mutations, both
- * happen in one transaction, so the reply describes one state. Without, there is no transaction and no lock.
+ * Applies the mutations of a parsed sync `request`, reads the next page, and returns the reply as JSON text. With
+ * mutations, both happen in one transaction, so the reply describes one state. Without, there is no transaction or lock.
  */
 export async function synchronizeDevice(dependencies, actor, request, pageLimits = PAGE_LIMITS) {
   const { repositories, clock } = dependencies;
@@ -78,9 +79,13 @@ export async function synchronizeDevice(dependencies, actor, request, pageLimits
   const requestedPosition = request.cursor === null ? null : decodeCursor(positionSchema, request.cursor);
   const mutations = correctEditTimes(request.mutations, request.sentAt, now);
   const exchange = { actor, mutations, now, requestedPosition, pageLimits };
-  if (mutations.length === 0) return exchangeChanges(repositories, exchange);
+  if (mutations.length === 0) return serializeReply(await exchangeChanges(repositories, exchange), request, now);
 
-  const reply = await repositories.runTransaction((transaction) => exchangeChanges(transaction, exchange));
-  await sweepDeletedMedia(dependencies, reply.deletions);
-  return reply;
+  const { replyText, deletions } = await repositories.runTransaction(async (transaction) => {
+    const reply = await exchangeChanges(transaction, exchange);
+    // This runs while PostgreSQL executes the writes.
+    return { replyText: serializeReply(reply, request, now), deletions: reply.deletions };
+  });
+  await sweepDeletedMedia(dependencies, deletions);
+  return replyText;
 }

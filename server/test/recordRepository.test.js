@@ -115,6 +115,23 @@ for (const [storageName, records] of Object.entries({
       assert.deepEqual(await listTaskIds({ where: { status: 'cancelled' } }), taskIds.toSorted());
     });
 
+    test('stores updates of different properties and a creation in one call', async () => {
+      const [previousCrew] = (await saveChanges(createSamples(1, 'crew'))).writes.map(({ record }) => record);
+      const otherCrew = await records.getRecord(orgId, 'crew', ids.crew);
+      const crewWrites = [
+        { record: { ...previousCrew, name: 'Renamed' }, previous: previousCrew },
+        { record: { ...otherCrew, isArchived: true, authorId: null }, previous: otherCrew },
+        { record: { ...otherCrew, id: randomUUID() } },
+      ].map((write) => ({ ...write, recordType: 'crew' }));
+      const { changeNumber } = await records.lockOrganization(orgId);
+      await records.saveChanges(orgId, { writes: crewWrites, lastChangeNumber: changeNumber });
+      const rows = await records.listChanges(orgId, { after: changeNumber, ...NO_LIMITS });
+      assert.deepEqual(
+        rows.map((row) => [row.changeNumber, JSON.parse(row.json)]),
+        crewWrites.map(({ record }, index) => [changeNumber + index + 1, record]),
+      );
+    });
+
     test('remembers applied mutations by organisation', async () => {
       const applied = { mutationId: randomUUID(), status: 'superseded', hasConflict: true };
       await records.saveChanges(orgId, { appliedMutations: [applied], lastChangeNumber: writes.length });
@@ -134,6 +151,8 @@ for (const [storageName, records] of Object.entries({
     });
 
     test('deletes an organisation, and queues its media directory', async () => {
+      const appliedMutations = [{ mutationId: randomUUID(), status: 'applied', hasConflict: false }];
+      await records.saveChanges(orgId, { appliedMutations, lastChangeNumber: writes.length });
       await records.deleteOrganization(orgId, NOW);
       assert.equal(await records.getSyncState(orgId), null);
       assert.deepEqual(await records.listChanges(orgId, { after: 0, ...NO_LIMITS }), []);
@@ -142,3 +161,33 @@ for (const [storageName, records] of Object.entries({
     });
   });
 }
+
+describe('a write that fails after `saveChanges` has returned', () => {
+  const NOT_NULL_VIOLATION = '23502';
+
+  for (const [caseName, continueTransaction] of Object.entries({
+    'as the last statement': () => 'reply',
+    'before a read': (records, orgId) => records.getSyncState(orgId),
+  })) {
+    test(`${caseName} rejects the transaction with its own error, and stores nothing`, async () => {
+      const { repositories } = database;
+      const { ids, orgId, changeNumber } = await createOrganization(repositories.records);
+      const crew = await repositories.records.getRecord(orgId, 'crew', ids.crew);
+      const missingWorker = {
+        ...(await repositories.records.getRecord(orgId, 'worker', ids.worker)),
+        id: randomUUID(),
+      };
+      const writes = [
+        { recordType: 'crew', record: { ...crew, name: 'Renamed' }, previous: crew },
+        { recordType: 'worker', record: { ...missingWorker, name: 'Renamed' }, previous: missingWorker },
+      ];
+      const transaction = repositories.runTransaction(async ({ records }) => {
+        await records.saveChanges(orgId, { writes, lastChangeNumber: changeNumber });
+        return continueTransaction(records, orgId);
+      });
+      await assert.rejects(transaction, { code: NOT_NULL_VIOLATION });
+      assert.deepEqual(await repositories.records.getRecord(orgId, 'crew', ids.crew), crew);
+      assert.equal((await repositories.records.getSyncState(orgId)).changeNumber, changeNumber);
+    });
+  }
+});

@@ -10,7 +10,6 @@ import { decodeCursor, encodeCursor } from '../http/cursor.js';
 import { applyChanges } from '../records/applyChanges.js';
 import { iterateRecords } from '../records/listRecords.js';
 import { positionSchema } from '../sync/schemas.js';
-import { serializeReply } from '../sync/serializeReply.js';
 import { synchronizeDevice } from '../sync/synchronizeDevice.js';
 import { assertError } from './support/accountRequests.js';
 import {
@@ -38,12 +37,12 @@ beforeEach(createFarm);
 
 const createPagedClient = (limits) =>
   createSyncClient(server, owner, async (request) => {
-    const reply = await synchronizeDevice(server.dependencies, owner.actor, request, {
+    const replyText = await synchronizeDevice(server.dependencies, owner.actor, request, {
       maxRows: 1000,
       maxBytes: 1e6,
       ...limits,
     });
-    return JSON.parse(serializeReply(reply, request, server.clock.now()));
+    return JSON.parse(replyText);
   });
 
 async function assertConverged(device) {
