@@ -20,6 +20,7 @@ function listPlantingCuts(planting, nextPlantingDate, deliveryDays) {
   const days = deliveryDays.filter(
     ({ date }) => date >= (plantingDate ?? '') && (!nextPlantingDate || date < nextPlantingDate),
   );
+  if (days.length === 0 && !baselineCutDate) return [];
   const fullCutDates = days.filter((day) => !day.isPartialCut).map((day) => day.date);
   const cuts = groupDatesIntoCuts(baselineCutDate ? [...fullCutDates, baselineCutDate] : fullCutDates);
   const baselineCutCount = cuts.filter((cut) => cut.startDate <= (baselineCutDate ?? '')).length;

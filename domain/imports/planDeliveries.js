@@ -1,4 +1,4 @@
-import { indexBy } from '../collections.js';
+import { getOrCreate, indexBy } from '../collections.js';
 import { countDaysBetween, getLocalDate, toInstant } from '../dates.js';
 import { MAX_CUT_GAP_DAYS } from '../fields/cuts.js';
 import { createRecord, updateRecord } from '../mutations/changes.js';
@@ -36,16 +36,13 @@ export function listDeliveryWarnings({ row }, { netKg }) {
   ].filter(Boolean);
 }
 
-/** `toInstant`, with one zone lookup for each day on which the clocks do not change. */
-function createInstantConverter(timeZone) {
-  const offsetsByDate = new Map();
-  const getOffset = (date, time) => Date.parse(toInstant(date, time, timeZone)) - Date.parse(`${date}T${time}Z`);
-  return (date, time) => {
-    if (!offsetsByDate.has(date)) offsetsByDate.set(date, [getOffset(date, '00:00'), getOffset(date, '23:59')]);
-    const [startOffset, endOffset] = offsetsByDate.get(date);
-    if (startOffset !== endOffset) return toInstant(date, time, timeZone);
-    return new Date(Date.parse(`${date}T${time}Z`) + startOffset).toISOString();
-  };
+/** Returns the UTC offset, such as '-06:00', that `timeZone` has throughout `date`, or null when its clocks change. */
+function findDayOffset(date, timeZone) {
+  const [startOffset, endOffset] = ['00:00', '23:59'].map(
+    (time) => Date.parse(`${date}T${time}Z`) - Date.parse(toInstant(date, time, timeZone)),
+  );
+  if (startOffset !== endOffset) return null;
+  return (startOffset < 0 ? '-' : '+') + new Date(Math.abs(startOffset)).toISOString().slice(11, 16);
 }
 
 /** By field id, its newest open front, else its newest. */
@@ -79,7 +76,12 @@ export function createDeliveryPlanner({ farm, plots, fields, fronts, frontId: gi
   const land = createLandIndex({ plots, fields });
   const frontIdsByField = indexDefaultFronts(fronts.filter(({ id }) => !givenFrontId || id === givenFrontId));
   const rowNumbersByTicket = new Map();
-  const toFarmInstant = createInstantConverter(farm.timeZone);
+  const offsetsByDate = new Map();
+
+  function toFarmInstant(date, time) {
+    const offset = getOrCreate(offsetsByDate, date, () => findDayOffset(date, farm.timeZone));
+    return offset ? `${date}T${time}${offset}` : toInstant(date, time, farm.timeZone);
+  }
 
   function resolveDate({ date, time = DEFAULT_TIME, offset }) {
     if (!offset) return { day: date, date: toFarmInstant(date, time) };
@@ -97,17 +99,14 @@ export function createDeliveryPlanner({ farm, plots, fields, fronts, frontId: gi
     const { day, date } = resolveDate(row.values.date);
     const frontId = frontIdsByField.get(field.id);
     // The ticket may have been entered on another front that cut this field.
-    const frontIds = new Set(frontId && [frontId]);
+    const ticketKey = normalizeName(ticket);
+    const filters = frontId ? [{ frontId, ticketKey }] : [];
     for (const entry of field.summary.deliveryDays) {
-      if (!frontIds.has(entry.frontId) && isSameCut(entry.date, day)) frontIds.add(entry.frontId);
+      if (filters.some((filter) => filter.frontId === entry.frontId) || !isSameCut(entry.date, day)) continue;
+      filters.push({ frontId: entry.frontId, ticketKey });
     }
-    const filters = Array.from(frontIds, (id) => ({ frontId: id, ticketKey: normalizeName(ticket) }));
-    return {
-      row,
-      day,
-      filters,
-      values: { frontId, fieldId: field.id, ticket, date, truck, ...resolveWeights(row.values) },
-    };
+    const { grossKg, tareKg } = resolveWeights(row.values);
+    return { row, day, filters, values: { frontId, fieldId: field.id, ticket, date, grossKg, tareKg, truck } };
   }
 
   function planRoute(route, storedByTicket) {

@@ -9,7 +9,8 @@ export function pickWritableValues(typeName, record) {
 }
 
 function convertInput(typeName, values, current) {
-  const definedValues = Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+  const definedValues = {};
+  for (const property in values) if (values[property] !== undefined) definedValues[property] = values[property];
   return getRecordType(typeName).convertInput?.(definedValues, current) ?? definedValues;
 }
 
@@ -32,10 +33,8 @@ export const deleteRecord = (recordType, recordId) => ({ recordType, operation: 
 
 export function stampMutations(changes, { now, generateId }) {
   const editedAt = new Date(now).toISOString();
-  return changes.map((change) => ({
-    ...change,
-    mutationId: generateId(),
-    recordId: change.recordId ?? generateId(),
-    editedAt,
-  }));
+  // In V8, adding properties after a spread is several times slower than `Object.assign`.
+  return changes.map((change) =>
+    Object.assign({}, change, { mutationId: generateId(), recordId: change.recordId ?? generateId(), editedAt }),
+  );
 }

@@ -33,7 +33,8 @@ function parseValues(type, mutation, source) {
  */
 export function parseMutation(input, source) {
   return catchRuleError(() => {
-    const mutation = source === 'replay' ? input : parseWithSchema(mutationSchema, input);
+    // The server builds an import's mutations itself: only their `record` comes from the file.
+    const mutation = source === 'replay' || source === 'import' ? input : parseWithSchema(mutationSchema, input);
     const { mutationId, recordType, operation, recordId, editedAt, baseVersion } = mutation;
     const type = RECORD_TYPES[recordType];
     const { values, error: valuesError } = catchRuleError(() => ({ values: parseValues(type, mutation, source) }));

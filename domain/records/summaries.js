@@ -7,23 +7,24 @@ import { compareValues } from '../text.js';
 const SUM_DECIMAL_COUNT = 6;
 
 function compareByProperties(properties, first, second) {
-  const property = properties.find((name) => first[name] !== second[name]);
-  return property === undefined ? 0 : compareValues(first[property], second[property]);
+  for (const name of properties) if (first[name] !== second[name]) return compareValues(first[name], second[name]);
+  return 0;
 }
 
 /** Rows sorted by `keyProperties`, each with the totals of `sumProperties` and a `count` of its children. */
 export function defineTotalsSummary({ keyProperties, sumProperties = [], ...summary }) {
   function mergeEntry(rows, entry, sign) {
-    const isSameRow = (row) => compareByProperties(keyProperties, row, entry) === 0;
-    const existingRow = rows.find(isSameRow);
-    const mergedRow = { ...entry, count: (existingRow?.count ?? 0) + sign };
+    const compareWithEntry = (row) => compareByProperties(keyProperties, row, entry);
+    const index = rows.findLastIndex((row) => compareWithEntry(row) < 0) + 1;
+    const existingRow = index < rows.length && compareWithEntry(rows[index]) === 0 ? rows[index] : undefined;
+    const mergedRow = Object.assign({}, entry, { count: (existingRow?.count ?? 0) + sign });
     for (const property of sumProperties) {
       const amount = sign * roundTo(entry[property], SUM_DECIMAL_COUNT);
       mergedRow[property] = roundTo((existingRow?.[property] ?? 0) + amount, SUM_DECIMAL_COUNT);
     }
-    const otherRows = rows.filter((row) => row !== existingRow);
-    if (mergedRow.count <= 0) return otherRows;
-    return [...otherRows, mergedRow].sort((first, second) => compareByProperties(keyProperties, first, second));
+    const mergedRows = [...rows];
+    mergedRows.splice(index, existingRow ? 1 : 0, ...(mergedRow.count > 0 ? [mergedRow] : []));
+    return mergedRows;
   }
 
   return {

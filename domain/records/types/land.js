@@ -99,7 +99,7 @@ export const field = defineRecordType({
   prepare: (record, { previous }) => prepareGeometry(record, previous),
   derive(record) {
     const cropCycle = deriveCropCycle(record);
-    return { ...cropCycle, ...deriveFieldHealth(record, cropCycle.lastCutDate) };
+    return Object.assign(cropCycle, deriveFieldHealth(record, cropCycle.lastCutDate));
   },
   check(record, { previous, source }) {
     if (record.plantingDate === null && source !== 'import' && previous?.plantingDate !== null) {
