@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { createRuleError } from '../errors.js';
-import { computeAreaHa } from '../geometry/area.js';
-import { findGeometryDefect, MAX_VERTEX_COUNT, normalizeRing } from '../geometry/boundary.js';
+import { toHectares } from '../geometry/area.js';
+import { MAX_VERTEX_COUNT, validateGeometry } from '../geometry/boundary.js';
 import { sumBy } from '../numbers.js';
 import { latitudeSchema, longitudeSchema, withCode } from '../records/schemaParts.js';
 
@@ -37,12 +37,7 @@ export const geometryShape = {
 export function prepareGeometry(field, previous) {
   if (previous && Object.keys(geometryShape).every((property) => isEqual(field[property], previous[property])))
     return {};
-  const geometry = {
-    boundary: normalizeRing(field.boundary),
-    additionalOuterRings: field.additionalOuterRings.map((ring) => normalizeRing(ring)),
-    innerRings: field.innerRings.map((ring) => normalizeRing(ring)),
-  };
-  const defect = findGeometryDefect(geometry);
+  const { defect, geometry, areaM2 } = validateGeometry(field);
   if (defect) {
     const { code, path, position } = defect;
     const detail =
@@ -52,5 +47,5 @@ export function prepareGeometry(field, previous) {
       maximum: MAX_VERTEX_COUNT,
     });
   }
-  return { ...geometry, areaHa: computeAreaHa(geometry) };
+  return Object.assign(geometry, { areaHa: toHectares(areaM2) });
 }

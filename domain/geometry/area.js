@@ -25,7 +25,7 @@ function computeHalfAuthalicTangent(latitude) {
  * The ring is mapped to the equal-area (authalic) sphere, where the spherical excesses under its edges are summed.
  */
 export function computeSignedRingAreaM2(ring) {
-  const tangents = ring.map(([, lat]) => computeHalfAuthalicTangent(lat));
+  const tangents = ring.map((position) => computeHalfAuthalicTangent(position[1]));
   let excess = 0;
   for (let index = 0, previous = ring.length - 1; index < ring.length; previous = index++) {
     const halfLngStep = (wrapLongitude(ring[previous][0] - ring[index][0]) * RADIANS_PER_DEGREE) / 2;
@@ -42,7 +42,7 @@ export function computeAreaM2(geometry) {
   return sumRingAreasM2(getOuterRings(geometry)) - sumRingAreasM2(getInnerRings(geometry));
 }
 
-/** Returns the area of `geometry` in hectares, rounded to two decimals. */
-export function computeAreaHa(geometry) {
-  return Math.round(computeAreaM2(geometry) / SQUARE_METERS_PER_ARE) / ARES_PER_HECTARE;
-}
+/** Rounds to two decimals. */
+export const toHectares = (areaM2) => Math.round(areaM2 / SQUARE_METERS_PER_ARE) / ARES_PER_HECTARE;
+
+export const computeAreaHa = (geometry) => toHectares(computeAreaM2(geometry));

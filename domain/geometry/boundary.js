@@ -35,16 +35,7 @@ function findRingDefect(ring, path) {
   return crossing && { code: 'edges_cross', path, position: [wrapLongitude(crossing[0]), crossing[1]] };
 }
 
-/**
- * Returns the first defect of `geometry`, or null when it is valid. Rings are normalised before they are checked.
- *
- * @returns {{code: string, path: string, position: ?number[]} | null} `code` is too_many_vertices, too_few_vertices,
- *   zero_area, edges_cross or hole_outside_boundary. `path` is the ring's dotted path ('boundary', 'innerRings.0'),
- *   and `position` the [lng, lat] of the defect.
- */
-export function findGeometryDefect(geometry) {
-  const outerRings = getOuterRings(geometry).map(normalizeRing);
-  const innerRings = getInnerRings(geometry).map(normalizeRing);
+function findShapeDefect(outerRings, innerRings) {
   const ringEntries = [
     ...outerRings.map((ring, index) => [ring, index === 0 ? 'boundary' : `additionalOuterRings.${index - 1}`]),
     ...innerRings.map((ring, index) => [ring, `innerRings.${index}`]),
@@ -62,6 +53,27 @@ export function findGeometryDefect(geometry) {
       return { code: 'hole_outside_boundary', path: `innerRings.${index}`, position };
     }
   }
-  if (computeAreaM2(geometry) < MIN_AREA_M2) return { code: 'zero_area', path: 'boundary', position: outerRings[0][0] };
   return null;
 }
+
+/** Returns `{defect}` as `findGeometryDefect` does, or the normalised `geometry` and its `areaM2`. */
+export function validateGeometry(sourceGeometry) {
+  const outerRings = getOuterRings(sourceGeometry).map(normalizeRing);
+  const innerRings = getInnerRings(sourceGeometry).map(normalizeRing);
+  const defect = findShapeDefect(outerRings, innerRings);
+  if (defect) return { defect };
+  const [boundary, ...additionalOuterRings] = outerRings;
+  const geometry = { boundary, additionalOuterRings, innerRings };
+  const areaM2 = computeAreaM2(geometry);
+  if (areaM2 < MIN_AREA_M2) return { defect: { code: 'zero_area', path: 'boundary', position: boundary[0] } };
+  return { geometry, areaM2 };
+}
+
+/**
+ * Returns the first defect of `geometry`, or null when it is valid. Rings are normalised before they are checked.
+ *
+ * @returns {{code: string, path: string, position: ?number[]} | null} `code` is too_many_vertices, too_few_vertices,
+ *   zero_area, edges_cross or hole_outside_boundary. `path` is the ring's dotted path ('boundary', 'innerRings.0'),
+ *   and `position` the [lng, lat] of the defect.
+ */
+export const findGeometryDefect = (geometry) => validateGeometry(geometry).defect ?? null;

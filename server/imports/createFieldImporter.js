@@ -43,7 +43,7 @@ export function createFieldImporter(context, { fileStem, defaultValues }) {
     },
 
     describeRecord: (plan, field) => ({
-      record: { ...presentRecord('field', field, now), plotName: plan.plotName },
+      record: Object.assign(presentRecord('field', field, now), { plotName: plan.plotName }),
       warnings: listFieldWarnings(plan, field, farm),
       previous: pickPreviousValues(plan, COMPARED_PROPERTIES),
     }),

@@ -13,20 +13,21 @@ import { createRecordBuffer } from './createRecordBuffer.js';
 async function openStorage(repositories, actor, isDryRun) {
   const { records } = repositories;
   if (!isDryRun) return { storage: records, syncState: await lockAsMember(repositories, actor) };
+  const { findRecords, getSyncState } = records;
   const saveChanges = async (_orgId, { lastChangeNumber }) => lastChangeNumber;
-  return { storage: { findRecords: records.findRecords, saveChanges }, syncState: { changeNumber: 0 } };
+  return { storage: { findRecords, getSyncState, saveChanges }, syncState: { changeNumber: 0 } };
 }
 
 /** Returns the land of the farm, and what an importer reads and writes through. */
 export async function createImportContext(repositories, { actor, farmId, options }, now) {
   const { storage, syncState } = await openStorage(repositories, actor, options.dryRun);
-  const buffer = createRecordBuffer(storage, actor.orgId, syncState.changeNumber);
+  const buffer = createRecordBuffer(storage, actor.orgId, syncState);
   const loadRecords = (typeName, filters) => buffer.records.findRecords(actor.orgId, typeName, filters);
 
-  const farm = await requireRecord(repositories, actor, 'farm', farmId);
+  const farm = await requireRecord(buffer, actor, 'farm', farmId);
   const listFarmRecords = async (typeName) =>
     (await loadRecords(typeName, [{ farmId: farm.id }])).sort((first, second) => compareValues(first.id, second.id));
-  const [plots, fields] = [await listFarmRecords('plot'), await listFarmRecords('field')];
+  const [plots, fields] = await Promise.all(['plot', 'field'].map(listFarmRecords));
   // The write engine reads the alerts of each field whose cycle changes. Once cached, they need no query for each batch.
   await loadRecords(
     'alert',

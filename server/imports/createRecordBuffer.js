@@ -17,17 +17,19 @@ function sortParentsFirst(writes) {
  * A read cache and write buffer over the record repository `storage`, for one import. It relies on the organisation's
  * lock, which gave `changeNumber`: nothing else writes meanwhile. It buffers no deletion, since an import makes none.
  */
-export function createRecordBuffer(storage, orgId, changeNumber) {
+export function createRecordBuffer(storage, orgId, { changeNumber }) {
   const tables = new Map();
   // Each delivery changes the summary of its field, which is stored once, at the end.
   const derivedWrites = new Map();
-  let pendingWrites = [];
-  let lastSave = Promise.resolve(changeNumber);
+  const pendingWrites = [];
+  let lastChangeNumber = changeNumber;
+  // `saveChanges` sends writes without waiting for them. They are stored once a later read is answered.
+  let hasWritesInFlight = false;
 
   async function loadRecords(typeName, filters) {
     const storedFilters = filters.filter(({ recordType = typeName, id }) => !getTable(recordType).knownIds.has(id));
     if (storedFilters.length === 0) return [];
-    await lastSave;
+    hasWritesInFlight = false;
     return storage.findRecords(orgId, typeName, storedFilters);
   }
   // Storage is not asked about `knownIds`: the import generated them or wrote their records.
@@ -40,23 +42,27 @@ export function createRecordBuffer(storage, orgId, changeNumber) {
     cache.putRecord(recordType, record);
   }
 
-  function saveWrites(writes) {
-    if (writes.length > 0)
-      lastSave = lastSave.then((lastChangeNumber) => storage.saveChanges(orgId, { writes, lastChangeNumber }));
-    return lastSave;
+  async function findRecords(_orgId, typeName, filters) {
+    if (typeName === 'tombstone') return loadRecords(typeName, filters);
+    const { cache } = getTable(typeName);
+    const listMatches = () =>
+      filters[0]?.id
+        ? filters.map(({ id }) => cache.getRecord(typeName, id)).filter(Boolean)
+        : filters.flatMap((where) => cache.listRecords(typeName, where));
+    const cachedRecords = listMatches();
+    return (await cache.loadMissingRecords()) ? listMatches() : cachedRecords;
+  }
+
+  async function sendWrites(writes) {
+    lastChangeNumber = await storage.saveChanges(orgId, { writes, lastChangeNumber });
+    hasWritesInFlight = true;
   }
 
   return {
-    /** The part of the repository that `applyMutations` uses. Its reads see its writes. */
+    /** The part of the repository that an import uses. Its reads see its writes. */
     records: {
-      async findRecords(_orgId, typeName, filters) {
-        if (typeName === 'tombstone') return loadRecords(typeName, filters);
-        const { cache } = getTable(typeName);
-        const listMatches = (where) =>
-          where.id ? (cache.getRecord(typeName, where.id) ?? []) : cache.listRecords(typeName, where);
-        const cachedRecords = filters.flatMap(listMatches);
-        return (await cache.loadMissingRecords()) ? filters.flatMap(listMatches) : cachedRecords;
-      },
+      findRecords,
+      getRecord: async (_orgId, typeName, id) => (await findRecords(orgId, typeName, [{ id }]))[0] ?? null,
 
       async saveChanges(_orgId, { writes }) {
         for (const write of writes) {
@@ -82,17 +88,17 @@ export function createRecordBuffer(storage, orgId, changeNumber) {
       for (const write of pendingWrites) if (write.recordType === typeName) cacheWrite(write);
     },
 
-    /** Stores the records that were created or edited since the last call. */
-    flushWrites() {
-      const writes = sortParentsFirst(pendingWrites);
-      pendingWrites = [];
-      return saveWrites(writes);
+    /** Sends the records that were created or edited since the last call, once those of that call are stored. */
+    async flushWrites() {
+      if (pendingWrites.length === 0) return;
+      if (hasWritesInFlight) await storage.getSyncState(orgId);
+      await sendWrites(sortParentsFirst(pendingWrites.splice(0)));
     },
 
-    /** Stores the records of which only derived values changed. */
+    /** Sends the records of which only derived values changed. */
     async flushDerivedWrites() {
       for (const writes of splitIntoBatches([...derivedWrites.values()], DERIVED_WRITES_PER_STATEMENT))
-        await saveWrites(writes);
+        await sendWrites(writes);
     },
   };
 }

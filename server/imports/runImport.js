@@ -22,33 +22,25 @@ const GZIP_OPTIONS = {
   writableHighWaterMark: 4 * BYTES_PER_MEGABYTE,
 };
 
-/** Like `Promise.all`, but rejects only once all have settled, so that no statement follows the rollback. */
-async function waitForAll(promises) {
-  await Promise.allSettled(promises);
-  await Promise.all(promises);
-}
-
 /** Applies the rows of `parsedFile` and yields the JSON of the reply. PostgreSQL stores one chunk during the next. */
 async function* applyRows(context, { kind, rowFilePath, signal }, parsedFile) {
   const { buffer, loadRecords } = context;
   const { recordType, planRows, applyPlans, describeRecord } = await IMPORTER_FACTORIES[kind](context, parsedFile);
   const report = createReport(describeRecord);
 
-  async function applyChunk(plans) {
+  for await (const rows of readRowFile(rowFilePath, parsedFile.chunkSizes)) {
+    // The connection runs one statement at a time, so a chunk's reads go before the previous chunk's writes.
+    buffer.evictRecords(recordType);
+    const plans = await planRows(rows);
+    const updatedIds = plans.flatMap(({ action, stored }) => (action === 'update' ? { id: stored.id } : []));
+    await loadRecords(recordType, updatedIds);
+    await buffer.flushWrites();
+
     for (const batch of splitPlans(plans)) {
       // Lets other requests run, and throws once the client has disconnected.
       await setImmediate(undefined, { signal });
       report.addRows(batch, await applyPlans(batch.filter(({ change }) => change)));
     }
-  }
-
-  for await (const rows of readRowFile(rowFilePath, parsedFile.chunkSizes)) {
-    // The connection runs one statement at a time, so what the chunk reads is loaded before the flush starts.
-    buffer.evictRecords(recordType);
-    const plans = await planRows(rows);
-    const updatedIds = plans.flatMap(({ action, stored }) => (action === 'update' ? { id: stored.id } : []));
-    await loadRecords(recordType, updatedIds);
-    await waitForAll([buffer.flushWrites(), applyChunk(plans)]);
     yield report.takeJson();
   }
   const { layerNames, columnNames, options } = parsedFile;
