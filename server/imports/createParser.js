@@ -3,11 +3,11 @@ import { fork } from 'node:child_process';
 import { createRuleError, RuleError } from '@zafral/domain/errors.js';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
-const DEFAULT_LIMITS = { heapMegabytes: 320, timeoutSeconds: 60, idleMegabytes: 150 };
+const DEFAULT_LIMITS = { heapMegabytes: 320, residentMegabytes: 500, timeoutSeconds: 60, idleMegabytes: 150 };
 
 /** Returns `{child, exit}`. `exit` resolves to `{exitSignal}` when the process is killed, else to `{failure}`. */
-function startWorker(heapMegabytes) {
-  const child = fork(WORKER_URL, {
+function startWorker({ heapMegabytes, residentMegabytes }) {
+  const child = fork(WORKER_URL, [String(residentMegabytes)], {
     execArgv: [`--max-old-space-size=${heapMegabytes}`],
     env: { TZ: 'UTC' },
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
@@ -37,30 +37,31 @@ async function requestOutcome({ child, exit }, request, { timeoutSeconds, signal
 
 /**
  * Returns `parseInWorker(request, signal)`, whose calls must not overlap. It runs `parseFile` on `request.filePath`
- * with a bounded heap and time, and resolves to its result, with the `chunkSizes` of `request.rowFilePath` for `rows`.
+ * with bounded memory and time, and resolves to its result, with the `chunkSizes` of `request.rowFilePath` for `rows`.
  *
  * The worker is a process: when a thread passes its `resourceLimits` inside one call, such as `JSON.parse`, V8 aborts
  * the whole server. Starting one takes longer than parsing most files, so it is reused until it dies or a file leaves
  * it with more than `idleMegabytes` resident.
  */
-export function createParser(limits) {
-  const { heapMegabytes, timeoutSeconds, idleMegabytes } = { ...DEFAULT_LIMITS, ...limits };
+export function createParser(overrides) {
+  const limits = { ...DEFAULT_LIMITS, ...overrides };
+  const { residentMegabytes, timeoutSeconds, idleMegabytes } = limits;
   let worker;
 
   return async function parseInWorker(request, signal) {
     signal.throwIfAborted();
-    if (!worker?.child.connected || worker.child.killed) worker = startWorker(heapMegabytes);
+    if (!worker?.child.connected || worker.child.killed) worker = startWorker(limits);
     const outcome = await requestOutcome(worker, request, { timeoutSeconds, signal });
     if (outcome.exitSignal || outcome.failure || outcome.residentMegabytes > idleMegabytes) {
       worker.child.kill('SIGKILL');
-      worker = startWorker(heapMegabytes);
+      worker = startWorker(limits);
     }
 
     signal.throwIfAborted();
     if (outcome.parsedFile) return outcome.parsedFile;
     if (outcome.refusal) throw new RuleError(outcome.refusal);
     if (outcome.failure) throw new Error(`The import worker failed: ${outcome.failure}`);
-    const message = `Parsing a file is limited to ${heapMegabytes} MB of heap and ${timeoutSeconds} seconds`;
+    const message = `Parsing a file is limited to ${limits.heapMegabytes} MB of heap, ${residentMegabytes} MB of memory and ${timeoutSeconds} seconds`;
     throw createRuleError('file_too_complex', 'file', message);
   };
 }

@@ -51,6 +51,12 @@ const MAP_FORMS = {
     `<!-- ${createPlacemark('Removed', RING)} -->`,
     createPlacemark(NAME, RING, '<description><![CDATA[</Placemark>]]></description><gx:drawOrder>1</gx:drawOrder>'),
   ).replace('<kml', '<kml xmlns:gx="http://www.google.com/kml/ext/2.2"'),
+  'KML with inline styles, and a style tag in CDATA': createKml(
+    createPlacemark(NAME, RING, '<Style id="a"/><description><![CDATA[<Style><b>]]></description>').replace(
+      '</Placemark>',
+      '<Style><LineStyle><width>2</width></LineStyle></Style></Placemark>',
+    ),
+  ),
   'KML with spaces in its tuples': KML.replaceAll(',', ', '),
   'KML with a namespace prefix': KML.replace(/<(\/?)(?=\w)/g, '<$1kml:').replace('xmlns', 'xmlns:kml'),
   'KML with a closed path': createKml(
@@ -65,6 +71,7 @@ const MAP_FORMS = {
   ),
   KMZ: createZip({ 'doc.kml': KML, 'files/icon.png': '\0' }),
   'a GPX track with a pause': `<gpx><trk><name>${NAME}</name>${createSegment(RING.slice(0, 2))}${createSegment(RING.slice(2, 4))}</trk></gpx>`,
+  'a GPX track with empty points': `<gpx><trk><name>${NAME}</name>${createSegment(RING).replace('><ele>9</ele></trkpt>', '/>')}</trk></gpx>`,
   'a GPX route': `<gpx><rte><name>${NAME}</name>${createPoints('rtept', RING)}</rte></gpx>`,
   'a Windows-1252 shapefile': createShapefile('fields'),
   'a UTF-8 shapefile in a directory': createShapefile('export/maps/fields', 'utf8'),
@@ -141,6 +148,8 @@ const REFUSED_FILES = [
     `<!DOCTYPE kml [<!ENTITY a "b">]><kml>${createPlacemark('&a;', RING)}</kml>`,
     'file_unreadable',
   ],
+  ['KML with too many tags', createKml(createPlacemark('A', RING, '<a/>'.repeat(2_500_000))), 'file_too_complex'],
+  ['KML with too many coordinates', createKml(createPlacemark('A', Array(2_500_001).fill('1,1'))), 'file_too_complex'],
   ['an empty file', '', 'file_empty'],
   ['a map with no features', createGeoJson([]), 'file_empty'],
 ];

@@ -54,6 +54,11 @@ test('a file that exhausts the heap is refused, and the next one is parsed', asy
   await assertMapParses(parseInWorker);
 });
 
+test('a file that exhausts the resident memory is refused', async () => {
+  const parseInWorker = createParser({ residentMegabytes: 100 });
+  await assert.rejects(parseText(parseInWorker, DENSE_JSON), { code: 'file_too_complex' });
+});
+
 test('a file that passes the timeout is refused, and the next one is parsed', async ({ mock }) => {
   const parseInWorker = createParser();
   mock.timers.enable({ apis: ['setTimeout'] });

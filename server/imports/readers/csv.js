@@ -1,10 +1,11 @@
-import { createRuleError } from '@zafral/domain/errors.js';
 import { normalizeCsvCell } from '@zafral/domain/imports/cells.js';
 import { createDetail } from '@zafral/domain/imports/details.js';
 import { MAX_ROW_COUNT } from '@zafral/domain/imports/limits.js';
 import { checkRowCount } from '@zafral/domain/imports/mappedTable.js';
 import { findHeader, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from '@zafral/domain/imports/table.js';
 import Papa from 'papaparse';
+
+import { createComplexityError } from './errors.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 // Leaves room for titles and subtotals, which do not count as rows.
@@ -54,10 +55,7 @@ function findLayout(text, headerHints) {
 
 export function readCsv(sourceText, { name, headerHints }) {
   const text = sourceText.replace(/\r*\n|\r/g, '\n');
-  if (OVERLONG_LINE.test(text)) {
-    const message = `A line of a CSV file is limited to ${MAX_LINE_LENGTH.toLocaleString('en')} characters`;
-    throw createRuleError('file_too_complex', 'file', message);
-  }
+  if (OVERLONG_LINE.test(text)) throw createComplexityError('A line of a CSV file', MAX_LINE_LENGTH, 'characters');
   const { delimiter, index } = findLayout(text, headerHints);
   const grid = parseGrid(text, delimiter, MAX_LINE_COUNT);
   if (grid.length === MAX_LINE_COUNT) checkRowCount(grid.length);

@@ -1,7 +1,5 @@
-import { createRuleError } from '@zafral/domain/errors.js';
-
 import { countJsonValues } from '../../countJsonValues.js';
-import { createUnsupportedFileError } from './errors.js';
+import { createComplexityError, createUnsupportedFileError } from './errors.js';
 
 // 50 MB of positions with six decimals are 7.2 million values. The heap limit does not interrupt `JSON.parse`.
 const MAX_VALUE_COUNT = 7_500_000;
@@ -23,10 +21,7 @@ async function findProjection({ crs }) {
 }
 
 export async function readGeoJson(text, { name }) {
-  if (countJsonValues(text) > MAX_VALUE_COUNT) {
-    const message = `A GeoJSON file is limited to ${MAX_VALUE_COUNT.toLocaleString('en')} values`;
-    throw createRuleError('file_too_complex', 'file', message);
-  }
+  if (countJsonValues(text) > MAX_VALUE_COUNT) throw createComplexityError('A GeoJSON file', MAX_VALUE_COUNT, 'values');
   const document = JSON.parse(text);
   return [{ name, features: listFeatures(document), projectPosition: await findProjection(document) }];
 }

@@ -19,4 +19,8 @@ export function detectEncoding(bytes) {
   return match?.name ?? 'windows-1252';
 }
 
-export const decodeText = (bytes) => iconv.decode(bytes, detectEncoding(bytes));
+export function decodeText(bytes) {
+  const encoding = detectEncoding(bytes);
+  // iconv-lite takes four times the memory for UTF-8, and Node 20 decodes Windows-1252 as Latin-1.
+  return encoding === 'UTF-8' ? new TextDecoder().decode(bytes) : iconv.decode(bytes, encoding);
+}

@@ -1,5 +1,8 @@
 // A DOM takes about 30 times the memory of its text, so the features of a file are parsed a few at a time.
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { sumBy } from '@zafral/domain/numbers.js';
+
+import { createComplexityError } from './errors.js';
 
 const FEATURE_TAG = '(?:Placemark|trk|rte|wpt)';
 // Comments and CDATA sections are matched so that the tags inside them are skipped.
@@ -8,10 +11,29 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 const NAMESPACE_PATTERN = /xmlns:([\w.-]+)\s*=\s*(?:"[^"<]*"|'[^'<]*')/g;
+// The content of a GPX point and an inline KML style, which are most of a file's elements and are never imported. A
+// match stops at a comment, a CDATA section or the next such element, so the time stays linear.
+const UNREAD_CONTENT = /(<(trkpt|rtept|Style)(?:\s[^<>]*)?(?<!\/)>)[^<]*(?:<(?!!|\/?\2\b)[^<]*){1,200}<\/\2>/g;
 const BATCH_LENGTH = 50_000;
+// A file at either limit takes up to half of the parser's timeout.
+const MAX_TAG_COUNT = 2_500_000;
+const MAX_COMMA_COUNT = 5_000_000;
 
 const parseDocument = (text) =>
   new DOMParser({ locator: false, onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
+
+function countCharacter(text, character) {
+  let count = 0;
+  for (let index = text.indexOf(character); index !== -1; index = text.indexOf(character, index + 1)) count += 1;
+  return count;
+}
+
+function checkComplexity(texts) {
+  const countInTexts = (character) => sumBy(texts, (text) => countCharacter(text, character));
+  if (countInTexts('<') > MAX_TAG_COUNT) throw createComplexityError('A KML or GPX file', MAX_TAG_COUNT, 'tags');
+  if (countInTexts(',') > MAX_COMMA_COUNT)
+    throw createComplexityError('A KML or GPX file', MAX_COMMA_COUNT, 'comma-separated values');
+}
 
 /**
  * Returns `{outline, iterateBatches}`. `outline` is the document with `<Placemark id="#<index>"/>` in place of each
@@ -26,9 +48,10 @@ export function splitDocument(text) {
     if (!endTag || start < end) continue;
     outlineText += `${text.slice(end, start)}<Placemark id="#${fragments.length}"/>`;
     end = index + endTag.length;
-    fragments.push(text.slice(start, end));
+    fragments.push(text.slice(start, end).replace(UNREAD_CONTENT, '$1</$2>'));
   }
   outlineText += text.slice(end);
+  checkComplexity([outlineText, ...fragments]);
   const outline = parseDocument(outlineText);
   const tagName = outline.documentElement.tagName === 'gpx' ? 'gpx' : 'kml';
   const declarations = new Map(
