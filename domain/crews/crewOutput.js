@@ -3,6 +3,10 @@ import { buildDateSeries } from '../dateSeries.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { computeRate } from '../rates.js';
 
+/** Selects the `tasks` that have progress within `range` (`{from, to}`). */
+export const selectWorkedTasks = (tasks, range) =>
+  tasks.filter((task) => task.summary.progressDays.some(({ date }) => isDateInRange(date, range)));
+
 /**
  * Sums the progress of a crew's `tasks` that is dated from `from` to `to`, inclusive; null leaves that end open.
  * `haPerWorkerDay` counts only the entries that have a worker count.

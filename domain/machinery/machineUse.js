@@ -1,3 +1,4 @@
+import { groupBy } from '../collections.js';
 import { buildDateSeries } from '../dateSeries.js';
 import { roundTo, sumBy } from '../numbers.js';
 import { computeRate } from '../rates.js';
@@ -29,6 +30,17 @@ export const buildHoursSeries = (logs, range) =>
     logs.map((log) => ({ date: log.date, value: getLogHours(log) })),
     { ...range, shortestInterval: 'week' },
   );
+
+/** Lists, sorted, the machines that have a log on any of `tasks`. */
+export const listMachineIds = (tasks) =>
+  [...new Set(tasks.flatMap((task) => task.summary.machineUse.map(({ machineId }) => machineId)))].sort();
+
+/** Returns the `logs` among `candidateLogs` that belong to one of `tasks`, and the `workedTasks` that they belong to. */
+export function matchLogsToTasks(candidateLogs, tasks) {
+  const logsByTaskId = groupBy(candidateLogs, (log) => log.taskId);
+  const workedTasks = tasks.filter(({ id }) => logsByTaskId.has(id));
+  return { workedTasks, logs: workedTasks.flatMap(({ id }) => logsByTaskId.get(id)) };
+}
 
 export const sortLogsNewestFirst = (logs) =>
   [...logs].sort((first, second) => compareValues(second.date, first.date) || second.startHours - first.startHours);

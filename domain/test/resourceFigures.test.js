@@ -1,16 +1,35 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { summarizeCrewOutput } from '../crews/crewOutput.js';
+import { selectWorkedTasks, summarizeCrewOutput } from '../crews/crewOutput.js';
 import { newWorkersSchema, sortWorkers } from '../crews/workers.js';
 import { addDaysToDate } from '../dates.js';
 import { buildDateSeries } from '../dateSeries.js';
 import { parseWithSchema } from '../errors.js';
 import { exceedsOneDay, machineFormSchema } from '../machinery/machineForms.js';
-import { buildHoursSeries, summarizeLogs } from '../machinery/machineUse.js';
+import { buildHoursSeries, listMachineIds, matchLogsToTasks, summarizeLogs } from '../machinery/machineUse.js';
 import { sumBy } from '../numbers.js';
 
 const TODAY = '2026-03-15';
 const listPoints = ({ points }) => points.map(({ date, value }) => `${date} ${value}`);
+
+describe('worked tasks', () => {
+  test('a crew worked on the tasks that have progress within the range', () => {
+    const tasks = [['2026-02-28'], ['2026-02-28', '2026-03-01'], [TODAY], ['2026-03-16'], []].map((dates) => ({
+      summary: { progressDays: dates.map((date) => ({ date })) },
+    }));
+    assert.deepEqual(selectWorkedTasks(tasks, { from: '2026-03-01', to: TODAY }), tasks.slice(1, 3));
+  });
+
+  test('an implement counts only the logs of its own tasks', () => {
+    const tasks = [['tractor2', 'tractor1'], ['tractor2'], []].map((machineIds, index) => ({
+      id: `task${index}`,
+      summary: { machineUse: machineIds.map((machineId) => ({ machineId })) },
+    }));
+    const logs = ['task0', 'task0', 'otherTask', null].map((taskId) => ({ taskId }));
+    assert.deepEqual(listMachineIds(tasks), ['tractor1', 'tractor2']);
+    assert.deepEqual(matchLogsToTasks(logs, tasks), { workedTasks: [tasks[0]], logs: logs.slice(0, 2) });
+  });
+});
 
 describe('machine use', () => {
   const buildLog = (startHours, endHours, values) => ({ startHours, endHours, fuelL: null, haWorked: null, ...values });

@@ -15,6 +15,7 @@ import { PeriodSection } from '../../resources/ui/PeriodSection.js';
 import { ResourcePage } from '../../resources/ui/ResourcePage.js';
 import { TaskCard } from '../../tasks/index.js';
 import { EmptyState, Section, SegmentedControl, Text } from '../../ui/index.js';
+import { useCrewWork } from '../hooks/useCrewWork.js';
 import { NewWorkersSheet } from './NewWorkersSheet.js';
 import { WorkerRow } from './WorkerRow.js';
 
@@ -46,7 +47,8 @@ function CrewPage({ crew }) {
   const { t } = useTranslation('resources');
   const buildStats = useFigureStats();
   const period = usePeriod('last30Days');
-  const { openTasks, listedTasks, ...work } = useAssignedTasks({ crewId: crew.id }, 'progressEntry', period.range);
+  const work = useCrewWork(crew.id, period.range);
+  const { openTasks, listedTasks } = useAssignedTasks({ crewId: crew.id }, work.workedTasks, period.range.today);
   const workers = sortWorkers(useRecords('worker', { crewId: crew.id }));
   const canAddWorkers = useCanWrite('worker', 'create');
   const [showsWorkers, setShowsWorkers] = useState(false);

@@ -9,6 +9,7 @@ import { usePeriod } from '../../resources/hooks/usePeriod.js';
 import { ResourcePage } from '../../resources/ui/ResourcePage.js';
 import { TaskCard } from '../../tasks/index.js';
 import { Section, Text } from '../../ui/index.js';
+import { useImplementWork } from '../hooks/useImplementWork.js';
 import { UsageSection } from './UsageSection.js';
 
 const FIGURE_NAMES = ['hours', 'haWorked', 'haPerHour', 'fuelLPerHa'];
@@ -19,11 +20,8 @@ function ImplementPage({ implement }) {
   const { t } = useTranslation('resources');
   const buildStats = useFigureStats();
   const period = usePeriod('last30Days');
-  const { openTasks, listedTasks, workRecords, isLoading, error } = useAssignedTasks(
-    { implementId: implement.id },
-    'machineLog',
-    period.range,
-  );
+  const { workedTasks, logs, isLoading, error } = useImplementWork(implement.id, period.range);
+  const { openTasks, listedTasks } = useAssignedTasks({ implementId: implement.id }, workedTasks, period.range.today);
   return (
     <ResourcePage
       typeName="implement"
@@ -33,7 +31,7 @@ function ImplementPage({ implement }) {
       list={{ data: listedTasks, renderItem: renderTask, empty: <Text color="muted">{t('implement.noTasks')}</Text> }}
     >
       <UsageSection
-        logs={workRecords}
+        logs={logs}
         figureNames={FIGURE_NAMES}
         period={period}
         isLoading={isLoading}
