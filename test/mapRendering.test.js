@@ -123,6 +123,25 @@ test('2,000 fields draw as a path per colour, culled to the view, with labels th
   assert.ok(boxes.every((box) => boxes.every((other) => other === box || !doBoxesOverlap(box, other))));
 });
 
+test('the relative steps of a path lead to the vertices of its field, in each viewport', () => {
+  const fields = createFields(1);
+  const cameraStore = createCamera(computeFieldsBox(fields));
+  for (const factor of [1, 3.7]) {
+    cameraStore.zoomBy(factor);
+    const viewport = cameraStore.getViewport();
+    const [[, path]] = buildFieldPaths(fields, viewport, () => null);
+    const steps = [...path.matchAll(/[Ml](\S+) ([^lZ]+)/g)];
+    assert.equal(steps.length, fields[0].boundary.length);
+    let [x, y] = [0, 0];
+    for (const [, stepX, stepY] of steps) {
+      [x, y] = [x + Number(stepX), y + Number(stepY)];
+      assert.ok(
+        fields[0].boundary.map(viewport.toPixel).some((pixel) => Math.hypot(pixel[0] - x, pixel[1] - y) < 0.08),
+      );
+    }
+  }
+});
+
 test('the sketch of 2,000 fields is no larger than that of 300', () => {
   const countRings = (count) => buildSketchPaths(createFields(count), 56, () => 'green')[0].path.split('Z').length;
   assert.ok(countRings(2000) < countRings(300) * 1.05);

@@ -1,9 +1,11 @@
+import { groupBy } from '@zafral/domain/collections.js';
 import { findLabelPosition } from '@zafral/domain/geometry/center.js';
 import { findNearestField } from '@zafral/domain/geometry/distance.js';
 import { computeOrientation, computePlanarDistance } from '@zafral/domain/geometry/planar.js';
 import { getInnerRings, getOuterRings, unwrapRing } from '@zafral/domain/geometry/rings.js';
+import { memoizeByRecord } from '@zafral/domain/memoize.js';
 import { mergeWorldBoxes, toWorldPoint } from './mercator.js';
-import { createPixelBox, doBoxesOverlap, formatPixel } from './pixels.js';
+import { createPixelBox, doBoxesOverlap } from './pixels.js';
 
 const SIMPLIFY_TOLERANCE_PX = 1;
 const TAP_TOLERANCE_PX = 16;
@@ -82,30 +84,37 @@ export function findFieldAtPixel(fields, viewport, pixel) {
   return nearest && nearest.distanceM <= TAP_TOLERANCE_PX * viewport.metersPerPixel ? nearest.field : null;
 }
 
-/** Omits each vertex that is within `tolerancePx` of the last one kept. */
+/**
+ * Omits each vertex that is within `tolerancePx` of the last one kept. Steps are relative, because small numbers are
+ * faster to format and to parse; they are differences of whole tenths of a pixel, so rounding does not accumulate.
+ */
 function buildRingPath(coordinates, viewport, tolerancePx) {
+  const tolerance = tolerancePx * 10;
   let path = '';
-  let lastX = Infinity;
-  let lastY = Infinity;
+  let lastX = 0;
+  let lastY = 0;
   for (let index = 0; index < coordinates.length; index += 2) {
-    const x = viewport.projectX(coordinates[index]);
-    const y = viewport.projectY(coordinates[index + 1]);
-    if (Math.abs(x - lastX) < tolerancePx && Math.abs(y - lastY) < tolerancePx) continue;
-    path += (index === 0 ? 'M' : 'L') + formatPixel(x, y);
-    lastX = x;
-    lastY = y;
+    const stepX = Math.round(viewport.projectX(coordinates[index]) * 10) - lastX;
+    const stepY = Math.round(viewport.projectY(coordinates[index + 1]) * 10) - lastY;
+    if (index > 0 && Math.abs(stepX) < tolerance && Math.abs(stepY) < tolerance) continue;
+    path += `${index === 0 ? 'M' : 'l'}${stepX / 10} ${stepY / 10}`;
+    lastX += stepX;
+    lastY += stepY;
   }
   return `${path}Z`;
 }
 
+/** Returns `getPath(field)` for one viewport. It keeps its results, so a change of colours projects nothing again. */
+const getPathBuilder = memoizeByRecord((viewport, tolerancePx) =>
+  memoizeByField((field) =>
+    getFieldShape(field)
+      .rings.map((ring) => buildRingPath(ring, viewport, tolerancePx))
+      .join(''),
+  ),
+);
+
 /** Returns `[key, path]` pairs: one SVG path for all the fields with the same `getKey(field)`. */
 export function buildFieldPaths(fields, viewport, getKey, tolerancePx = SIMPLIFY_TOLERANCE_PX) {
-  const pathsByKey = new Map();
-  for (const field of fields) {
-    const key = getKey(field);
-    let path = pathsByKey.get(key) ?? '';
-    for (const ring of getFieldShape(field).rings) path += buildRingPath(ring, viewport, tolerancePx);
-    pathsByKey.set(key, path);
-  }
-  return [...pathsByKey];
+  const getPath = getPathBuilder(viewport, tolerancePx);
+  return [...groupBy(fields, getKey)].map(([key, group]) => [key, group.map(getPath).join('')]);
 }
