@@ -74,6 +74,19 @@ test('an aborted search reads no further partition', async (testContext) => {
   assert.equal(countReads(), 1);
 });
 
+test('a search that is aborted during a read loses no page for the next one', async (testContext) => {
+  const { device } = await createDeviceWithHistory();
+  const controller = new AbortController();
+  const { getMany } = device.storage;
+  testContext.mock.method(device.storage, 'getMany', (keys) => {
+    if (keys.some((key) => key.includes('/history/'))) controller.abort();
+    return getMany(keys);
+  });
+  const index = createIndex(device);
+  assert.deepEqual(await searchTickets(index, 't', { signal: controller.signal }), []);
+  assert.equal((await searchTickets(index, 't')).length, MONTH_COUNT);
+});
+
 test('unsynced creations, edits and deletions are reflected', async () => {
   const { device, deliveries, addDelivery } = await createDeviceWithHistory();
   await addDelivery(device, 'X-900', 5);

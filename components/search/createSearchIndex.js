@@ -16,8 +16,7 @@ export const needsHistory = (query) => query !== null && (!query.typeName || HIS
 export function createSearchIndex({ store, getLabel }) {
   const buildEntry = createEntryBuilder({ getRecord: store.getRecord, getLabel });
   const buildEntries = (typeName, records) => records.map((record) => buildEntry(typeName, record));
-  const readEntries = async ({ typeName, readRecords }) => buildEntries(typeName, await readRecords());
-  const entryPromises = [];
+  const entriesByPage = new Map();
   let pagesPromise = null;
   let residentEntries = null;
 
@@ -26,18 +25,26 @@ export function createSearchIndex({ store, getLabel }) {
     return residentEntries;
   }
 
+  /** A page that arrives after `signal` aborts is dropped, because building its entries would delay the next query. */
+  async function loadPageEntries(page, signal) {
+    if (!entriesByPage.has(page)) {
+      const records = await page.readRecords();
+      if (signal.aborted) return [];
+      entriesByPage.set(page, buildEntries(page.typeName, records));
+    }
+    return entriesByPage.get(page);
+  }
+
   /** Resolves to the best history entries, or to those so far once `signal` aborts. `onProgress` gets interim results. */
   async function searchHistory(query, { signal, onProgress }) {
-    // Lets the resident results paint first.
     await yieldToEventLoop();
     pagesPromise ??= store.listHistoryPages(HISTORY_TYPES);
     let bestEntries = [];
     let entryCount = 0;
-    for (const [pageIndex, page] of (await pagesPromise).entries()) {
+    for (const page of await pagesPromise) {
       if (signal.aborted) break;
       if (query.typeName && query.typeName !== page.typeName) continue;
-      entryPromises[pageIndex] ??= readEntries(page);
-      const entries = await entryPromises[pageIndex];
+      const entries = await loadPageEntries(page, signal);
       const mergedEntries = mergeEntries([selectBestEntries(entries, query), bestEntries], query);
       if (mergedEntries.some((entry, index) => entry !== bestEntries[index])) onProgress(mergedEntries);
       bestEntries = mergedEntries;

@@ -5,12 +5,15 @@ import { useSearchIndex } from './useSearchIndex.js';
 
 const INITIAL_SCAN = { index: null, query: null, entries: [], previousEntries: [], isComplete: false, error: null };
 
-/** Until a scan completes, `previousEntries` holds the results of the one before, so rows do not flicker while typing. */
-function useHistoryScan(index, query) {
+/**
+ * Until a scan completes, `previousEntries` holds the results of the one before, so rows do not flicker while typing.
+ * `isOutdated` stops the scan at the keystroke, since its work would delay the render of the next query.
+ */
+function useHistoryScan(index, query, isOutdated) {
   const [scan, setScan] = useState(INITIAL_SCAN);
 
   useEffect(() => {
-    if (!needsHistory(query)) return undefined;
+    if (isOutdated || !needsHistory(query)) return undefined;
     const controller = new AbortController();
     function publishScan({ entries = [], isComplete = true, error = null }) {
       if (controller.signal.aborted) return;
@@ -23,12 +26,18 @@ function useHistoryScan(index, query) {
       );
     }
     const onProgress = (entries) => publishScan({ entries, isComplete: false });
-    index.searchHistory(query, { signal: controller.signal, onProgress }).then(
-      (entries) => publishScan({ entries }),
-      (error) => publishScan({ error }),
+    // The scan begins by yielding, so starting it in a frame callback lets the resident results paint first.
+    const frameId = requestAnimationFrame(() =>
+      index.searchHistory(query, { signal: controller.signal, onProgress }).then(
+        (entries) => publishScan({ entries }),
+        (error) => publishScan({ error }),
+      ),
     );
-    return () => controller.abort();
-  }, [index, query]);
+    return () => {
+      cancelAnimationFrame(frameId);
+      controller.abort();
+    };
+  }, [index, isOutdated, query]);
 
   const isCurrent = scan.index === index && scan.query === query;
   return {
@@ -44,7 +53,12 @@ export function useSearch(text, { typeName, farmId }) {
   const searchedText = useDeferredValue(text);
   const query = useMemo(() => parseQuery(searchedText, { typeName, farmId }), [searchedText, typeName, farmId]);
   const residentEntries = useMemo(() => (query ? index.searchResident(query) : []), [index, query]);
-  const { entries: historyEntries, previousEntries, isScanning, error } = useHistoryScan(index, query);
+  const {
+    entries: historyEntries,
+    previousEntries,
+    isScanning,
+    error,
+  } = useHistoryScan(index, query, text !== searchedText);
   const entries = useMemo(
     () => (query ? mergeEntries([previousEntries, historyEntries, residentEntries], query) : []),
     [previousEntries, historyEntries, residentEntries, query],
