@@ -56,9 +56,10 @@ const sumDays = (days) => ({
 
 /** Returns today's `tonnes` and `deliveryCount`, and in `fronts` those of each front that is open or delivered today. */
 export function summarizeTodayHarvest(fronts, fields, todayByFarmId) {
-  const days = fields.flatMap(({ summary, farmId }) =>
-    summary.deliveryDays.filter((day) => day.date === todayByFarmId[farmId]),
-  );
+  // Delivery days are in date order, so the last one rules out most fields.
+  const days = fields
+    .filter(({ summary, farmId }) => summary.deliveryDays.at(-1)?.date >= todayByFarmId[farmId])
+    .flatMap(({ summary, farmId }) => summary.deliveryDays.filter((day) => day.date === todayByFarmId[farmId]));
   const entries = fronts.map((front) => ({
     id: front.id,
     name: front.name,

@@ -35,12 +35,6 @@ function useOrigin(position, now) {
   return origin;
 }
 
-/** A download can deliver a record before its farm; such a record has no date to compare with yet. */
-function useFarmRecords(typeName, todayByFarmId) {
-  const records = useRecords(typeName);
-  return useMemo(() => records.filter(({ farmId }) => farmId in todayByFarmId), [records, todayByFarmId]);
-}
-
 /**
  * Returns `{lists, getTonnes}`: the items of each of TODAY_LISTS, and today's delivered tonnes. `position` is the GPS
  * fix or null.
@@ -51,25 +45,29 @@ export function useTodayLists(position) {
   const now = useNow();
   const origin = useOrigin(position, now);
   const todayByFarmId = useTodayByFarmId(now);
-  const fields = useFarmRecords('field', todayByFarmId);
-  const openTasks = useFarmRecords('task', todayByFarmId);
-  const fronts = useFarmRecords('harvestFront', todayByFarmId);
+  const storedFields = useRecords('field');
+  const storedTasks = useRecords('task');
+  const storedFronts = useRecords('harvestFront');
 
   return useMemo(() => {
+    // A download can deliver a record before its farm; such a record has no date to compare with yet.
+    const hasFarm = ({ farmId }) => farmId in todayByFarmId;
     const results = createLazyObject({
-      harvest: () => summarizeTodayHarvest(fronts, fields, todayByFarmId),
-      tasks: () => listTodayTasks(openTasks, { todayByFarmId, member }),
+      fields: () => storedFields.filter(hasFarm),
+      openTasks: () => storedTasks.filter(hasFarm),
+      harvest: () => summarizeTodayHarvest(storedFronts.filter(hasFarm), results.fields, todayByFarmId),
+      tasks: () => listTodayTasks(results.openTasks, { todayByFarmId, member }),
     });
     return {
       getTonnes: () => results.harvest.tonnes,
       lists: createLazyObject({
-        inspections: () => listFieldsToInspect(fields, { inspectionGapDays, todayByFarmId, origin }),
+        inspections: () => listFieldsToInspect(results.fields, { inspectionGapDays, todayByFarmId, origin }),
         due: () => results.tasks.due,
         overdue: () => results.tasks.overdue,
-        pests: () => listPestEntries(fields, openTasks, todayByFarmId),
-        irrigation: () => listIrrigationEntries(fields, openTasks, todayByFarmId),
+        pests: () => listPestEntries(results.fields, results.openTasks, todayByFarmId),
+        irrigation: () => listIrrigationEntries(results.fields, results.openTasks, todayByFarmId),
         harvest: () => results.harvest.fronts,
       }),
     };
-  }, [fields, fronts, openTasks, todayByFarmId, member, inspectionGapDays, origin]);
+  }, [storedFields, storedFronts, storedTasks, todayByFarmId, member, inspectionGapDays, origin]);
 }
