@@ -1,4 +1,4 @@
-import { Children, useRef } from 'react';
+import { Children, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../services/theme/index.js';
@@ -42,7 +42,9 @@ export function DesktopScreen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const screenRef = useRef(null);
-  const columnStyle = [styles.column, { maxWidth }];
+  const hasAside = Boolean(aside);
+  const columnStyle = useMemo(() => [styles.column, { maxWidth }], [maxWidth, styles]);
+  const bodyColumnStyle = useMemo(() => [columnStyle, hasAside && styles.besideAside], [columnStyle, hasAside, styles]);
   const paddingTop = hero ? spacing.lg : spacing.sm;
   // The footer of a short form follows its inputs, and stays at the bottom only when they scroll.
   const fitsContent = Boolean(footer) && scroll && !aside && !bodyProps.list;
@@ -55,12 +57,7 @@ export function DesktopScreen({
         {banner ? <View style={columnStyle}>{banner}</View> : null}
         <View style={[styles.columns, !fitsContent && styles.filled, aside && { maxWidth }]}>
           <View style={styles.mainColumn}>
-            <Body
-              {...bodyProps}
-              scroll={scroll}
-              columnStyle={[columnStyle, aside && styles.besideAside]}
-              paddingTop={paddingTop}
-            />
+            <Body {...bodyProps} scroll={scroll} columnStyle={bodyColumnStyle} paddingTop={paddingTop} />
           </View>
           {aside ? (
             <ScrollArea style={styles.aside} contentStyle={[styles.content, styles.asideContent, { paddingTop }]}>

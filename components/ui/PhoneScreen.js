@@ -1,4 +1,4 @@
-import { Children, useState } from 'react';
+import { Children, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../services/theme/index.js';
@@ -31,7 +31,7 @@ export function PhoneScreen({
   const bottomClearance = useBottomClearance();
   const [isHeroTitleHidden, setIsHeroTitleHidden] = useState(false);
 
-  const columnStyle = [styles.column, { maxWidth }];
+  const columnStyle = useMemo(() => [styles.column, { maxWidth }], [maxWidth, styles]);
   const { title, subtitle } = headerProps;
   const bodyClearance = footer ? 0 : bottomClearance;
   const paddingBottom = bodyClearance + spacing.xl + (floatingAction ? FLOATING_ACTION_HEIGHT + spacing.sm : 0);

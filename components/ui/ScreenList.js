@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../../styles/tokens.js';
 import { SCROLL_PROPS } from './ScrollArea.js';
@@ -13,6 +14,10 @@ export function ScreenList({
   paddingBottom,
   ...listProps
 }) {
+  const renderRow = useCallback(
+    (row) => <View style={[columnStyle, { paddingBottom: gap }]}>{renderItem(row)}</View>,
+    [columnStyle, gap, renderItem],
+  );
   return (
     <VirtualList
       initialNumToRender={10}
@@ -22,7 +27,7 @@ export function ScreenList({
       ListHeaderComponent={header}
       ListEmptyComponent={empty ? <View style={columnStyle}>{empty}</View> : null}
       ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}
-      renderItem={(row) => <View style={[columnStyle, { paddingBottom: gap }]}>{renderItem(row)}</View>}
+      renderItem={renderRow}
       contentContainerStyle={{ paddingBottom }}
       {...listProps}
     />

@@ -9,6 +9,8 @@ function CrewRow({ record }) {
   return <CatalogRow typeName="crew" record={record} details={[record.leaderName, t('worker.count', { count })]} />;
 }
 
+const renderCrew = ({ item }) => <CrewRow record={item} />;
+
 export function CrewListScreen() {
-  return <CatalogListScreen typeName="crew" RowComponent={CrewRow} getSearchText={(crew) => crew.leaderName} />;
+  return <CatalogListScreen typeName="crew" renderItem={renderCrew} getSearchText={(crew) => crew.leaderName} />;
 }

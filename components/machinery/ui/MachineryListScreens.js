@@ -11,14 +11,13 @@ function MachineRow({ record }) {
   );
 }
 
-function ImplementRow({ record }) {
-  return <CatalogRow typeName="implement" record={record} details={[record.kind]} />;
-}
+const renderMachine = ({ item }) => <MachineRow record={item} />;
+const renderImplement = ({ item }) => <CatalogRow typeName="implement" record={item} details={[item.kind]} />;
 
 export function MachineListScreen() {
-  return <CatalogListScreen typeName="machine" RowComponent={MachineRow} getSearchText={getKind} />;
+  return <CatalogListScreen typeName="machine" renderItem={renderMachine} getSearchText={getKind} />;
 }
 
 export function ImplementListScreen() {
-  return <CatalogListScreen typeName="implement" RowComponent={ImplementRow} getSearchText={getKind} />;
+  return <CatalogListScreen typeName="implement" renderItem={renderImplement} getSearchText={getKind} />;
 }

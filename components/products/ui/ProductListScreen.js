@@ -25,8 +25,10 @@ function ProductRow({ record }) {
   );
 }
 
+const renderProduct = ({ item }) => <ProductRow record={item} />;
+
 export function ProductListScreen() {
   const { t } = useTranslation('vocabulary');
   const getCategoryLabel = (product) => t(`productCategory.${product.category}`);
-  return <CatalogListScreen typeName="product" RowComponent={ProductRow} getSearchText={getCategoryLabel} />;
+  return <CatalogListScreen typeName="product" renderItem={renderProduct} getSearchText={getCategoryLabel} />;
 }

@@ -31,8 +31,8 @@ function EmptyCatalog({ typeName, query, addAction }) {
   );
 }
 
-/** The list of one catalogue. `RowComponent` takes `record`; `getSearchText(record)` is searched besides the name. */
-export function CatalogListScreen({ typeName, RowComponent, getSearchText }) {
+/** The list of one catalogue. `renderItem` must be stable; `getSearchText(record)` is searched besides the name. */
+export function CatalogListScreen({ typeName, renderItem, getSearchText }) {
   const { t } = useTranslation('resources');
   const catalog = useCatalogList(typeName, getSearchText);
   const { records, activeCount, archivedCount } = catalog;
@@ -51,7 +51,8 @@ export function CatalogListScreen({ typeName, RowComponent, getSearchText }) {
       list={{
         data: records,
         gap: spacing.sm,
-        renderItem: ({ item }) => <RowComponent record={item} />,
+        renderItem,
+        recyclesRows: true,
         empty: <EmptyCatalog typeName={typeName} query={query} addAction={addAction} />,
       }}
     >

@@ -17,7 +17,7 @@ export function CatalogRow({ typeName, record, details, ...rowProps }) {
         {...CATALOG_APPEARANCE[typeName]}
         title={record.name}
         subtitle={joinDetails(details)}
-        action={canEdit && <CatalogMenu typeName={typeName} record={record} label={menuLabel} />}
+        action={canEdit && <CatalogMenu key={record.id} typeName={typeName} record={record} label={menuLabel} />}
         onPress={() => router.push(getCatalogHref(typeName, record.id))}
         {...rowProps}
         {...(record.isArchived && { tone: 'neutral' })}
