@@ -42,6 +42,7 @@ function OpenSelectSheet({
   onClose,
   multiple = false,
   allowFreeText = false,
+  isSearchable = allowFreeText || options.length >= MIN_SEARCHABLE_OPTION_COUNT,
   emptyMessage,
   footer,
 }) {
@@ -49,7 +50,6 @@ function OpenSelectSheet({
   const [query, setQuery] = useState('');
   const matches = useMatchingOptions(options, query, allowFreeText);
   const selectedValues = new Set(multiple ? value : [value]);
-  const isSearchable = allowFreeText || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
 
   function selectOption(option) {
     onChange(multiple ? toggleValue([...selectedValues], option.value) : option.value);
@@ -126,7 +126,10 @@ function OpenSelectSheet({
   );
 }
 
-/** A searchable, virtualised list of `options` (`{value, label, description, icon, searchText}`), indexed while open. */
+/**
+ * A virtualised list of `options` (`{value, label, description, icon, searchText}`), indexed while open. A short list has
+ * a search box only with `isSearchable` or `allowFreeText`.
+ */
 export function SelectSheet({ visible, ...sheetProps }) {
   return visible ? <OpenSelectSheet {...sheetProps} /> : null;
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice.js';
 import { renderWithProviders } from '../../../test/app/renderWithProviders.js';
 import { FARM_CHANGES, FIELDS, pressControl } from '../../inspections/__tests__/support/fixtures.js';
@@ -18,6 +18,12 @@ function expectRows(patterns) {
 test('without a fix, fields are ordered by plot and by number', async () => {
   await openPicker({});
   expectRows([/\b2Norte/, /12Norte/, /CañaveralSur/]);
+});
+
+test('a list of few fields is searchable too', async () => {
+  await openPicker({});
+  fireEvent.changeText(screen.getByLabelText('Search'), 'canaveral');
+  expectRows([/CañaveralSur/]);
 });
 
 test('with a fix, the allowed fields are ordered by distance', async () => {

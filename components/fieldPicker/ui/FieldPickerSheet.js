@@ -11,6 +11,7 @@ export function FieldPickerSheet({ title, value, onChange, onClose, isMultiple =
   return (
     <SelectSheet
       visible
+      isSearchable
       title={title}
       options={options}
       value={value}
