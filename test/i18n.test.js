@@ -22,6 +22,34 @@ test('English and Spanish have the same keys, with the same parameters', () => {
   assert.deepEqual(describeMessages(es), describeMessages(en));
 });
 
+test('a message with a count before a word has plural forms', () => {
+  const isCounted = ([, message]) => /\{\{count[^}]*\}\} \p{L}/u.test(message);
+  const countedKeys = flattenMessages(en)
+    .filter(isCounted)
+    .map(([key]) => key);
+  assert.deepEqual(
+    countedKeys.filter((key) => !/_(zero|one|other)$/.test(key)),
+    [],
+  );
+});
+
+test('the label of a figure is singular for a count of one', () => {
+  const expectedLabels = {
+    'farms:stats.fieldCount': ['Field', 'Fields', 'Tablón', 'Tablones'],
+    'harvest:front.deliveryCountLabel': ['Delivery', 'Deliveries', 'Entrega', 'Entregas'],
+    'imports:filters.rejected': ['Skipped', 'Skipped', 'Omitido', 'Omitidos'],
+    'resources:figures.openTaskCount': ['Open task', 'Open tasks', 'Labor abierta', 'Labores abiertas'],
+    'today:lists.due.figure': ['Task due', 'Tasks due', 'Labor', 'Labores'],
+  };
+  const instances = ['en', 'es'].map(createI18n);
+  for (const [key, labels] of Object.entries(expectedLabels)) {
+    assert.deepEqual(
+      instances.flatMap((i18n) => [1, 2].map((count) => i18n.t(key, { count }))),
+      labels,
+    );
+  }
+});
+
 test('a calendar date keeps its day west of UTC', () => {
   assert.equal(getFormat('en').formatDate('2026-03-10'), 'Mar 10, 2026');
   assert.equal(getFormat('es').formatDate('2026-03-10'), '10 mar 2026');

@@ -23,6 +23,8 @@ export default {
   stats: {
     area: 'Area',
     fields: 'Fields',
+    fieldCount_one: 'Field',
+    fieldCount_other: 'Fields',
   },
   empty: {
     title: 'No plots yet',

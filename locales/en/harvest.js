@@ -50,6 +50,8 @@ export default {
     deleteMessage: 'It has no deliveries. Its fields are kept.',
     deleted: 'Front deleted',
     view: 'Show',
+    deliveryCountLabel_one: 'Delivery',
+    deliveryCountLabel_other: 'Deliveries',
     views: {
       fields: 'Fields',
       deliveries: 'Deliveries',

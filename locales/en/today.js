@@ -36,7 +36,8 @@ export default {
     due: {
       ...TASK_COUNT,
       title: 'Work for today',
-      figure: 'Tasks due',
+      figure_one: 'Task due',
+      figure_other: 'Tasks due',
       description: 'Tasks due today, and those started early. Yours come first.',
       description_technician: 'Your tasks due today, and those started early.',
       empty: 'No work is due today',
@@ -44,7 +45,8 @@ export default {
     overdue: {
       ...TASK_COUNT,
       title: 'Overdue work',
-      figure: 'Overdue',
+      figure_one: 'Overdue',
+      figure_other: 'Overdue',
       description: 'Open tasks past their date. Yours come first, then the oldest.',
       description_technician: 'Your open tasks past their date, oldest first.',
       empty: 'No work is overdue',

@@ -23,6 +23,8 @@ export default {
   stats: {
     area: 'Área',
     fields: 'Tablones',
+    fieldCount_one: 'Tablón',
+    fieldCount_other: 'Tablones',
   },
   empty: {
     title: 'Aún no hay lotes',

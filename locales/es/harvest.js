@@ -50,6 +50,8 @@ export default {
     deleteMessage: 'No tiene entregas. Sus tablones se conservan.',
     deleted: 'Frente eliminado',
     view: 'Mostrar',
+    deliveryCountLabel_one: 'Entrega',
+    deliveryCountLabel_other: 'Entregas',
     views: {
       fields: 'Tablones',
       deliveries: 'Entregas',

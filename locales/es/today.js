@@ -36,7 +36,8 @@ export default {
     due: {
       ...TASK_COUNT,
       title: 'Labores de hoy',
-      figure: 'Labores',
+      figure_one: 'Labor',
+      figure_other: 'Labores',
       description: 'Labores que vencen hoy y las que se adelantaron. Primero van las tuyas.',
       description_technician: 'Tus labores que vencen hoy y las que se adelantaron.',
       empty: 'No hay labores para hoy',
@@ -44,7 +45,8 @@ export default {
     overdue: {
       ...TASK_COUNT,
       title: 'Labores atrasadas',
-      figure: 'Atrasadas',
+      figure_one: 'Atrasada',
+      figure_other: 'Atrasadas',
       description: 'Labores abiertas cuya fecha ya pasó. Primero van las tuyas, luego las más antiguas.',
       description_technician: 'Tus labores abiertas cuya fecha ya pasó, desde la más antigua.',
       empty: 'No hay labores atrasadas',

@@ -12,7 +12,7 @@ export function LandStats({ fields }) {
     <HeroStats
       stats={[
         { label: t('stats.area'), value: formatNumber(areaHa, { decimals: areaHa < 1000 ? 2 : 0 }), unit: 'ha' },
-        { label: t('stats.fields'), value: formatNumber(fields.length) },
+        { label: t('stats.fieldCount', { count: fields.length }), value: formatNumber(fields.length) },
         { label: t('fields:pestHigh'), value: formatNumber(fields.filter((field) => field.pestHigh).length) },
       ]}
     />

@@ -38,6 +38,7 @@ function FrontSummary({ front, fields, days }) {
   const { t } = useTranslation('harvest');
   const { formatNumber } = useFormat();
   const tonnes = sumBy(days, (day) => day.tonnes);
+  const deliveryCount = sumBy(days, (day) => day.deliveryCount);
   return (
     <>
       <Row>
@@ -46,7 +47,7 @@ function FrontSummary({ front, fields, days }) {
       <HeroStats
         stats={[
           { label: t('delivered'), value: formatNumber(tonnes, { maxDecimals: tonnes < 1000 ? 1 : 0 }), unit: 't' },
-          { label: t('front.views.deliveries'), value: formatNumber(sumBy(days, (day) => day.deliveryCount)) },
+          { label: t('front.deliveryCountLabel', { count: deliveryCount }), value: formatNumber(deliveryCount) },
           { label: t('farms:stats.area'), value: formatNumber(sumAreaHa(fields), { decimals: 2 }), unit: 'ha' },
         ]}
       />

@@ -18,13 +18,14 @@ export function DeliveryPreview({ flow }) {
   const describeRow = useDeliveryDescriber();
   const { farm, options, preview, changeOptions } = flow;
   const fronts = sortByName(useRecords('harvestFront', { farmId: farm.id }));
+  const ticketCount = preview.rows.length - preview.counts.rejected;
   const netTonnes = toTonnes(sumBy(preview.rows, ({ record }) => record?.netKg ?? 0));
 
   return (
     <PreviewStep flow={flow} rows={preview.rows} describeRow={describeRow}>
       <StatTiles
         stats={[
-          { label: t('deliveries.countLabel'), value: formatNumber(preview.rows.length - preview.counts.rejected) },
+          { label: t('deliveries.countLabel', { count: ticketCount }), value: formatNumber(ticketCount) },
           { label: t('properties.netWeight'), value: formatNumber(netTonnes, { decimals: 2 }), unit: 't' },
         ]}
       />

@@ -45,7 +45,7 @@ export function FieldPreview({ flow, isCenterAccepted, onCenterChoice }) {
       <PreviewStep flow={flow} rows={rows} describeRow={describeRow} onImported={moveCenter}>
         <StatTiles
           stats={[
-            { label: t('fields.countLabel'), value: formatNumber(fields.length) },
+            { label: t('fields.countLabel', { count: fields.length }), value: formatNumber(fields.length) },
             { label: t('properties.area'), value: formatNumber(sumAreaHa(fields), { decimals: 2 }), unit: 'ha' },
           ]}
         />

@@ -12,7 +12,7 @@ export function ResultStep({ flow }) {
   const { kind, result } = flow;
   const { counts } = result;
   const stats = ROW_ACTIONS.filter((action) => counts[action] > 0).map((action) => ({
-    label: t(`filters.${action}`),
+    label: t(`filters.${action}`, { count: counts[action] }),
     value: formatNumber(counts[action]),
   }));
 

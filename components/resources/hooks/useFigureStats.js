@@ -21,7 +21,7 @@ export function useFigureStats() {
   const { formatNumber } = useFormat();
   return (figures, names = Object.keys(figures)) =>
     names.map((name) => ({
-      label: t(`figures.${name}`),
+      label: t(`figures.${name}`, { count: figures[name] ?? 0 }),
       value: formatNumber(figures[name]),
       unit: figures[name] === null ? undefined : FIGURE_UNITS[name],
     }));

@@ -21,7 +21,7 @@ export const TodayFigures = memo(function TodayFigures({ today: { lists, getTonn
         <Touchable key={name} style={[styles.tile, { flexBasis }]} onPress={() => router.push(getListHref(name))}>
           <Stat
             color="onHero"
-            label={t(`lists.${name}.figure`)}
+            label={t(`lists.${name}.figure`, { count: lists[name].length })}
             value={formatNumber(name === 'harvest' ? getTonnes() : lists[name].length, { maxDecimals: 0 })}
             unit={name === 'harvest' && 't'}
           />
