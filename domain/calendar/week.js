@@ -12,6 +12,15 @@ export function getWeekRange(date) {
   return { from, to: addDaysToDate(from, DAYS_PER_WEEK - 1) };
 }
 
+/** Returns `{date, taskCount}` for each day of the week that starts on `from`. */
+export function countTasksByDay(tasks, from) {
+  const tasksByDate = groupBy(tasks, (task) => task.dueDate);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+    const date = addDaysToDate(from, index);
+    return { date, taskCount: tasksByDate.get(date)?.length ?? 0 };
+  });
+}
+
 const getEntryTitle = ({ task, templateItem }) => (task ?? templateItem).title;
 
 // A task sorts where its suggestion did, so accepting one moves no row.

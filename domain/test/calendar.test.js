@@ -11,7 +11,7 @@ import {
   listPlannedFields,
 } from '../calendar/occurrences.js';
 import { createStarterItems } from '../calendar/starterPlan.js';
-import { getWeekRange, listCurrentOccurrences, mergeWeekEntries } from '../calendar/week.js';
+import { countTasksByDay, getWeekRange, listCurrentOccurrences, mergeWeekEntries } from '../calendar/week.js';
 import { addDaysToDate } from '../dates.js';
 import { parseWithSchema } from '../errors.js';
 import { getReplantValues } from '../fields/baseline.js';
@@ -237,4 +237,14 @@ describe('a week', () => {
     assert.deepEqual(describeWeek(['1', '2']), ['task 1', 'suggestion 2', false]);
     assert.deepEqual(describeWeek([], '2026-04-16'), ['task 1', true]);
   });
+});
+
+test('countTasksByDay counts each day of the week, the empty ones too', () => {
+  const tasks = ['2026-02-23', '2026-03-01', '2026-02-23'].map((dueDate) => ({ dueDate }));
+  const days = countTasksByDay(tasks, '2026-02-23');
+  assert.deepEqual(
+    days.map(({ taskCount }) => taskCount),
+    [2, 0, 0, 0, 0, 0, 1],
+  );
+  assert.equal(days.at(-1).date, '2026-03-01');
 });

@@ -57,6 +57,8 @@ export default {
     suggestionCount_one: '{{count, number}} suggestion',
     suggestionCount_other: '{{count, number}} suggestions',
     partialSuggestionCount: '{{count, number}}+ suggestions',
+    chartTitle: 'Tasks per day',
+    chartDescription: 'A suggestion counts once you accept it.',
     showMore: 'Show more',
     emptyTitle: 'Nothing due this week',
     emptyMessage: 'Look at the next week to see what is coming.',

@@ -60,6 +60,8 @@ export default {
     suggestionCount_one: '{{count, number}} sugerencia',
     suggestionCount_other: '{{count, number}} sugerencias',
     partialSuggestionCount: '{{count, number}}+ sugerencias',
+    chartTitle: 'Labores por día',
+    chartDescription: 'Una sugerencia cuenta cuando la aceptas.',
     showMore: 'Ver más',
     emptyTitle: 'Nada para esta semana',
     emptyMessage: 'Pasa a la semana siguiente para ver lo que viene.',

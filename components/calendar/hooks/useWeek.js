@@ -49,7 +49,7 @@ export function useWeek({ farmId, plotId, type, from, to, today }) {
     isComplete,
     error,
     hasPlans: plannedFields.length > 0,
-    taskCount: taskQuery.records.filter(({ fieldId }) => fieldsById.has(fieldId)).length,
+    tasks: taskQuery.records.filter(({ fieldId }) => fieldsById.has(fieldId)),
     suggestionCount: entries.filter(({ suggestion }) => suggestion).length,
     loadAll,
     loadMore: isComplete || isLoading || error ? undefined : loadMore,

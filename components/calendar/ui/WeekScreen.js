@@ -11,13 +11,14 @@ import { spacing } from '../../../styles/tokens.js';
 import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { SyncBar } from '../../sync/ui/SyncBar.js';
 import { TaskCard } from '../../tasks/index.js';
-import { Badge, Banner, Button, EmptyState, ErrorState, Screen, Skeleton } from '../../ui/index.js';
+import { Badge, Banner, Button, EmptyState, ErrorState, Screen, Skeleton, useIsDesktop } from '../../ui/index.js';
 import { groupRows } from '../groupRows.js';
 import { useDecisions } from '../hooks/useDecisions.js';
 import { useWeek } from '../hooks/useWeek.js';
 import { readWeekFilters, setWeekFilter } from '../weekFilters.js';
 import { GroupHeading } from './GroupHeading.js';
 import { SuggestedCard } from './ItemCards.js';
+import { WeekChart } from './WeekChart.js';
 import { WeekFilterBar, WeekSwitcher } from './WeekControls.js';
 
 const getRowKey = (row) => (row.task ?? row.suggestion ?? row).id;
@@ -44,6 +45,7 @@ function FarmWeek({ farm, filters }) {
   const { t } = useTranslation('calendar');
   const { formatLongDate } = useFormat();
   const canPlan = useCanWrite('planTemplate', 'create');
+  const isDesktop = useIsDesktop();
   const today = useToday(farm.timeZone);
   const { from, to } = getWeekRange(filters.date ?? today);
   const week = useWeek({ ...filters, farmId: farm.id, from, to, today });
@@ -51,7 +53,7 @@ function FarmWeek({ farm, filters }) {
   const rows = useMemo(() => groupRows(entries, ({ dueDate }) => dueDate), [entries]);
   const decisions = useDecisions();
   const counts = [
-    t('tasks:list.count', { count: week.taskCount }),
+    t('tasks:list.count', { count: week.tasks.length }),
     (isComplete || suggestionCount > 0) &&
       t(isComplete ? 'week.suggestionCount' : 'week.partialSuggestionCount', { count: suggestionCount }),
   ];
@@ -73,6 +75,13 @@ function FarmWeek({ farm, filters }) {
     );
   }
 
+  const controls = (
+    <>
+      <WeekSwitcher from={from} to={to} summary={isLoading ? t('common:loading') : joinDetails(counts)} />
+      <WeekFilterBar farmId={farm.id} filters={filters} />
+    </>
+  );
+
   return (
     <Screen
       title={t('week.title')}
@@ -93,6 +102,12 @@ function FarmWeek({ farm, filters }) {
           />
         )
       }
+      aside={
+        <>
+          {controls}
+          {week.tasks.length > 0 && <WeekChart tasks={week.tasks} from={from} />}
+        </>
+      }
       list={{
         data: rows,
         gap: spacing.sm,
@@ -104,8 +119,7 @@ function FarmWeek({ farm, filters }) {
       }}
     >
       <SyncBar />
-      <WeekSwitcher from={from} to={to} summary={isLoading ? t('common:loading') : joinDetails(counts)} />
-      <WeekFilterBar farmId={farm.id} filters={filters} />
+      {!isDesktop && controls}
       {!week.hasPlans && canPlan && (
         <Banner
           message={t('week.noPlans')}

@@ -82,17 +82,20 @@ function CrewPage({ crew }) {
         remainingHa: sumBy(openTasks, getRemainingHa),
       })}
       {...(showsWorkers ? workersView : workView)}
+      controls={
+        <SegmentedControl
+          aria-label={t('catalog.show')}
+          options={[
+            { value: false, label: t('crew.work') },
+            { value: true, label: t('worker.title') },
+          ]}
+          value={showsWorkers}
+          onChange={setShowsWorkers}
+        />
+      }
+      overview={<CrewOutput period={period} {...work} />}
+      hidesPhoneOverview={showsWorkers}
     >
-      <SegmentedControl
-        aria-label={t('catalog.show')}
-        options={[
-          { value: false, label: t('crew.work') },
-          { value: true, label: t('worker.title') },
-        ]}
-        value={showsWorkers}
-        onChange={setShowsWorkers}
-      />
-      {!showsWorkers && <CrewOutput period={period} {...work} />}
       {!showsWorkers && <Section title={t('tasks.title')} description={t('tasks.description')} />}
       {isAddingWorkers && <NewWorkersSheet crewId={crew.id} onClose={() => setIsAddingWorkers(false)} />}
     </ResourcePage>

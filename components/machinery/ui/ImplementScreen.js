@@ -29,15 +29,17 @@ function ImplementPage({ implement }) {
       subtitle={implement.kind}
       stats={buildStats({ openTaskCount: openTasks.length, remainingHa: sumBy(openTasks, getRemainingHa) })}
       list={{ data: listedTasks, renderItem: renderTask, empty: <Text color="muted">{t('implement.noTasks')}</Text> }}
+      overview={
+        <UsageSection
+          logs={logs}
+          figureNames={FIGURE_NAMES}
+          period={period}
+          isLoading={isLoading}
+          error={error}
+          emptyMessage={t('implement.noUsage')}
+        />
+      }
     >
-      <UsageSection
-        logs={logs}
-        figureNames={FIGURE_NAMES}
-        period={period}
-        isLoading={isLoading}
-        error={error}
-        emptyMessage={t('implement.noUsage')}
-      />
       <Section title={t('tasks.title')} description={t('tasks.description')} />
     </ResourcePage>
   );

@@ -39,15 +39,17 @@ function MachinePage({ machine }) {
           onPress: () => router.push({ pathname: '/machine-logs/new', params: where }),
         }
       }
+      overview={
+        <UsageSection
+          logs={logs}
+          figureNames={FIGURE_NAMES}
+          period={period}
+          isLoading={isLoading}
+          error={error}
+          emptyMessage={t(lastLog ? 'machine.noUsage' : 'machine.noLogs')}
+        />
+      }
     >
-      <UsageSection
-        logs={logs}
-        figureNames={FIGURE_NAMES}
-        period={period}
-        isLoading={isLoading}
-        error={error}
-        emptyMessage={t(lastLog ? 'machine.noUsage' : 'machine.noLogs')}
-      />
       {logs.length > 0 && <Section title={t('log.title')} />}
     </ResourcePage>
   );
