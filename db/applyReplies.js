@@ -1,4 +1,5 @@
 import { deriveId } from '@zafral/domain/ids.js';
+import { applyRecordPatch } from '@zafral/domain/mutations/patches.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { markRejected } from './queue/entries.js';
 import { settleArrivals, settleResults } from './queue/settleEntries.js';
@@ -42,7 +43,7 @@ function addPatchedRecords(changesByType, confirmed, patches = {}) {
       const base = confirmed.getTable(typeName).getRecord(patch.id);
       // The retry repeats applied mutations, and so gets whole records.
       if (!base) throw new Error(`The reply patches ${typeName} ${patch.id}, which the store does not hold`);
-      setChange(changesByType, typeName, patch.id, { ...base, ...patch });
+      setChange(changesByType, typeName, patch.id, applyRecordPatch(base, patch));
     }
   }
 }

@@ -1,3 +1,4 @@
+import { extendObject } from '@zafral/domain/collections.js';
 import { createRuleError, parseWithSchema, RuleError } from '@zafral/domain/errors.js';
 import { createRecord, pickWritableValues, stampMutations } from '@zafral/domain/mutations/changes.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
@@ -41,7 +42,8 @@ function createEntries(mutations, { results, deletions }) {
     if (!appliedRecord) return createEntry(mutation, { deletedValues: pickScalars(deletedRecords.get(key)) });
     const baseVersion = versionsByKey.get(key) ?? mutation.baseVersion;
     versionsByKey.set(key, mutation.mutationId);
-    return createEntry({ ...mutation, baseVersion, record: pickWritableValues(mutation.recordType, appliedRecord) });
+    const record = pickWritableValues(mutation.recordType, appliedRecord);
+    return createEntry(extendObject(mutation, { baseVersion, record }));
   });
 }
 

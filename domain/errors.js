@@ -57,9 +57,10 @@ export function toErrorDetails(zodError) {
 
 /** Returns the parsed value, or throws a RuleError with the code `validation_failed`. */
 export function parseWithSchema(schema, value) {
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const details = toErrorDetails(result.error);
+  // zod copies its options on each call, which costs as much as a small parse, so only a failure passes them.
+  const details = toErrorDetails(schema.safeParse(value, { reportInput: true }).error);
   throw new RuleError({
     code: 'validation_failed',
     message: `${details[0].path || 'value'}: ${details[0].message}`,

@@ -5,9 +5,10 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { ApiError } from '../services/api/ApiError.js';
 import { dropRequest } from './support/createTestDevice.js';
 import { createOfflineDevice } from './support/farmFixtures.js';
+import { readSentMutations } from './support/readSentMutations.js';
 
 function acceptMutations(_send, { body }) {
-  const results = JSON.parse(body).mutations.map(({ mutationId, recordId, record }) => ({
+  const results = readSentMutations(body).map(({ mutationId, recordId, record }) => ({
     mutationId,
     status: 'applied',
     record: { ...record, id: recordId },

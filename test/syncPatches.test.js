@@ -23,6 +23,7 @@ test('a reply repeats neither the sent values nor the boundary of their field', 
   const { results, changes, patches } = await uploadInspection(technician, field);
   assert.deepEqual(Object.keys(results[0].patch).sort(), ['authorId', 'editedAt', 'editorId', 'farmId']);
   assert.deepEqual(Object.keys(patches.field[0]).sort(), ['id', 'lastInspectionAt', 'summary']);
+  assert.deepEqual(Object.keys(patches.field[0].summary), ['lastInspection']);
   assert.deepEqual(changes, {});
   await assertConverged(server, [technician]);
 });

@@ -1,3 +1,4 @@
+import { extendObject } from '@zafral/domain/collections.js';
 import { createEntry, getEntryKey, isCreate, isDelete, listEntryReferences, markPending } from './entries.js';
 
 /** Returns the entry with `entryId` and the later, unsettled entries of the same record. */
@@ -88,6 +89,6 @@ export function assignSequences(entries) {
     const fitsOrder = entry.sequence > previousSequence;
     const nextSequence = Number.isFinite(previousSequence) ? previousSequence + 1 : 0;
     previousSequence = fitsOrder ? entry.sequence : nextSequence;
-    return fitsOrder ? entry : { ...entry, sequence: nextSequence };
+    return fitsOrder ? entry : extendObject(entry, { sequence: nextSequence });
   });
 }

@@ -14,6 +14,16 @@ export class StorageError extends Error {
   }
 }
 
+/** A document that its writer has already serialised. */
+export class SerializedDocument {
+  constructor(text) {
+    this.text = text;
+  }
+}
+
+const stringifyDocument = (document) =>
+  document instanceof SerializedDocument ? document.text : JSON.stringify(document);
+
 const isHighSurrogate = (codeUnit) => codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 
 function splitText(text) {
@@ -80,7 +90,7 @@ export function createDocumentStore(storage, prefix) {
   }
 
   function serializeDocument([name, document]) {
-    const parts = document === null ? [] : splitText(JSON.stringify(document));
+    const parts = document === null ? [] : splitText(stringifyDocument(document));
     const values = document === null ? [REMOVED_VALUE] : [`${parts.length}:${parts[0]}`, ...parts.slice(1)];
     return {
       name,

@@ -1,9 +1,17 @@
 import { getOrCreate } from '@zafral/domain/collections.js';
 import { sumBy } from '@zafral/domain/numbers.js';
+import { SerializedDocument } from './createDocumentStore.js';
 
 const MAX_FILLED_CHUNK_COUNT = 100;
 
-const measureSize = (value) => JSON.stringify(value).length;
+/** A chunk that is about to be written. `texts`, joined by commas, is the JSON of `items` without the brackets. */
+function createDraft(items = []) {
+  const texts = items.length > 0 ? [JSON.stringify(items).slice(1, -1)] : [];
+  return { items: [...items], texts, size: texts[0]?.length ?? 0 };
+}
+
+const serializeDraft = ({ items, texts, size }) =>
+  items.length > 0 ? new SerializedDocument(`{"size":${size},"items":[${texts.join(',')}]}`) : null;
 
 /**
  * Reads a collection of items (objects with an `id`) that is stored in chunks, so that a write replaces only the chunks
@@ -17,25 +25,20 @@ export async function openChunkedCollection({ documents, name, chunkCount, chunk
 
   /** Plans the write of `changes` (id to item, or to null for a removal). Call `commit` once it is on disk. */
   function planWrite(changes) {
-    const drafts = new Map();
-
-    const getDraft = (index) =>
-      getOrCreate(drafts, index, () => ({
-        size: chunks[index]?.size ?? 0,
-        items: new Map(chunks[index]?.items.map((item) => [item.id, item])),
-      }));
-
+    const changedIndexes = new Set();
     const additions = [];
     for (const [id, item] of changes) {
-      const index = chunkIndexesById.get(id);
-      if (index !== undefined && item) getDraft(index).items.set(id, item);
-      else if (index !== undefined) getDraft(index).items.delete(id);
-      else if (item) additions.push({ item, size: measureSize(item) });
+      if (chunkIndexesById.has(id)) changedIndexes.add(chunkIndexesById.get(id));
+      else if (item) additions.push({ item, text: JSON.stringify(item) });
     }
-    for (const draft of drafts.values()) draft.size = measureSize([...draft.items.values()]);
+
+    const drafts = new Map();
+    const getNextItem = (item) => (changes.has(item.id) ? changes.get(item.id) : item);
+    for (const index of changedIndexes)
+      drafts.set(index, createDraft(chunks[index].items.map(getNextItem).filter(Boolean)));
 
     // A large write makes larger chunks, so that it still fits in one atomic batch.
-    const capacity = 2 * chunkSize + sumBy(additions, ({ size }) => size) / MAX_FILLED_CHUNK_COUNT;
+    const capacity = 2 * chunkSize + sumBy(additions, ({ text }) => text.length) / MAX_FILLED_CHUNK_COUNT;
     const getSize = (index) => (drafts.get(index) ?? chunks[index])?.size ?? 0;
     const findOpenChunk = (startIndex) => {
       let index = startIndex;
@@ -43,26 +46,27 @@ export async function openChunkedCollection({ documents, name, chunkCount, chunk
       return index;
     };
     let openIndex = findOpenChunk(0);
-    for (const { item, size } of additions) {
+    for (const { item, text } of additions) {
       if (getSize(openIndex) >= capacity) openIndex = findOpenChunk(openIndex);
-      const draft = getDraft(openIndex);
-      draft.items.set(item.id, item);
-      draft.size += size;
+      const draft = getOrCreate(drafts, openIndex, (index) => createDraft(chunks[index]?.items));
+      draft.items.push(item);
+      draft.texts.push(text);
+      draft.size += text.length;
     }
 
     const nextChunks = [...chunks];
     for (const [index, { size, items }] of drafts) {
-      nextChunks[index] = items.size > 0 ? { size, items: [...items.values()] } : null;
+      nextChunks[index] = items.length > 0 ? { size, items } : null;
     }
     while (nextChunks.length > 0 && !nextChunks.at(-1)) nextChunks.pop();
 
     return {
-      documents: [...drafts.keys()].map((index) => [getChunkName(index), nextChunks[index] ?? null]),
+      documents: [...drafts].map(([index, draft]) => [getChunkName(index), serializeDraft(draft)]),
       chunkCounts: { [name]: nextChunks.length },
       commit() {
         chunks.splice(0, chunks.length, ...nextChunks);
         for (const [id, item] of changes) if (!item) chunkIndexesById.delete(id);
-        for (const [index, { items }] of drafts) for (const id of items.keys()) chunkIndexesById.set(id, index);
+        for (const [index, { items }] of drafts) for (const { id } of items) chunkIndexesById.set(id, index);
       },
     };
   }

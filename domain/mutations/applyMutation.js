@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { ERASED_POSITIONS } from '../accounts/erasure.js';
+import { extendObject } from '../collections.js';
 import { createRuleError } from '../errors.js';
 import { deriveId } from '../ids.js';
 import { canWrite } from '../records/permissions.js';
@@ -24,7 +25,7 @@ function applyCreation(mutation, current, batch) {
     if (batch.source === 'rest') throw createRuleError('id_in_use', 'id', `The id ${recordId} is in use`);
     return SUPERSEDED;
   }
-  const appliedRecord = buildRecord(mutation, { ...batch, previous: undefined, hasConflict: false });
+  const appliedRecord = buildRecord(mutation, extendObject(batch, { previous: undefined, hasConflict: false }));
   writeRecord(batch.records, type, appliedRecord, undefined);
   return { status: 'applied', appliedRecord };
 }
@@ -59,7 +60,7 @@ function applyUpdate(mutation, current, batch) {
     );
     return { status: 'superseded', hasConflict };
   }
-  const appliedRecord = buildRecord(mutation, { ...batch, previous: current, hasConflict });
+  const appliedRecord = buildRecord(mutation, extendObject(batch, { previous: current, hasConflict }));
   if (hasConflict) retainLosingValues(mutation, current, appliedRecord, records);
   writeRecord(records, mutation.type, appliedRecord, current);
   return { status: 'applied', hasConflict, appliedRecord };

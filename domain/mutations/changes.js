@@ -1,4 +1,5 @@
 // A change is a mutation without its `mutationId` and `editedAt`. Forms, REST and imports all build them here.
+import { extendObject } from '../collections.js';
 import { getRecordType } from '../records/recordTypes.js';
 
 /** Returns the properties of `record` that a client may write. */
@@ -33,8 +34,7 @@ export const deleteRecord = (recordType, recordId) => ({ recordType, operation: 
 
 export function stampMutations(changes, { now, generateId }) {
   const editedAt = new Date(now).toISOString();
-  // In V8, adding properties after a spread is several times slower than `Object.assign`.
   return changes.map((change) =>
-    Object.assign({}, change, { mutationId: generateId(), recordId: change.recordId ?? generateId(), editedAt }),
+    extendObject(change, { mutationId: generateId(), recordId: change.recordId ?? generateId(), editedAt }),
   );
 }

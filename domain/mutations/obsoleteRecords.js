@@ -5,13 +5,17 @@ import { UNRESOLVED_ALERT_STATES } from '../records/enums.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
 
 const ALERT_TRIGGERS = [
-  { typeName: 'organization', properties: ['inspectionGapDays'], getFilter: () => ({ kind: 'no_monitoring' }) },
+  {
+    typeName: 'organization',
+    properties: ['inspectionGapDays'],
+    getFilter: (_orgId, state) => ({ kind: 'no_monitoring', state }),
+  },
   {
     typeName: 'field',
     properties: ['lastInspectionAt', 'plantingDate', 'lastCutDate', 'isFallow', 'timeZone'],
-    getFilter: (fieldId) => ({ fieldId }),
+    getFilter: (fieldId, state) => ({ fieldId, state }),
   },
-  { typeName: 'task', properties: ['status', 'dueDate'], getFilter: (taskId) => ({ taskId }) },
+  { typeName: 'task', properties: ['status', 'dueDate'], getFilter: (taskId, state) => ({ taskId, state }) },
 ];
 
 function listAffectedAlerts(records) {
@@ -22,7 +26,7 @@ function listAffectedAlerts(records) {
         ({ record, previous }) => record && previous && properties.some((name) => record[name] !== previous[name]),
       )
       .flatMap(({ id }) =>
-        UNRESOLVED_ALERT_STATES.flatMap((state) => records.listRecords('alert', { ...getFilter(id), state })),
+        UNRESOLVED_ALERT_STATES.flatMap((state) => records.listRecords('alert', getFilter(id, state))),
       ),
   );
 }

@@ -8,6 +8,7 @@ const createSet = () => new Set();
 const createTable = () => ({
   stored: new Map(), // By id; undefined for an id that storage does not have.
   changed: new Map(), // By id; undefined for a deleted record.
+  tombstones: new Map(), // By id, whether storage has a tombstone.
   requestedKeys: new Map(), // By filter signature, the filter values that were loaded or are about to be.
   missingFilters: new Map(), // By filter signature.
   indexes: new Map(), // By filter signature. An index may list ids that no longer match.
@@ -28,6 +29,7 @@ function addToIndex({ properties, idsByKey }, record) {
  */
 export function createWorkingSet(loadRecords) {
   const tables = new Map();
+  const missingTombstones = [];
   const getTable = (typeName) => getOrCreate(tables, typeName, createTable);
   const readRecord = (table, id) => (table.changed.has(id) ? table.changed.get(id) : table.stored.get(id));
 
@@ -60,8 +62,9 @@ export function createWorkingSet(loadRecords) {
     const signature = properties.join();
     const key = Object.values(where).join('\n');
     requestFilter(table, signature, key, where);
-    const ids = getOrCreate(table.indexes, signature, () => buildIndex(table, properties)).idsByKey.get(key) ?? [];
-    return Array.from(ids, (id) => readRecord(table, id)).filter((record) => record && matchesFilter(record, where));
+    const ids = getOrCreate(table.indexes, signature, () => buildIndex(table, properties)).idsByKey.get(key);
+    if (!ids) return [];
+    return [...ids].map((id) => readRecord(table, id)).filter((record) => record && matchesFilter(record, where));
   }
 
   return {
@@ -79,8 +82,13 @@ export function createWorkingSet(loadRecords) {
     },
 
     isDeleted(typeName, id) {
-      const { changed } = getTable(typeName);
-      return changed.has(id) ? !changed.get(id) : listRecords('tombstone', { recordType: typeName, id }).length > 0;
+      const { changed, tombstones } = getTable(typeName);
+      if (changed.has(id)) return !changed.get(id);
+      if (!tombstones.has(id)) {
+        tombstones.set(id, false);
+        missingTombstones.push({ recordType: typeName, id });
+      }
+      return tombstones.get(id);
     },
 
     putRecord(typeName, record) {
@@ -96,7 +104,7 @@ export function createWorkingSet(loadRecords) {
     /** Lists `{id, record, previous}`; `record` is undefined after a deletion and `previous` before a creation. */
     listChanges(typeName) {
       const { changed, stored } = getTable(typeName);
-      return Array.from(changed, ([id, record]) => ({ id, record, previous: stored.get(id) }));
+      return [...changed.keys()].map((id) => ({ id, record: changed.get(id), previous: stored.get(id) }));
     },
 
     discardChanges() {
@@ -117,7 +125,10 @@ export function createWorkingSet(loadRecords) {
         }
         table.missingFilters.clear();
       }
-      return hasNewRecords;
+      const tombstones =
+        missingTombstones.length > 0 ? await loadRecords('tombstone', missingTombstones.splice(0)) : [];
+      for (const { recordType, id } of tombstones) getTable(recordType).tombstones.set(id, true);
+      return hasNewRecords || tombstones.length > 0;
     },
   };
 }

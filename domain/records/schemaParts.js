@@ -34,8 +34,9 @@ export const offsetDateTimeSchema = z
   .string()
   .overwrite((text) => text.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .check(z.iso.datetime({ offset: true, abort: true }));
+const UTC_INSTANT_END = /\.\d{3}Z$/;
 export const instantSchema = offsetDateTimeSchema
-  .overwrite((text) => new Date(text).toISOString())
+  .overwrite((text) => (UTC_INSTANT_END.test(text) ? text : new Date(text).toISOString()))
   .refine(hasSupportedYear, YEAR_RANGE);
 export const timeZoneSchema = z
   .string()

@@ -1,5 +1,14 @@
+import { MUTATION_COLUMNS } from '@zafral/domain/mutations/mutationTables.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
-import { dateSchema, idSchema, instantSchema, offsetDateTimeSchema } from '@zafral/domain/records/schemaParts.js';
+import {
+  createListSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  MAX_ARRAY_LENGTH,
+  MAX_NAME_LENGTH,
+  offsetDateTimeSchema,
+} from '@zafral/domain/records/schemaParts.js';
 import { z } from 'zod';
 
 import { getSortProperties, TABLES } from '../records/tables.js';
@@ -39,14 +48,49 @@ export const positionSchema = z.object({
     .optional(),
 });
 
+const MUTATION_LIMIT_MESSAGE = `A request is limited to ${MAX_MUTATION_COUNT} mutations`;
+const columnSchema = z.array(z.unknown()).max(MAX_MUTATION_COUNT, MUTATION_LIMIT_MESSAGE);
+
+// The properties are counted before they are parsed, so that an oversized object is refused quickly.
+const recordColumnsSchema = z.preprocess(
+  (value, context) => {
+    if (typeof value === 'object' && Object.keys(value ?? {}).length > MAX_ARRAY_LENGTH) {
+      context.addIssue(`A table is limited to ${MAX_ARRAY_LENGTH} record properties`);
+    }
+    return value;
+  },
+  z.record(z.string(), columnSchema),
+);
+
+const listColumns = (table) => [...MUTATION_COLUMNS.map((name) => table[name]), ...Object.values(table.record)];
+
+const mutationTableSchema = z
+  .object({
+    recordType: z.string().max(MAX_NAME_LENGTH),
+    operation: z.string().max(MAX_NAME_LENGTH),
+    indexes: createListSchema(z.int().min(0).lt(MAX_MUTATION_COUNT, MUTATION_LIMIT_MESSAGE), MAX_MUTATION_COUNT),
+    ...Object.fromEntries(MUTATION_COLUMNS.map((name) => [name, columnSchema])),
+    record: recordColumnsSchema,
+  })
+  .refine(
+    (table) => listColumns(table).every((column) => column.length === table.indexes.length),
+    'Each column must have the length of indexes',
+  );
+
+const hasEachIndexOnce = (tables) =>
+  tables
+    .flatMap(({ indexes }) => indexes)
+    .sort((first, second) => first - second)
+    .every((value, index) => value === index);
+
 /** Each mutation is validated as it is applied, so that a malformed one is rejected alone. */
 export const syncRequestSchema = z.object({
   deviceId: z.string().max(200).optional(),
   sentAt: offsetDateTimeSchema,
   acceptsPatches: z.boolean().default(false),
   cursor: z.string().nullable().default(null),
-  mutations: z
-    .array(z.unknown())
-    .max(MAX_MUTATION_COUNT, `A request is limited to ${MAX_MUTATION_COUNT} mutations`)
-    .default([]),
+  mutations: columnSchema.default([]),
+  mutationTables: createListSchema(mutationTableSchema, MAX_MUTATION_COUNT)
+    .refine(hasEachIndexOnce, 'The tables must together have each index from 0 once')
+    .describe('The mutations by column, in place of mutations'),
 });

@@ -1,4 +1,4 @@
-import { createPatch, getSentRecord } from '@zafral/domain/mutations/patches.js';
+import { createPatch, createRecordPatch, getSentRecord } from '@zafral/domain/mutations/patches.js';
 import { presentRecord, RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 
 const DELETED_JSON = 'null';
@@ -21,7 +21,7 @@ function mergeChanges({ rows, writes, deletions, results }, mutations, canPatch,
   for (const { recordType, record, previous } of writes) {
     if (resultRecords.has(record)) continue;
     if (canPatch && previous && !RECORD_TYPES[recordType].partition && !changes.get(recordType).has(record.id)) {
-      (patches[recordType] ??= []).push({ id: record.id, ...createPatch(previous, record) });
+      (patches[recordType] ??= []).push(createRecordPatch(previous, record));
     } else {
       changes.get(recordType).set(record.id, serializeRecord(recordType, record));
     }

@@ -4,6 +4,7 @@ import { after, beforeEach, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
 import { deleteRecord, updateRecord } from '@zafral/domain/mutations/changes.js';
+import { encodeMutationTables } from '@zafral/domain/mutations/mutationTables.js';
 
 import { assertError, DAY_MS, MINUTE_MS } from './support/accountRequests.js';
 import { dumpTables } from './support/dumpTables.js';
@@ -255,4 +256,63 @@ test('a request may be compressed, and its envelope is validated', async () => {
   for (const defect of [{ sentAt: 'today' }, { mutations: {} }, { cursor: 5 }]) {
     assertError(await postSync().send({ ...body, ...defect }), 422, 'validation_failed');
   }
+});
+
+const postTables = (mutationTables, properties) =>
+  server
+    .createClient(owner)
+    .post('/sync')
+    .send({ sentAt: new Date(server.clock.now()).toISOString(), cursor: device.cursor, mutationTables, ...properties });
+
+test('mutation tables apply in the order of their indexes, and an omitted property takes its default', async () => {
+  const [firstCrew, secondCrew, invalidCrew] = createSamples(3, 'crew', ids, () => ({ leaderName: 'Ana' }));
+  secondCrew.record.leaderName = undefined;
+  invalidCrew.record.name = '';
+  const changes = [
+    firstCrew,
+    createSample('worker', { ...ids, crew: firstCrew.recordId }),
+    secondCrew,
+    createSample('worker', { ...ids, crew: secondCrew.recordId }),
+    invalidCrew,
+    editRecord('field', { name: 'Renamed' }),
+    deleteRecord('worker', ids.worker),
+  ];
+  const mutations = device.stampChanges(changes);
+  const { body: reply } = await postTables(encodeMutationTables(mutations)).expect(200);
+  assert.deepEqual(
+    listOutcomes(reply),
+    changes.map((change) => (change === invalidCrew ? 'validation_failed' : 'applied')),
+  );
+  assert.deepEqual(
+    reply.results.map(({ mutationId, hasConflict }) => [mutationId, hasConflict]),
+    mutations.map(({ mutationId }) => [mutationId, false]),
+  );
+  assert.deepEqual([reply.results[0].record.leaderName, reply.results[2].record.leaderName], ['Ana', '']);
+});
+
+test('malformed mutation tables refuse the request and write nothing', async () => {
+  const mutations = device.stampChanges(createSamples(2, 'crew', ids));
+  const [table] = encodeMutationTables(mutations);
+  const manyColumns = Object.fromEntries(Array.from({ length: 201 }, (_item, index) => [`p${index}`, [0, 0]]));
+  for (const defect of [
+    { indexes: [0, 0] },
+    { indexes: [0, 2] },
+    { indexes: [0] },
+    { mutationId: [] },
+    { record: { name: ['A'] } },
+    { record: { name: 'AB' } },
+    { record: null },
+    { record: manyColumns },
+  ]) {
+    assertError(await postTables([{ ...table, ...defect }]), 422, 'validation_failed');
+  }
+  assertError(await postTables([table, table]), 422, 'validation_failed');
+  assertError(await postTables([null]), 422, 'validation_failed');
+  assertError(await postTables([table], { mutations }), 422, 'invalid_value');
+
+  const tooManyChanges = [...createSamples(1000, 'crew', ids), deleteRecord('worker', ids.worker)];
+  const response = await postTables(encodeMutationTables(device.stampChanges(tooManyChanges))).expect(422);
+  assert.match(response.body.error.message, /1000 mutations/);
+  const [{ changes, deletions }] = await device.pullChanges();
+  assert.deepEqual([changes, deletions], [{}, []]);
 });

@@ -6,16 +6,16 @@ export function createRecordExchange({ store, httpClient, compress, clock, onRep
     let maxCount = MAX_BATCH_MUTATION_COUNT;
 
     while (!signal.aborted) {
-      const { deviceId, cursor, mutations } = await store.sync.readOutbox();
-      const mutationTexts = serializeBatch(mutations, maxCount);
+      const { deviceId, cursor, mutations: queuedMutations } = await store.sync.readOutbox();
+      const { mutations, tablesText } = serializeBatch(queuedMutations, maxCount);
       let reply;
       try {
-        reply = await postSync({ httpClient, compress, clock }, { deviceId, cursor, mutations, mutationTexts, signal });
+        reply = await postSync({ httpClient, compress, clock }, { deviceId, cursor, mutations, tablesText, signal });
       } catch (error) {
         // A proxy can have a lower body limit than the server.
-        if (error.status !== 413 || mutationTexts.length === 0) throw error;
-        if (mutationTexts.length === 1) await store.sync.rejectEntry(mutations[0].mutationId, error);
-        maxCount = mutationTexts.length === 1 ? MAX_BATCH_MUTATION_COUNT : Math.ceil(mutationTexts.length / 2);
+        if (error.status !== 413 || mutations.length === 0) throw error;
+        if (mutations.length === 1) await store.sync.rejectEntry(mutations[0].mutationId, error);
+        maxCount = mutations.length === 1 ? MAX_BATCH_MUTATION_COUNT : Math.ceil(mutations.length / 2);
         continue;
       }
       if (signal.aborted) return;

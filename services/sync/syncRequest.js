@@ -1,3 +1,4 @@
+import { encodeMutationTables } from '@zafral/domain/mutations/mutationTables.js';
 import { getSentRecord } from '@zafral/domain/mutations/patches.js';
 import { gzipSync, strToU8 } from 'fflate';
 import { ApiError } from '../api/ApiError.js';
@@ -11,24 +12,19 @@ const SLOWEST_UPLOAD_BYTES_PER_MS = 8;
 
 export const gzipText = (text) => gzipSync(strToU8(text), { level: 2 });
 
-/** Serialises the leading mutations that fit in one request: at least one, and at most `maxCount`. */
-export function serializeBatch(mutations, maxCount) {
-  const texts = [];
-  let length = 0;
-  for (const mutation of mutations.slice(0, maxCount)) {
-    const text = JSON.stringify(mutation);
-    length += text.length;
-    if (length > MAX_BATCH_LENGTH && texts.length > 0) break;
-    texts.push(text);
-  }
-  return texts;
+/** Returns `{mutations, tablesText}` for the leading `queuedMutations` that fit in one request: 1 to `maxCount`. */
+export function serializeBatch(queuedMutations, maxCount) {
+  const mutations = queuedMutations.slice(0, maxCount);
+  const tablesText = JSON.stringify(encodeMutationTables(mutations));
+  if (tablesText.length <= MAX_BATCH_LENGTH || mutations.length === 1) return { mutations, tablesText };
+  return serializeBatch(mutations, Math.ceil(mutations.length / 2));
 }
 
-function isSyncReply(reply, { cursor, sentAt, mutationTexts }) {
+function isSyncReply(reply, { cursor, sentAt, mutations }) {
   // Patches are matched to mutations by position, so those of another request would settle the wrong entries.
   if (reply?.sentAt && reply.sentAt !== sentAt) return false;
   if (reply?.resetRequired) return cursor !== null;
-  return typeof reply?.cursor === 'string' && reply.results?.length === mutationTexts.length;
+  return typeof reply?.cursor === 'string' && reply.results?.length === mutations.length;
 }
 
 /** A result that is only a patch stands for an applied mutation with no conflict. */
@@ -39,13 +35,10 @@ function expandResult(result, mutation) {
 }
 
 /** Posts one batch to `/sync`. A 200 that is not the reply to it, such as a captive portal's page, is an error. */
-export async function postSync(
-  { httpClient, compress, clock },
-  { deviceId, cursor, mutations, mutationTexts, signal },
-) {
+export async function postSync({ httpClient, compress, clock }, { deviceId, cursor, mutations, tablesText, signal }) {
   const sentAt = new Date(clock.now()).toISOString();
   const envelope = JSON.stringify({ deviceId, sentAt, cursor, acceptsPatches: true });
-  const text = `${envelope.slice(0, -1)},"mutations":[${mutationTexts.join(',')}]}`;
+  const text = `${envelope.slice(0, -1)},"mutationTables":${tablesText}}`;
   const isCompressed = text.length >= MIN_COMPRESSED_LENGTH;
   const body = isCompressed ? await compress(text) : text;
   const { data: reply, status } = await httpClient.post('/sync', body, {
@@ -53,7 +46,7 @@ export async function postSync(
     timeout: BASE_TIMEOUT_MS + Math.round(body.length / SLOWEST_UPLOAD_BYTES_PER_MS),
     signal,
   });
-  if (!isSyncReply(reply, { cursor, sentAt, mutationTexts })) {
+  if (!isSyncReply(reply, { cursor, sentAt, mutations })) {
     throw new ApiError({
       status,
       code: 'unexpected_response',

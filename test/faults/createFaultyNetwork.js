@@ -1,10 +1,10 @@
-import { gunzipSync } from 'node:zlib';
 import { dropRequest } from '../support/createTestDevice.js';
+import { readSentMutations } from '../support/readSentMutations.js';
 
 /** Returns an id that the transaction of the request sends to the database, or undefined when it writes nothing. */
 function getMarker({ path, body }) {
   if (path === '/photos') return body.get('id');
-  return JSON.parse(typeof body === 'string' ? body : gunzipSync(body)).mutations[0]?.mutationId;
+  return readSentMutations(body)[0]?.mutationId;
 }
 
 /** The load balancer in front of `cluster`. `createInterceptor()` returns one device's link to it, which injects faults. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { extendObject } from '../../collections.js';
 import { createRuleError } from '../../errors.js';
 import { getIncidencePct, getWaterPriority, isPestHigh } from '../../inspections/findings.js';
 import {
@@ -98,7 +99,7 @@ export const inspection = defineRecordType({
   ],
   prepare: preparePosition,
   derive: ({ waterStress }) => ({
-    waterStress: waterStress && { ...waterStress, priority: getWaterPriority(waterStress) },
+    waterStress: waterStress && extendObject(waterStress, { priority: getWaterPriority(waterStress) }),
   }),
 });
 

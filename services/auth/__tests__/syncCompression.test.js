@@ -2,6 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { createRecord } from '@zafral/domain/mutations/changes.js';
 import { Platform } from 'react-native';
 import { createSignedInServices } from '../../../test/app/createTestServices.js';
+import { readSentMutations } from '../../../test/support/readSentMutations.js';
 
 const CREW_COUNT = 20;
 
@@ -16,5 +17,5 @@ test('a gzip sync body is text on Android, whose network module compresses it, a
   const [{ data, headers }] = adapter.mock.lastCall;
   expect(headers.get('Content-Encoding')).toBe('gzip');
   const text = Platform.OS === 'android' ? data : gunzipSync(data).toString();
-  expect(JSON.parse(text).mutations).toHaveLength(CREW_COUNT);
+  expect(readSentMutations(text)).toHaveLength(CREW_COUNT);
 });
