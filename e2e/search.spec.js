@@ -48,6 +48,9 @@ test('offline, search finds every type, closed tasks and old tickets included', 
   await getInput(page, 'Ticket').fill('C-77');
   await getButton(page, 'Save').click();
   await expect(getResults(page)).toHaveText([/B-4510/]);
+  await reloadPage(page);
+  await expect(page.getByRole('searchbox')).toHaveValue('b451');
+  await expect(getResults(page)).toHaveText([/B-4510/]);
   await expectResults(page, 'ticket 77', [/C-77/]);
 });
 

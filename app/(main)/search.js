@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { SearchScreen } from '../../components/search/ui/SearchScreen.js';
 
 export default function SearchRoute() {
-  const { farmId } = useLocalSearchParams();
-  return <SearchScreen farmId={farmId} />;
+  const { farmId, text = '' } = useLocalSearchParams();
+  return <SearchScreen farmId={farmId} initialText={String(text)} />;
 }

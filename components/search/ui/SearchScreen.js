@@ -1,4 +1,5 @@
 import { MAX_RESULT_COUNT } from '@zafral/domain/search/ranking.js';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -45,10 +46,14 @@ function SearchStatus({ search: { entries, searchedText, hasQuery, isScanning, e
   );
 }
 
-/** `farmId`, where given, narrows the search to that farm until the user widens it. */
-export function SearchScreen({ farmId }) {
+/**
+ * `farmId`, where given, narrows the search to that farm until the user widens it. The text goes into the address when
+ * its input loses focus, and comes back as `initialText` after a reload.
+ */
+export function SearchScreen({ farmId, initialText }) {
   const { t } = useTranslation('search');
-  const [text, setText] = useState('');
+  const navigation = useNavigation();
+  const [text, setText] = useState(initialText);
   const [typeName, setTypeName] = useState(null);
   const [scopeFarmId, setScopeFarmId] = useState(farmId);
   const farm = useDistinctFarm(scopeFarmId);
@@ -66,7 +71,13 @@ export function SearchScreen({ farmId }) {
       actions={farm && <Button compact variant="ghost" label={t('allFarms')} onPress={() => setScopeFarmId(null)} />}
       banner={
         <Column gap="sm" style={styles.controls}>
-          <SearchField autoFocus label={t('placeholder')} value={text} onChange={setText} />
+          <SearchField
+            autoFocus
+            label={t('placeholder')}
+            value={text}
+            onChange={setText}
+            onBlur={() => navigation.setParams({ text: text || undefined })}
+          />
           <ChipGroup
             scroll
             aria-label={t('filter')}
