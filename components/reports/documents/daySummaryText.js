@@ -6,7 +6,7 @@ import { getTaskTitle } from '../../tasks/index.js';
 import { getFieldTitle } from './getFieldTitle.js';
 
 // Keeps the text short enough for a chat message. A heading's total still covers every line.
-export const MAX_SECTION_LINE_COUNT = 25;
+const MAX_SECTION_LINE_COUNT = 25;
 
 const formatLine = (subject, details) => `${subject}: ${joinDetails(details)}`;
 
