@@ -148,7 +148,7 @@ const REFUSED_FILES = [
     `<!DOCTYPE kml [<!ENTITY a "b">]><kml>${createPlacemark('&a;', RING)}</kml>`,
     'file_unreadable',
   ],
-  ['KML with too many tags', createKml(createPlacemark('A', RING, '<a/>'.repeat(2_500_000))), 'file_too_complex'],
+  ['KML with too many tags', createKml(createPlacemark('A', RING, '<a/>'.repeat(1_250_000))), 'file_too_complex'],
   ['KML with too many coordinates', createKml(createPlacemark('A', Array(2_500_001).fill('1,1'))), 'file_too_complex'],
   ['an empty file', '', 'file_empty'],
   ['a map with no features', createGeoJson([]), 'file_empty'],

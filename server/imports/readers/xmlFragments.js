@@ -16,7 +16,7 @@ const NAMESPACE_PATTERN = /xmlns:([\w.-]+)\s*=\s*(?:"[^"<]*"|'[^'<]*')/g;
 const UNREAD_CONTENT = /(<(trkpt|rtept|Style)(?:\s[^<>]*)?(?<!\/)>)[^<]*(?:<(?!!|\/?\2\b)[^<]*){1,200}<\/\2>/g;
 const BATCH_LENGTH = 50_000;
 // A file at either limit takes up to half of the parser's timeout.
-const MAX_TAG_COUNT = 2_500_000;
+const MAX_TAG_COUNT = 1_250_000;
 const MAX_COMMA_COUNT = 5_000_000;
 
 const parseDocument = (text) =>
