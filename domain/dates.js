@@ -5,12 +5,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { getOrCreate } from './collections.js';
 
 const MAX_CACHED_OFFSET_COUNT = 10_000;
 
 const formattersByTimeZone = new Map();
 // A call to Intl is slow, and one screen converts an instant for each of thousands of fields.
 const offsetsByDay = new Map();
+const datesByDayIndex = new Map();
 
 function getFormatter(timeZone) {
   const key = timeZone.toLowerCase();
@@ -49,7 +51,14 @@ export function getLocalDateTime(instant, timeZone) {
   return offset === null ? formatWallClock(time, timeZone) : new Date(time + offset).toISOString().slice(0, 16);
 }
 
-export const getLocalDate = (instant, timeZone) => getLocalDateTime(instant, timeZone).slice(0, 10);
+const formatDayIndex = (dayIndex) => new Date(dayIndex * millisecondsInDay).toISOString().slice(0, 10);
+
+export function getLocalDate(instant, timeZone) {
+  const time = new Date(instant).getTime();
+  const offset = getDayOffset(time, timeZone);
+  if (offset === null) return formatWallClock(time, timeZone).slice(0, 10);
+  return getOrCreate(datesByDayIndex, Math.floor((time + offset) / millisecondsInDay), formatDayIndex);
+}
 
 /** Returns 'HH:mm'. */
 export const getLocalTime = (instant, timeZone) => getLocalDateTime(instant, timeZone).slice(11);

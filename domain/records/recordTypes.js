@@ -1,3 +1,4 @@
+import { extendObject } from '../collections.js';
 import { createRuleError } from '../errors.js';
 import { delivery, harvestFront } from './types/harvest.js';
 import { farm, field, plot } from './types/land.js';
@@ -45,5 +46,5 @@ export function getRecordType(name) {
 /** Adds the properties that depend on the date, such as a field's stage. */
 export function presentRecord(typeName, record, now) {
   const { present } = RECORD_TYPES[typeName];
-  return record && present ? { ...record, ...present(record, now) } : record;
+  return record && present ? extendObject(record, present(record, now)) : record;
 }

@@ -1,6 +1,7 @@
 // A summary folds child records into `summary[name]` of the record that `property` refers to, so that derived values
 // never need the whole history. `getEntry(child)` returns the child's contribution, or null. `addEntry` gives the same
 // result in any order. Without `removeEntry`, an edit or a deletion folds the remaining children again.
+import { extendObject } from '../collections.js';
 import { roundTo } from '../numbers.js';
 import { compareValues } from '../text.js';
 
@@ -17,7 +18,7 @@ export function defineTotalsSummary({ keyProperties, sumProperties = [], ...summ
     const compareWithEntry = (row) => compareByProperties(keyProperties, row, entry);
     const index = rows.findLastIndex((row) => compareWithEntry(row) < 0) + 1;
     const existingRow = index < rows.length && compareWithEntry(rows[index]) === 0 ? rows[index] : undefined;
-    const mergedRow = Object.assign({}, entry, { count: (existingRow?.count ?? 0) + sign });
+    const mergedRow = extendObject(entry, { count: (existingRow?.count ?? 0) + sign });
     for (const property of sumProperties) {
       const amount = sign * roundTo(entry[property], SUM_DECIMAL_COUNT);
       mergedRow[property] = roundTo((existingRow?.[property] ?? 0) + amount, SUM_DECIMAL_COUNT);

@@ -1,4 +1,4 @@
-import { indexBy } from '@zafral/domain/collections.js';
+import { extendObject, indexBy } from '@zafral/domain/collections.js';
 import { createFieldPlanner, listFieldWarnings } from '@zafral/domain/imports/planFields.js';
 import { presentRecord } from '@zafral/domain/records/recordTypes.js';
 
@@ -43,7 +43,7 @@ export function createFieldImporter(context, { fileStem, defaultValues }) {
     },
 
     describeRecord: (plan, field) => ({
-      record: Object.assign(presentRecord('field', field, now), { plotName: plan.plotName }),
+      record: extendObject(presentRecord('field', field, now), { plotName: plan.plotName }),
       warnings: listFieldWarnings(plan, field, farm),
       previous: pickPreviousValues(plan, COMPARED_PROPERTIES),
     }),

@@ -1,7 +1,7 @@
 import { countVertices } from '@zafral/domain/imports/packedPolygons.js';
 
 const CHUNK_LIMITS = { maxRowCount: 500, maxVertexCount: 2000 };
-const BATCH_LIMITS = { maxRowCount: 100, maxVertexCount: 500 };
+const BATCH_LIMITS = { maxRowCount: 50, maxVertexCount: 400 };
 
 function* splitItems(items, getRow, { maxRowCount, maxVertexCount }) {
   let group = [];

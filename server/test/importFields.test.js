@@ -6,6 +6,7 @@ import {
   readReferenceFile,
   REFERENCE_SKIP_REASON,
 } from '../../domain/test/support/referenceData.js';
+import { runAlertJob } from '../alerts/alertJob.js';
 import { dumpTables } from './support/dumpTables.js';
 import {
   createFeature,
@@ -166,4 +167,17 @@ test('the reply is gzipped only for a client that accepts it', async () => {
     const { headers, body } = await request.set('Accept-Encoding', acceptedEncoding).expect(200);
     assert.deepEqual([headers['content-encoding'], body.rows[0].record.name], [expectedEncoding, 'Tablón 1']);
   }
+});
+
+test('a new planting date resolves the monitoring alert of its field', async () => {
+  const { importFile, listRecords } = await createImportFarm(server);
+  await importFile('fields', createMap({ name: 'A', siembra: '2020-01-15' }, { name: 'B', siembra: '2020-01-15' }));
+  await runAlertJob(server.dependencies);
+  const today = new Date(server.clock.now()).toISOString().slice(0, 10);
+  const [{ record }] = (await importFile('fields', createMap({ name: 'A', siembra: today }))).rows;
+  const alerts = await listRecords('/alerts');
+  assert.deepEqual(alerts.map(({ state, fieldId }) => [state, fieldId === record.id]).sort(), [
+    ['open', false],
+    ['resolved', true],
+  ]);
 });
