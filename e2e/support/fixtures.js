@@ -1,5 +1,8 @@
 /* eslint-disable no-empty-pattern -- Playwright requires every fixture to destructure its first parameter. */
 import { test as baseTest, expect } from '@playwright/test';
+import { getLocalDate } from '@zafral/domain/dates.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DEMO_TIME_ZONE } from '../../dev/demo/generatorContext.js';
 import { createDemoAccounts, generateLogins, seedRecords } from '../../dev/demo/seedDemo.js';
 import { createRateLimiter } from '../../server/accounts/rateLimits.js';
 import { loadPath, signIn } from './app.js';
@@ -7,6 +10,12 @@ import { watchBrowserErrors } from './browserErrors.js';
 import { trackHistoryTraversals } from './navigation.js';
 import { createRestClient } from './restClient.js';
 import { startWebServer } from './server.js';
+
+const FARM_TIME_ZONES = ['UTC', DEMO_TIME_ZONE, 'America/Bogota'];
+const MIDNIGHT_MARGIN_MS = 60_000;
+
+const isMidnightNear = (now) =>
+  FARM_TIME_ZONES.some((timeZone) => getLocalDate(now, timeZone) !== getLocalDate(now + MIDNIGHT_MARGIN_MS, timeZone));
 
 async function instrumentContext(context, baseURL, browserErrors) {
   watchBrowserErrors(context, baseURL, (description) => browserErrors.push(description));
@@ -32,6 +41,15 @@ export const test = baseTest.extend({
       await createRateLimiter(server.dependencies, 'authRequests', '127.0.0.1').resetCounter();
     },
     { auto: true },
+  ],
+
+  /** Delays a test that would span a farm's midnight, and so expect two different dates for today. */
+  stableDate: [
+    async ({}, use) => {
+      while (isMidnightNear(Date.now())) await sleep(1000);
+      await use();
+    },
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
   ],
 
   /** Console errors, uncaught exceptions and requests to other origins. A test fails unless this ends empty. */
