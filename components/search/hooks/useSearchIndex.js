@@ -3,12 +3,11 @@ import debounce from 'lodash.debounce';
 import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordStore } from '../../../services/records/hooks.js';
+import { scheduleIdleTask } from '../../../services/time/scheduleIdleTask.js';
 import { useFocusedValue } from '../../ui/useHeldValue.js';
 import { createSearchIndex } from '../createSearchIndex.js';
 
 const REBUILD_DEBOUNCE_MS = 300;
-// After the screen's transition and before the first keystroke.
-const PRELOAD_DELAY_MS = 300;
 
 const affectsSearch = ({ affectsAllTypes, changedTypes, changedRecords }) =>
   affectsAllTypes || SEARCH_TYPES.some((typeName) => changedTypes?.includes(typeName) || changedRecords?.has(typeName));
@@ -33,10 +32,7 @@ export function useSearchIndex() {
     };
   }, [store]);
 
-  useEffect(() => {
-    const timer = setTimeout(index.loadResidentEntries, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [index]);
+  useEffect(() => scheduleIdleTask(index.loadResidentEntries), [index]);
 
   return { index, rebuildIndex };
 }

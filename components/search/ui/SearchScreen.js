@@ -12,6 +12,8 @@ import { useSearch } from '../hooks/useSearch.js';
 import { ResultRow } from './ResultRow.js';
 
 const TYPE_FILTERS = [null, 'field', 'plot', 'task', 'delivery', 'crew', 'machine'];
+// The rows that fit above a phone's keyboard. The list renders the others after these are painted.
+const INITIAL_ROW_COUNT = 5;
 
 const renderResult = ({ item }) => <ResultRow entry={item} />;
 
@@ -90,6 +92,7 @@ export function SearchScreen({ farmId, initialText }) {
       list={{
         data: search.entries,
         renderItem: renderResult,
+        initialNumToRender: INITIAL_ROW_COUNT,
         gap: spacing.sm,
         footer: <SearchStatus search={search} onClearFilters={farm || typeName ? clearFilters : null} />,
       }}
