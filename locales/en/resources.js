@@ -145,6 +145,7 @@ export default {
     unitChanged: 'Recorded quantities are not converted: 5 {{savedUnit}} will read 5 {{unit}}.',
   },
   log: {
+    empty: 'The logs of the period will be listed here.',
     title: 'Logs',
     add: 'Log hours',
     description: 'Hour meter, area and fuel',

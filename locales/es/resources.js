@@ -147,6 +147,7 @@ export default {
     unitChanged: 'Las cantidades registradas no se convierten: 5 {{savedUnit}} pasará a ser 5 {{unit}}.',
   },
   log: {
+    empty: 'Aquí aparecerán los registros del período.',
     title: 'Registros',
     add: 'Registrar horas',
     description: 'Horómetro, área y combustible',

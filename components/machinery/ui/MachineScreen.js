@@ -8,16 +8,19 @@ import { MissingRecordScreen } from '../../records/ui/MissingRecordScreen.js';
 import { useFigureStats } from '../../resources/hooks/useFigureStats.js';
 import { usePeriod } from '../../resources/hooks/usePeriod.js';
 import { ResourcePage } from '../../resources/ui/ResourcePage.js';
-import { Section } from '../../ui/index.js';
+import { Section, Text, useIsDesktop } from '../../ui/index.js';
 import { LogRow } from './LogRow.js';
 import { UsageSection } from './UsageSection.js';
 
 const FIGURE_NAMES = ['hours', 'haWorked', 'haPerHour', 'fuelL', 'fuelLPerHour', 'fuelLPerHa'];
 
+const renderLog = ({ item }) => <LogRow log={item} />;
+
 function MachinePage({ machine }) {
   const { t } = useTranslation('resources');
   const { formatDate } = useFormat();
   const buildStats = useFigureStats();
+  const isDesktop = useIsDesktop();
   const period = usePeriod('last90Days');
   const { from, to } = period.range;
   const where = { machineId: machine.id };
@@ -32,7 +35,11 @@ function MachinePage({ machine }) {
       record={machine}
       subtitle={machine.kind}
       stats={[...buildStats({ hourMeter: machine.hourMeter }), ...lastLogStats]}
-      list={{ data: logs, renderItem: ({ item }) => <LogRow log={item} /> }}
+      list={{
+        data: logs,
+        renderItem: renderLog,
+        empty: isDesktop && !isLoading && !error && <Text color="muted">{t('log.empty')}</Text>,
+      }}
       floatingAction={
         !machine.isArchived && {
           label: t('log.add'),
@@ -50,7 +57,7 @@ function MachinePage({ machine }) {
         />
       }
     >
-      {logs.length > 0 && <Section title={t('log.title')} />}
+      {(isDesktop || logs.length > 0) && <Section title={t('log.title')} />}
     </ResourcePage>
   );
 }
