@@ -1,4 +1,4 @@
-import { groupBy } from '@zafral/domain/collections.js';
+import { getOrCreate, groupBy } from '@zafral/domain/collections.js';
 import { findLabelPosition } from '@zafral/domain/geometry/center.js';
 import { findNearestField } from '@zafral/domain/geometry/distance.js';
 import { computeOrientation, computePlanarDistance } from '@zafral/domain/geometry/planar.js';
@@ -10,6 +10,7 @@ import { createPixelBox, doBoxesOverlap } from './pixels.js';
 const SIMPLIFY_TOLERANCE_PX = 1;
 const TAP_TOLERANCE_PX = 16;
 const ROW_ANGLE_STEP_DEGREES = 6;
+const MAX_TABULATED_TENTHS = 500;
 
 /** Memoises `compute(field)`. Records are immutable, so an edited field is a new key. */
 function memoizeByField(compute) {
@@ -84,34 +85,42 @@ export function findFieldAtPixel(fields, viewport, pixel) {
   return nearest && nearest.distanceM <= TAP_TOLERANCE_PX * viewport.metersPerPixel ? nearest.field : null;
 }
 
+// Converting a fraction to text is the slowest step of a redraw.
+const TENTHS_TEXTS = Array.from({ length: 2 * MAX_TABULATED_TENTHS + 1 }, (_, index) =>
+  String((index - MAX_TABULATED_TENTHS) / 10),
+);
+const formatTenths = (tenths) =>
+  Math.abs(tenths) <= MAX_TABULATED_TENTHS ? TENTHS_TEXTS[tenths + MAX_TABULATED_TENTHS] : String(tenths / 10);
+
 /**
  * Omits each vertex that is within `tolerancePx` of the last one kept. Steps are relative, because small numbers are
  * faster to format and to parse; they are differences of whole tenths of a pixel, so rounding does not accumulate.
  */
 function buildRingPath(coordinates, viewport, tolerancePx) {
   const tolerance = tolerancePx * 10;
-  let path = '';
+  // Joined once: a concatenated string would keep every piece alive in the cache of getPathBuilder.
+  const pieces = [];
   let lastX = 0;
   let lastY = 0;
   for (let index = 0; index < coordinates.length; index += 2) {
     const stepX = Math.round(viewport.projectX(coordinates[index]) * 10) - lastX;
     const stepY = Math.round(viewport.projectY(coordinates[index + 1]) * 10) - lastY;
     if (index > 0 && Math.abs(stepX) < tolerance && Math.abs(stepY) < tolerance) continue;
-    path += `${index === 0 ? 'M' : 'l'}${stepX / 10} ${stepY / 10}`;
+    pieces.push(index === 0 ? 'M' : 'l', formatTenths(stepX), ' ', formatTenths(stepY));
     lastX += stepX;
     lastY += stepY;
   }
-  return `${path}Z`;
+  pieces.push('Z');
+  return pieces.join('');
 }
 
 /** Returns `getPath(field)` for one viewport. It keeps its results, so a change of colours projects nothing again. */
-const getPathBuilder = memoizeByRecord((viewport, tolerancePx) =>
-  memoizeByField((field) =>
-    getFieldShape(field)
-      .rings.map((ring) => buildRingPath(ring, viewport, tolerancePx))
-      .join(''),
-  ),
-);
+const getPathBuilder = memoizeByRecord((viewport, tolerancePx) => {
+  const pathsByField = new Map();
+  const buildPath = (field) =>
+    getFieldShape(field).rings.reduce((path, ring) => path + buildRingPath(ring, viewport, tolerancePx), '');
+  return (field) => getOrCreate(pathsByField, field, buildPath);
+});
 
 /** Returns `[key, path]` pairs: one SVG path for all the fields with the same `getKey(field)`. */
 export function buildFieldPaths(fields, viewport, getKey, tolerancePx = SIMPLIFY_TOLERANCE_PX) {
