@@ -8,11 +8,11 @@ export function findCycleCandelilla({ summary: { lastCandelilla }, plantingDate,
 }
 
 export function deriveFieldHealth({ summary, plantingDate, timeZone }, lastCutDate) {
-  const { lastInspection, lastWaterStress, lastIrrigation } = summary;
+  const { lastInspection, lastCandelilla, lastWaterStress, lastIrrigation } = summary;
   const needsWater = lastWaterStress && lastWaterStress.at > (lastIrrigation?.at ?? '');
   return {
     lastInspectionAt: lastInspection?.at ?? null,
-    pestHigh: Boolean(findCycleCandelilla({ summary, plantingDate, lastCutDate, timeZone })?.isHigh),
+    pestHigh: Boolean(lastCandelilla?.isHigh && findCycleCandelilla({ summary, plantingDate, lastCutDate, timeZone })),
     irrigationPriority: needsWater ? lastWaterStress.priority : null,
   };
 }

@@ -67,6 +67,27 @@ export function createWorkingSet(loadRecords) {
     return [...ids].map((id) => readRecord(table, id)).filter((record) => record && matchesFilter(record, where));
   }
 
+  async function loadTable(typeName, table) {
+    let hasNewRecords = false;
+    for (const filters of table.missingFilters.values()) {
+      for (const record of await loadRecords(typeName, filters)) {
+        if (table.stored.get(record.id)) continue;
+        table.stored.set(record.id, record);
+        table.indexes.clear();
+        hasNewRecords = true;
+      }
+    }
+    table.missingFilters.clear();
+    return hasNewRecords;
+  }
+
+  async function loadTombstones() {
+    if (missingTombstones.length === 0) return false;
+    const tombstones = await loadRecords('tombstone', missingTombstones.splice(0));
+    for (const { recordType, id } of tombstones) getTable(recordType).tombstones.set(id, true);
+    return tombstones.length > 0;
+  }
+
   return {
     getRecord,
     listRecords,
@@ -111,24 +132,13 @@ export function createWorkingSet(loadRecords) {
       for (const table of tables.values()) table.changed.clear();
     },
 
-    /** Loads what was read and not yet known, one query per type and filter signature. Returns whether any was found. */
+    /**
+     * Loads what was read and not yet known, one query per type and filter signature, the types concurrently. Returns
+     * whether any was found. It rejects only once every load has settled, so none outlives the caller's lock.
+     */
     async loadMissingRecords() {
-      let hasNewRecords = false;
-      for (const [typeName, table] of tables) {
-        for (const filters of table.missingFilters.values()) {
-          for (const record of await loadRecords(typeName, filters)) {
-            if (table.stored.get(record.id)) continue;
-            table.stored.set(record.id, record);
-            table.indexes.clear();
-            hasNewRecords = true;
-          }
-        }
-        table.missingFilters.clear();
-      }
-      const tombstones =
-        missingTombstones.length > 0 ? await loadRecords('tombstone', missingTombstones.splice(0)) : [];
-      for (const { recordType, id } of tombstones) getTable(recordType).tombstones.set(id, true);
-      return hasNewRecords || tombstones.length > 0;
+      const loads = [...Array.from(tables, ([typeName, table]) => loadTable(typeName, table)), loadTombstones()];
+      return (await Promise.all(loads).finally(() => Promise.allSettled(loads))).includes(true);
     },
   };
 }
