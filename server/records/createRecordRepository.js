@@ -1,4 +1,5 @@
 import { createMediaQueueRepository } from '../photos/createMediaQueueRepository.js';
+import { encodeColumns } from './columnParameters.js';
 import { groupByType } from './groupByType.js';
 import {
   buildSelectByProperties,
@@ -86,7 +87,8 @@ export function createRecordRepository(queryable, deferResult) {
 
   async function insertRecords(orgId, typeName, writes, lastChangeNumber) {
     const records = writes.map(({ record }) => record);
-    await sendWrite(TABLE_STATEMENTS[typeName].insert, [orgId, JSON.stringify(records), lastChangeNumber]);
+    const columnValues = encodeColumns(Object.values(TABLES[typeName].columns), records);
+    await sendWrite(TABLE_STATEMENTS[typeName].insert, [orgId, lastChangeNumber, ...columnValues]);
     if (TABLES[typeName].type.isRecreatable) {
       await sendWrite(DELETE_TOMBSTONES, [orgId, typeName, ...toColumnArrays(records, ['id'])]);
     }
@@ -95,15 +97,10 @@ export function createRecordRepository(queryable, deferResult) {
   /** Sends only the columns that one of `writes` changes, so a new summary does not rewrite a field's boundary. */
   async function updateRecords(orgId, typeName, writes, lastChangeNumber) {
     const table = TABLES[typeName];
-    const changedColumns = Object.values(table.columns).filter(({ property }) =>
-      writes.some(({ record, previous }) => record[property] !== previous[property]),
-    );
-    const rows = writes.map(({ record }) => {
-      const row = { id: record.id };
-      for (const { property } of changedColumns) row[property] = record[property];
-      return row;
-    });
-    await sendWrite(buildUpdate(table, changedColumns), [orgId, JSON.stringify(rows), lastChangeNumber]);
+    const isChanged = (property) => writes.some(({ record, previous }) => record[property] !== previous[property]);
+    const columns = Object.values(table.columns).filter(({ property }) => property === 'id' || isChanged(property));
+    const records = writes.map(({ record }) => record);
+    await sendWrite(buildUpdate(table, columns), [orgId, lastChangeNumber, ...encodeColumns(columns, records)]);
   }
 
   async function deleteRecords(orgId, deletions, lastChangeNumber) {

@@ -4,6 +4,7 @@
 // would otherwise take an organisation that is newer than its statistics to be empty, and scan all of its rows.
 import pg from 'pg';
 
+import { selectEncodedColumns } from './columnParameters.js';
 import { getSortProperties, isPartitionOrdered, TABLES } from './tables.js';
 
 const IN_ORGANIZATION = 'org_id = (SELECT $1::uuid)';
@@ -39,33 +40,29 @@ const buildSelectByIds = (table) => ({
     ${joinRecord(table)}`,
 });
 
-/** The relation `written`: the records of the JSON array $2, with `columns` under their property names. */
-const selectWrittenRecords = (columns) => `
-  ROWS FROM (
-    json_to_recordset($2) AS (${columns.map(({ property, sqlType }) => `"${property}" ${sqlType}`)})
-  ) WITH ORDINALITY written`;
-
-/** Starts an INSERT of whole rows, which takes `writtenColumns` from `written` and any others from `stored`. */
+/**
+ * Starts an INSERT of whole rows, which takes `writtenColumns` from the parameters and any others from `stored`.
+ * $2: the change number before the first row. From $3: `encodeColumns` of `writtenColumns`.
+ */
 function insertWrittenRecords(table, writtenColumns) {
   const columns = Object.values(table.columns).filter(({ property }) => property !== 'orgId');
-  const selectValue = (column) =>
-    writtenColumns.includes(column) ? `written."${column.property}"` : `stored.${column.name}`;
+  const selectValue = (column) => `${writtenColumns.includes(column) ? 'written' : 'stored'}.${column.name}`;
   return `
     INSERT INTO ${table.name} (org_id, change_number, ${columns.map(({ name }) => name)})
-    SELECT $1::uuid, $3::bigint + ordinality, ${columns.map(selectValue)}
-    FROM ${selectWrittenRecords(writtenColumns)}`;
+    SELECT $1::uuid, $2::bigint + ordinality, ${columns.map(selectValue)}
+    FROM (${selectEncodedColumns(writtenColumns, 3)}) written`;
 }
 
 /**
- * Sets `changedColumns` of existing rows; the parameters are those of `insert`. The planner can join an UPDATE to its
- * values by scanning the organisation, whereas the lateral LIMIT and ON CONFLICT each probe the primary key. The
- * outer join makes a missing row violate NOT NULL instead of being skipped.
+ * Sets `writtenColumns`, which include `id`, of existing rows. The planner can join an UPDATE to its values by scanning
+ * the organisation, whereas the lateral LIMIT and ON CONFLICT each probe the primary key. The outer join makes a missing
+ * row violate NOT NULL instead of being skipped.
  */
-export function buildUpdate(table, changedColumns) {
-  const updatedNames = ['change_number', ...changedColumns.map(({ name }) => name)];
+export function buildUpdate(table, writtenColumns) {
+  const updatedNames = ['change_number', ...writtenColumns.map(({ name }) => name).filter((name) => name !== 'id')];
   return {
     text: `
-      ${insertWrittenRecords(table, [table.columns.id, ...changedColumns])}
+      ${insertWrittenRecords(table, writtenColumns)}
       LEFT JOIN LATERAL (SELECT * FROM ${table.name} WHERE org_id = $1 AND id = written.id LIMIT 1) stored ON true
       ON CONFLICT (org_id, id) DO UPDATE SET ${updatedNames.map((name) => `${name} = excluded.${name}`)}`,
   };
@@ -77,7 +74,6 @@ export const TABLE_STATEMENTS = Object.fromEntries(
     typeName,
     {
       selectByIds: buildSelectByIds(table),
-      // $2: the records as JSON. $3: the change number before the first of them.
       insert: { name: `insert_${table.name}`, text: insertWrittenRecords(table, Object.values(table.columns)) },
       deleteByIds: { text: `DELETE FROM ${table.name} WHERE ${IN_ORGANIZATION} AND id = ANY ($2::uuid[])` },
     },

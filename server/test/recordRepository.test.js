@@ -132,6 +132,23 @@ for (const [storageName, records] of Object.entries({
       );
     });
 
+    test('stores line breaks, escapes and the text "null" unchanged, in a column and in a nested value', async () => {
+      const template = await records.getRecord(orgId, 'inspection', ids.inspection);
+      const inspections = ['', 'null', 'a\nb\r\n', '\\n "{[,]}" \\', 'Caña 🌱\u2028'].map((text, index) => ({
+        ...template,
+        id: randomUUID(),
+        notes: text,
+        accuracyM: index === 0 ? null : index * 1e-7,
+        pests: [{ name: text, severity: 1 }],
+      }));
+      await records.saveChanges(orgId, {
+        writes: inspections.map((record) => ({ recordType: 'inspection', record })),
+        lastChangeNumber: writes.length,
+      });
+      const filters = inspections.map(({ id }) => ({ id }));
+      assert.deepEqual(await records.findRecords(orgId, 'inspection', filters), inspections);
+    });
+
     test('remembers applied mutations by organisation', async () => {
       const applied = { mutationId: randomUUID(), status: 'superseded', hasConflict: true };
       await records.saveChanges(orgId, { appliedMutations: [applied], lastChangeNumber: writes.length });
