@@ -80,10 +80,25 @@ export const TABLE_STATEMENTS = Object.fromEntries(
   ]),
 );
 
+// The planner cannot see the rows that an import has inserted so far, and would join by scanning them for each chunk.
+const PROBED_KEYS = { delivery: 'frontId,ticketKey' };
+
+/** Like `buildSelectByIds`, for the `columns` of another unique index. */
+const buildSelectByKeys = (table, columns, arrays) => ({
+  text: `
+    SELECT row_to_json(record) AS record
+    FROM (SELECT DISTINCT * FROM unnest(${arrays}) requested (${columns.map(({ name }) => name)})) requested
+    CROSS JOIN LATERAL (
+      SELECT * FROM ${table.name}
+      WHERE ${[IN_ORGANIZATION, ...columns.map(({ name }) => `${name} = requested.${name}`)].join(' AND ')} LIMIT 1
+    ) stored ${joinRecord(table)}`,
+});
+
 /** From $2: one array of values for each of `properties`. An array column must be the only property. */
 export function buildSelectByProperties(table, properties) {
   const columns = properties.map((property) => table.columns[property]);
   const arrays = columns.map(({ sqlType }, index) => `$${index + 2}::${sqlType}[]`);
+  if (PROBED_KEYS[table.type.name] === properties.join()) return buildSelectByKeys(table, columns, arrays);
   const condition =
     columns[0].sqlType === 'uuid[]'
       ? `stored.${columns[0].name} && $2::uuid[]`

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { createRecordRepository } from '../records/createRecordRepository.js';
 import { assertError } from './support/accountRequests.js';
 import { createImportFarm, createSquare, listOutcomes } from './support/importFiles.js';
 import { startTestServer } from './support/startTestServer.js';
@@ -192,4 +193,32 @@ test('a chunk of new tickets takes one read, and a field is stored once', async 
   assert.equal(readCounts[1] - readCounts[0], 2);
   const writes = saves.calls.flatMap((call) => call.arguments[1].writes);
   assert.equal(writes.filter(({ recordType }) => recordType === 'field').length, 1);
+});
+
+test('looking up tickets reads no other delivery, whatever the statistics', async () => {
+  const { importFile, ids, farm } = await createHarvestFarm();
+  const tickets = Array.from({ length: 1500 }, (_item, index) => String(index));
+  await importFile('deliveries', createTickets(...tickets.map((ticket) => `${ticket};A;2024-03-04;;;10000`)));
+  const filters = ['1', '1', ...tickets.map((ticket) => `new-${ticket}`)].map((ticketKey) => ({
+    frontId: ids.open,
+    ticketKey,
+  }));
+
+  const client = await server.pool.connect();
+  const countRowsRead = async () =>
+    (
+      await client.query(
+        "SELECT seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables WHERE relname = 'deliveries'",
+      )
+    ).rows[0].count;
+  try {
+    for (const statement of ['BEGIN', 'ANALYZE deliveries']) {
+      await client.query(statement);
+      const countBefore = await countRowsRead();
+      const deliveries = await createRecordRepository(client).findRecords(farm.orgId, 'delivery', filters);
+      assert.deepEqual([deliveries.length, (await countRowsRead()) - countBefore], [1, 1]);
+    }
+  } finally {
+    client.release(true);
+  }
 });
