@@ -3,12 +3,12 @@ import { fork } from 'node:child_process';
 import { createRuleError, RuleError } from '@zafral/domain/errors.js';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
-const DEFAULT_LIMITS = { heapMegabytes: 320, residentMegabytes: 500, timeoutSeconds: 60, idleMegabytes: 150 };
+const DEFAULT_LIMITS = { heapMegabytes: 320, residentMegabytes: 500, timeoutSeconds: 60, idleMegabytes: 120 };
 
 /** Returns `{child, exit}`. `exit` resolves to `{exitSignal}` when the process is killed, else to `{failure}`. */
 function startWorker({ heapMegabytes, residentMegabytes }) {
   const child = fork(WORKER_URL, [String(residentMegabytes)], {
-    execArgv: [`--max-old-space-size=${heapMegabytes}`],
+    execArgv: [`--max-old-space-size=${heapMegabytes}`, '--max-semi-space-size=8'],
     env: { TZ: 'UTC' },
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });

@@ -7,6 +7,7 @@ import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { groupByType } from '../records/groupByType.js';
 
 const DERIVED_WRITES_PER_STATEMENT = 100;
+const MAX_SAVES_IN_FLIGHT = 8;
 
 function sortParentsFirst(writes) {
   const writesByType = groupByType(writes);
@@ -24,12 +25,12 @@ export function createRecordBuffer(storage, orgId, { changeNumber }) {
   const pendingWrites = [];
   let lastChangeNumber = changeNumber;
   // `saveChanges` sends writes without waiting for them. They are stored once a later read is answered.
-  let hasWritesInFlight = false;
+  let inFlightCount = 0;
 
   async function loadRecords(typeName, filters) {
     const storedFilters = filters.filter(({ recordType = typeName, id }) => !getTable(recordType).knownIds.has(id));
     if (storedFilters.length === 0) return [];
-    hasWritesInFlight = false;
+    inFlightCount = 0;
     return storage.findRecords(orgId, typeName, storedFilters);
   }
   // Storage is not asked about `knownIds`: the import generated them or wrote their records.
@@ -55,7 +56,7 @@ export function createRecordBuffer(storage, orgId, { changeNumber }) {
 
   async function sendWrites(writes) {
     lastChangeNumber = await storage.saveChanges(orgId, { writes, lastChangeNumber });
-    hasWritesInFlight = true;
+    inFlightCount += 1;
   }
 
   return {
@@ -88,10 +89,10 @@ export function createRecordBuffer(storage, orgId, { changeNumber }) {
       for (const write of pendingWrites) if (write.recordType === typeName) cacheWrite(write);
     },
 
-    /** Sends the records that were created or edited since the last call, once those of that call are stored. */
+    /** Sends the records that were created or edited since the last call. A slow database delays it. */
     async flushWrites() {
       if (pendingWrites.length === 0) return;
-      if (hasWritesInFlight) await storage.getSyncState(orgId);
+      if (inFlightCount >= MAX_SAVES_IN_FLIGHT) await storage.getSyncState(orgId);
       await sendWrites(sortParentsFirst(pendingWrites.splice(0)));
     },
 
