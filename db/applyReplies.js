@@ -48,11 +48,16 @@ function addPatchedRecords(changesByType, confirmed, patches = {}) {
   }
 }
 
-/** A repeated result can name a conflict that was deleted since. The entry then holds the only copy of its values. */
-function clearDeletedConflict(result, changesByType) {
+/**
+ * A repeated result can name a conflict that was deleted since, or that is on a later page and can be deleted before
+ * that page is read. The entry then holds the device's only copy of its values.
+ */
+function clearMissingConflict(result, changesByType, { confirmed, hasMore }) {
   if (result.status !== 'superseded' || !result.hasConflict) return result;
-  const isDeleted = changesByType.get('conflict')?.get(deriveId('conflict', result.mutationId)) === null;
-  return { ...result, hasConflict: !isDeleted };
+  const conflictId = deriveId('conflict', result.mutationId);
+  const arrival = changesByType.get('conflict')?.get(conflictId);
+  const isPending = hasMore && !arrival && !confirmed.getTable('conflict').getRecord(conflictId);
+  return { ...result, hasConflict: arrival !== null && !isPending };
 }
 
 /** A download that starts again lists no earlier deletions, so what an interrupted first page left must go. */
@@ -64,11 +69,11 @@ async function removeUncommittedRecords(replica) {
 /** Stores a `/sync` reply: its records, the settled queue and the cursor. */
 export async function applyReply(replica, reply) {
   if (replica.manifest.cursor === null) await removeUncommittedRecords(replica);
-  const { queue, manifest, clock, generateId } = replica;
+  const { confirmed, queue, manifest, clock, generateId } = replica;
   const changesByType = collectChanges(queue.entries, reply);
-  addPatchedRecords(changesByType, replica.confirmed, reply.patches);
+  addPatchedRecords(changesByType, confirmed, reply.patches);
   const { cursor, hasMore } = reply;
-  const results = reply.results.map((result) => clearDeletedConflict(result, changesByType));
+  const results = reply.results.map((result) => clearMissingConflict(result, changesByType, { confirmed, hasMore }));
   await replica.writeConfirmed({
     changesByType,
     entries: settleArrivals(settleResults(queue.entries, results, generateId), changesByType),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { createRecord } from '@zafral/domain/mutations/changes.js';
 import { RECORD_TYPES } from '@zafral/domain/records/recordTypes.js';
 import { z } from 'zod';
 import { HIDDEN_PROPERTIES } from '../components/sync/formatValues.js';
@@ -203,18 +204,53 @@ test('a record that was moved to another parent outlives its first parent, which
   assert.equal((await owner.findRecord('progressEntry', entry.id))?.taskId, otherTask.id);
 });
 
-test('a superseded edit is shown when its conflict is deleted before the lost reply is repeated', async () => {
-  const { owner, technician, field } = await createSyncedTeam(server);
-  const plan = await owner.createRecord('fieldPlan', { fieldId: field.id });
-  await assertConverged(server, [owner, technician]);
-  await technician.updateRecord('fieldPlan', plan, { plannedCutDate: '2026-02-01' });
-  server.clock.advanceTime(60_000);
-  await owner.updateRecord('fieldPlan', plan, { plannedCutDate: '2026-03-01' });
-  await owner.sync();
-  await technician.syncThrough(dropReply);
-  await owner.deleteRecord('fieldPlan', plan.id);
-  await owner.sync();
-  await owner.createRecord('fieldPlan', { fieldId: field.id });
-  await assertConverged(server, [owner, technician]);
-  assert.equal(technician.getStatus().queue.superseded[0]?.mutation.record.plannedCutDate, '2026-02-01');
+describe('a superseded edit whose reply was lost', () => {
+  const PAGE_ROW_COUNT = 3000;
+  const getSupersededDates = (device) =>
+    getQueue(device).superseded.map(({ mutation }) => mutation.record.plannedCutDate);
+
+  /** The technician's edit has lost to the owner's, and `changeCount` other changes precede its conflict. */
+  async function createLostReply(changeCount) {
+    const { owner, technician, field } = await createSyncedTeam(server);
+    const plan = await owner.createRecord('fieldPlan', { fieldId: field.id });
+    await assertConverged(server, [owner, technician]);
+    await technician.updateRecord('fieldPlan', plan, { plannedCutDate: '2026-02-01' });
+    server.clock.advanceTime(60_000);
+    await owner.updateRecord('fieldPlan', plan, { plannedCutDate: '2026-03-01' });
+    await owner.store.save(
+      Array.from({ length: changeCount }, (_, index) => createRecord('crew', { name: `Crew ${index}` })),
+    );
+    await owner.sync();
+    await technician.syncThrough(dropReply);
+    return { owner, technician, plan };
+  }
+
+  test('is shown when its conflict is deleted before the repeated result', async () => {
+    const { owner, technician, plan } = await createLostReply(1);
+    await owner.deleteRecord('fieldPlan', plan.id);
+    await owner.sync();
+    await owner.createRecord('fieldPlan', { fieldId: plan.fieldId });
+    await assertConverged(server, [owner, technician]);
+    assert.deepEqual(getSupersededDates(technician), ['2026-02-01']);
+  });
+
+  test('is shown when its conflict is deleted between the repeated result and the next page', async () => {
+    const { owner, technician, plan } = await createLostReply(PAGE_ROW_COUNT);
+    let requestCount = 0;
+    await technician.syncThrough(async (sendRequest) => {
+      requestCount += 1;
+      if (requestCount === 2) await owner.deleteRecord('fieldPlan', plan.id).then(owner.sync);
+      return sendRequest();
+    });
+    assert.equal(requestCount, 2);
+    assert.deepEqual(getSupersededDates(technician), ['2026-02-01']);
+  });
+
+  test('is shown once when its conflict arrives on the next page', async () => {
+    const { technician } = await createLostReply(PAGE_ROW_COUNT);
+    await technician.sync();
+    assert.deepEqual(getSupersededDates(technician), []);
+    const losingDates = technician.store.getRecords('conflict').map(({ losingRecord }) => losingRecord.plannedCutDate);
+    assert.deepEqual(losingDates, ['2026-02-01']);
+  });
 });

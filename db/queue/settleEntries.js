@@ -1,4 +1,5 @@
 import { indexBy } from '@zafral/domain/collections.js';
+import { deriveId } from '@zafral/domain/ids.js';
 import { pickWritableValues } from '@zafral/domain/mutations/changes.js';
 import { getRecordType } from '@zafral/domain/records/recordTypes.js';
 import isDeepEqual from 'fast-deep-equal';
@@ -68,14 +69,17 @@ export function settleResults(entries, results, generateId) {
 /**
  * Returns the queue after records arrived from the server. An upload whose photo arrived is complete, and the edits of
  * that photo take the server's version as their base. A rejection for a missing record that arrived is tried again.
+ * A superseded edit gives way to its conflict.
  */
 export function settleArrivals(entries, changesByType) {
   const getArrival = ({ recordType, recordId }) => changesByType.get(recordType)?.get(recordId);
   const completedUploads = entries.filter((entry) => entry.fileKey && getArrival(entry.mutation));
   const versionsByUploadId = new Map(completedUploads.map(({ id, mutation }) => [id, getArrival(mutation).version]));
+  const hasConflictArrived = ({ id, status }) =>
+    status === 'superseded' && changesByType.get('conflict')?.get(deriveId('conflict', id));
 
   const remainingEntries = entries
-    .filter(({ id }) => !versionsByUploadId.has(id))
+    .filter((entry) => !versionsByUploadId.has(entry.id) && !hasConflictArrived(entry))
     .map((entry) => {
       const baseVersion = versionsByUploadId.get(entry.mutation.baseVersion);
       return baseVersion ? { ...entry, mutation: { ...entry.mutation, baseVersion } } : entry;

@@ -17,13 +17,13 @@ function useMissingParent(typeName, values) {
   return property && !record && !isLoading ? { property, recordType } : null;
 }
 
-/** An edit of a record that someone deleted, or a record that someone else created first. */
+/** An edit that lost to a deletion or to a later edit, or a record that someone else created first. */
 export function SupersededCard({ entry }) {
   const { t } = useTranslation('sync');
   const store = useRecordStore();
   const { runAction, isRunning } = useAsyncAction();
   const [isMoving, setIsMoving] = useState(false);
-  const { recordType, record: values } = entry.mutation;
+  const { recordType, operation, record: values } = entry.mutation;
   const description = useEntryDescription(entry);
   const { record, timeZone } = description;
   const missingParent = useMissingParent(recordType, values);
@@ -36,6 +36,7 @@ export function SupersededCard({ entry }) {
     message: t('discard.message'),
     confirmLabel: t('common:actions.discard'),
   };
+  const existingRecordReason = operation === 'create' ? 'conflict.duplicate' : 'conflict.edited';
   const versions = [
     { label: t('version.mine'), values },
     ...(record ? [{ label: t('version.current'), values: record }] : []),
@@ -59,7 +60,7 @@ export function SupersededCard({ entry }) {
       description={description}
       icon={record ? 'content-duplicate' : 'delete-alert-outline'}
       tone="warning"
-      reason={t(record ? 'conflict.duplicate' : 'conflict.deleted')}
+      reason={t(record ? existingRecordReason : 'conflict.deleted')}
       actions={actions}
       disabled={isRunning}
     >
