@@ -12,15 +12,6 @@ const TAP_TOLERANCE_PX = 16;
 const ROW_ANGLE_STEP_DEGREES = 6;
 const MAX_TABULATED_TENTHS = 500;
 
-/** Memoises `compute(field)`. Records are immutable, so an edited field is a new key. */
-function memoizeByField(compute) {
-  const cache = new WeakMap();
-  return (field) => {
-    if (!cache.has(field)) cache.set(field, compute(field));
-    return cache.get(field);
-  };
-}
-
 /** Winds parts one way and holes the other: under the nonzero rule, overlapping fields in one path do not cancel. */
 function windRing(points, isHole) {
   let doubleArea = 0;
@@ -31,7 +22,7 @@ function windRing(points, isHole) {
 }
 
 /** Returns `{rings, box}` in world coordinates; each ring is a flat array x0, y0, x1, y1... */
-export const getFieldShape = memoizeByField((field) => {
+export const getFieldShape = memoizeByRecord((field) => {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   const projectRing = (ring, isHole) => {
     const coordinates = new Float64Array(ring.length * 2);
@@ -49,10 +40,10 @@ export const getFieldShape = memoizeByField((field) => {
   return { rings: [...parts, ...getInnerRings(field).map((ring) => projectRing(ring, true))], box };
 });
 
-export const getLabelPosition = memoizeByField(findLabelPosition);
+export const getLabelPosition = memoizeByRecord(findLabelPosition);
 
 /** Returns the direction in degrees of the longest edge, along which the texture of cane rows is drawn. */
-export const getRowAngle = memoizeByField((field) => {
+export const getRowAngle = memoizeByRecord((field) => {
   const points = unwrapRing(field.boundary).map(toWorldPoint);
   let longest = { length: 0, radians: 0 };
   points.forEach((end, index) => {

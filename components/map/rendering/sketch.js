@@ -45,7 +45,7 @@ export function buildSketchPaths(fields, size, getFillColor) {
     bottom: inset,
     left: inset,
   });
-  const widths = sample.map(getFieldShape).map(({ box }) => (box.right - box.left) * camera.scale);
+  const widths = sample.map((field) => getFieldShape(field).box).map((box) => (box.right - box.left) * camera.scale);
   const meanWidthPx = widths.reduce((sum, width) => sum + width, 0) / sample.length;
   const dilationPx = Math.max(MIN_FIELD_WIDTH_PX, meanWidthPx / Math.sqrt(sampleFraction)) - meanWidthPx;
   const paths = buildFieldPaths(sample, createViewport(camera, viewSize), getFillColor, SKETCH_TOLERANCE_PX);
